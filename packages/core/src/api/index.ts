@@ -1,0 +1,32 @@
+import { chatEndpoints } from './chat';
+import { configEndpoints } from './config';
+import { meEndpoints } from './me';
+import { notificationEndpoints } from './notifications';
+import { peopleEndpoints } from './people';
+import { placeEndpoints } from './places';
+import { seatEndpoints } from './seats';
+import { tableEndpoints } from './tables';
+
+export * from './chat';
+export * from './config';
+export * from './endpoint';
+export * from './fields';
+export * from './me';
+export * from './notifications';
+export * from './people';
+export * from './places';
+export * from './seats';
+export * from './table-shapes';
+export * from './tables';
+
+/** Every route that members' apps call. */
+export const api = {
+  ...configEndpoints,
+  ...meEndpoints,
+  ...peopleEndpoints,
+  ...placeEndpoints,
+  ...tableEndpoints,
+  ...seatEndpoints,
+  ...chatEndpoints,
+  ...notificationEndpoints,
+};

@@ -1,0 +1,107 @@
+import * as z from 'zod';
+import { locales } from '../locales';
+import { failsWith } from '../problems';
+import { limits } from '../rules';
+import { endpoint } from './endpoint';
+import { instant, text } from './fields';
+import { person } from './people';
+import { city } from './places';
+
+export const genders = ['woman', 'man', 'nonBinary', 'undisclosed'] as const;
+export type Gender = (typeof genders)[number];
+
+const notifyPrefs = z.object({
+  joinRequests: z.boolean(),
+  hostUpdates: z.boolean(),
+  newInCity: z.boolean(),
+});
+export type NotifyPrefs = z.output<typeof notifyPrefs>;
+
+export const me = person.extend({
+  gender: z.enum(genders),
+  xp: z.number(),
+  lateLeaveCount: z.number(),
+  currentCityId: z.string().nullable(),
+  currentCity: city.nullable(),
+  notifyPrefs,
+  locale: z.enum(locales),
+  canUseWomenOnly: z.boolean(),
+  /** When women-only tables open, while a change of gender is waiting to take effect. */
+  womenOnlyOpensAt: instant.nullable(),
+  /** Hosting and joining will answer `email_unverified` with this token. */
+  mustVerifyEmail: z.boolean(),
+  isStaff: z.boolean(),
+});
+export type Me = z.output<typeof me>;
+
+export const profileFields = z.object({
+  displayName: text(limits.displayName),
+  gender: z.enum(genders),
+  bio: text(limits.bio).optional(),
+  languages: z.array(text(limits.language)).max(limits.languages.max).optional(),
+  homeBase: text(limits.homeBase).optional(),
+  notifyPrefs: notifyPrefs.partial().optional(),
+  /** The language of notifications. */
+  locale: z.enum(locales).optional(),
+});
+
+export const newProfile = profileFields.extend({
+  acceptTerms: z.boolean().refine((accepted) => accepted, failsWith('acceptTerms')),
+});
+
+const profileChanges = profileFields.partial();
+export type ProfileFields = z.output<typeof profileFields>;
+
+export const meEndpoints = {
+  setUpProfile: endpoint({
+    method: 'PUT',
+    path: '/v1/me',
+    access: 'signedIn',
+    summary: 'Create your profile, or save it again',
+    body: newProfile,
+    reply: me,
+  }),
+  getMe: endpoint({
+    method: 'GET',
+    path: '/v1/me',
+    access: 'member',
+    summary: 'Your profile and settings',
+    reply: me,
+  }),
+  updateMe: endpoint({
+    method: 'PATCH',
+    path: '/v1/me',
+    access: 'member',
+    summary: 'Change any part of your profile or notification settings',
+    body: profileChanges,
+    reply: me,
+  }),
+  deleteMe: endpoint({
+    method: 'DELETE',
+    path: '/v1/me',
+    access: 'account',
+    summary: 'Delete your account and its sign-in',
+  }),
+  exportMe: endpoint({
+    method: 'GET',
+    path: '/v1/me/export',
+    access: 'account',
+    summary: 'All that you gave us',
+    reply: z.record(z.string(), z.unknown()),
+  }),
+  setPhoto: endpoint({
+    method: 'PUT',
+    path: '/v1/me/photo',
+    access: 'member',
+    summary: 'Set your photo from image bytes',
+    upload: true,
+    reply: me,
+  }),
+  removePhoto: endpoint({
+    method: 'DELETE',
+    path: '/v1/me/photo',
+    access: 'member',
+    summary: 'Remove your photo',
+    reply: me,
+  }),
+};

@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { failsWith } from '../problems';
+import { limits } from '../rules';
+import { endpoint } from './endpoint';
+import { memberId, pageOf, pageQuery, text, uuid } from './fields';
+
+export const person = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  bio: z.string(),
+  languages: z.array(z.string()),
+  homeBase: z.string(),
+  level: z.number(),
+  reputation: z.number().nullable(),
+  ratingsCount: z.number(),
+  tablesAttended: z.number(),
+  tablesHosted: z.number(),
+  noShowCount: z.number(),
+});
+export type Person = z.output<typeof person>;
+
+export const reportReasons = ['unsafe', 'harassment', 'fake', 'other'] as const;
+export type ReportReason = (typeof reportReasons)[number];
+
+export const newReport = z
+  .object({
+    /** May be left out when a table is reported: it is then the host. */
+    targetUserId: memberId.optional(),
+    tableId: uuid.optional(),
+    messageId: uuid.optional(),
+    reason: z.enum(reportReasons),
+    note: text(limits.note).default(''),
+  })
+  .refine((report) => report.targetUserId ?? report.tableId ?? report.messageId, {
+    ...failsWith('reportTarget'),
+    path: ['targetUserId'],
+  });
+export type NewReport = z.output<typeof newReport>;
+
+const blockParams = z.object({ userId: memberId });
+
+export const peopleEndpoints = {
+  getPerson: endpoint({
+    method: 'GET',
+    path: '/v1/users/:id',
+    access: 'member',
+    summary: 'Another member’s profile',
+    params: z.object({ id: memberId }),
+    reply: person,
+  }),
+  report: endpoint({
+    method: 'POST',
+    path: '/v1/reports',
+    access: 'member',
+    summary: 'Report a person, a table or a message to staff',
+    body: newReport,
+  }),
+  listBlocks: endpoint({
+    method: 'GET',
+    path: '/v1/me/blocks',
+    access: 'member',
+    summary: 'The people whom you blocked, under the names that they had then',
+    query: pageQuery,
+    reply: pageOf(person.pick({ id: true, displayName: true })),
+  }),
+  block: endpoint({
+    method: 'PUT',
+    path: '/v1/me/blocks/:userId',
+    access: 'member',
+    summary: 'Block someone',
+    params: blockParams,
+  }),
+  unblock: endpoint({
+    method: 'DELETE',
+    path: '/v1/me/blocks/:userId',
+    access: 'member',
+    summary: 'Unblock someone',
+    params: blockParams,
+  }),
+};

@@ -1,0 +1,118 @@
+import * as z from 'zod';
+import { failsWith } from '../problems';
+import { limits } from '../rules';
+import { endpoint } from './endpoint';
+import {
+  cityId,
+  latitude,
+  longitude,
+  pageOf,
+  pageQuery,
+  queryFlag,
+  queryNumber,
+  text,
+} from './fields';
+
+/** The place's present offset, so that apps need no time-zone database. */
+const utcOffsetMin = z.number();
+
+export const city = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** State or province, to tell namesakes apart. */
+  region: z.string().nullable(),
+  countryCode: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  timeZone: z.string(),
+  utcOffsetMin,
+});
+export type City = z.output<typeof city>;
+
+export const venue = z.object({
+  id: z.string(),
+  name: z.string(),
+  address: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  cityId: z.string().nullable(),
+  sourceId: z.string(),
+  timeZone: z.string(),
+  utcOffsetMin,
+  /** It sits at the city centre, because nobody gave its position. */
+  approximate: z.boolean(),
+});
+export type Venue = z.output<typeof venue>;
+
+export interface Place {
+  lat?: number;
+  lon?: number;
+  cityId?: string;
+}
+
+export const placeBody = z.object({
+  lat: latitude.optional(),
+  lon: longitude.optional(),
+  cityId: cityId.optional(),
+});
+
+export const placeQuery = placeBody.extend({
+  lat: queryNumber(latitude).optional(),
+  lon: queryNumber(longitude).optional(),
+});
+
+/** A refinement for `placeBody` and `placeQuery`: both coordinates, or else a city. */
+export const namesAPlace = z.refine<Place>(
+  ({ lat, lon, cityId }) =>
+    lat === undefined && lon === undefined
+      ? cityId !== undefined
+      : lat !== undefined && lon !== undefined,
+  { ...failsWith('placeNeeded'), path: ['lat'] },
+);
+
+export const newVenue = placeBody.extend({
+  name: text(limits.venueName),
+  address: text(limits.venueAddress),
+});
+
+export const placeEndpoints = {
+  searchCities: endpoint({
+    method: 'GET',
+    path: '/v1/cities',
+    access: 'signedIn',
+    summary: 'Search cities by any of their names, largest first',
+    query: pageQuery.extend({ q: text(limits.search) }),
+    reply: pageOf(city),
+  }),
+  searchVenues: endpoint({
+    method: 'GET',
+    path: '/v1/venues',
+    access: 'member',
+    summary: 'Suggest venues near a place; `submit=true` also asks Nominatim',
+    query: placeQuery
+      .extend({
+        ...pageQuery.shape,
+        q: text(limits.search).default(''),
+        submit: queryFlag.optional(),
+      })
+      .check(namesAPlace),
+    reply: pageOf(venue),
+  }),
+  addVenue: endpoint({
+    method: 'POST',
+    path: '/v1/venues',
+    access: 'member',
+    summary: 'Add a public place that search lacks',
+    body: newVenue.check(namesAPlace),
+    reply: venue,
+    creates: true,
+  }),
+  setLocation: endpoint({
+    method: 'PUT',
+    path: '/v1/me/location',
+    access: 'member',
+    summary: 'Set the city that you are in; coordinates are not stored',
+    body: placeBody.check(namesAPlace),
+    reply: z.object({ city: city.nullable() }),
+  }),
+};

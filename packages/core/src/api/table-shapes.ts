@@ -1,0 +1,128 @@
+import * as z from 'zod';
+import { seatStatuses, tableStatuses } from '../rules';
+import { instant } from './fields';
+import { person } from './people';
+import { venue } from './places';
+
+export const approvalModes = ['manual', 'auto'] as const;
+export const priceBands = ['budget', 'moderate', 'upscale'] as const;
+export const billSplits = ['separate', 'even', 'hostPays'] as const;
+export const dietaryTags = [
+  'vegetarian',
+  'vegan',
+  'halal',
+  'kosher',
+  'glutenFree',
+  'alcoholFree',
+] as const;
+export const arrivals = ['here', 'late'] as const;
+const actions = ['request', 'requested', 'joined', 'full', 'womenOnly', 'manage', 'none'] as const;
+
+export type ApprovalMode = (typeof approvalModes)[number];
+export type PriceBand = (typeof priceBands)[number];
+export type BillSplit = (typeof billSplits)[number];
+export type DietaryTag = (typeof dietaryTags)[number];
+export type Arrival = (typeof arrivals)[number];
+export type ViewerAction = (typeof actions)[number];
+
+const cardViewer = z.object({
+  seatStatus: z.enum(seatStatuses).nullable(),
+  /** The main button. */
+  action: z.enum(actions),
+});
+
+/** What Home shows of a table. Whatever the viewer may not see is null. */
+export const tableCard = z.object({
+  id: z.string(),
+  title: z.string(),
+  theme: z.string().nullable(),
+  themeId: z.string().nullable(),
+  /** A theme's uploaded cover. The built-in themes have none: apps draw them. */
+  coverUrl: z.string().nullable(),
+  isOriginal: z.boolean(),
+  womenOnly: z.boolean(),
+  startAt: instant,
+  startLocal: z.string(),
+  timeZone: z.string(),
+  durationMin: z.number(),
+  seats: z.number(),
+  seatsTaken: z.number(),
+  /** Neither taken nor kept for someone from the waitlist. */
+  seatsLeft: z.number(),
+  approvalMode: z.enum(approvalModes),
+  status: z.enum(tableStatuses),
+  cityId: z.string().nullable(),
+  cityName: z.string().nullable(),
+  /** From the browsed place, in Home's list only. */
+  distanceKm: z.number().nullable(),
+  venue: venue.pick({ id: true, name: true }).nullable(),
+  host: person
+    .pick({ id: true, displayName: true, photoUrl: true, level: true, reputation: true })
+    .nullable(),
+  priceBand: z.enum(priceBands).nullable(),
+  billSplit: z.enum(billSplits).nullable(),
+  language: z.string().nullable(),
+  dietary: z.array(z.enum(dietaryTags)),
+  viewer: cardViewer,
+});
+export type TableCard = z.output<typeof tableCard>;
+
+/** Only those at the table get `id`, `displayName` and `arrival`. */
+const guest = z.object({
+  id: z.string().nullable(),
+  displayName: z.string().nullable(),
+  photoUrl: z.string().nullable(),
+  initial: z.string(),
+  arrival: z.enum(arrivals).nullable(),
+  blockedByViewer: z.boolean(),
+});
+export type Guest = z.output<typeof guest>;
+
+const viewer = cardViewer.extend({
+  /** Hosts of an upcoming table: edit, cancel, accept, decline and remove. */
+  canEdit: z.boolean(),
+  canHandOver: z.boolean(),
+  canMarkAttendance: z.boolean(),
+  canLeave: z.boolean(),
+  canChat: z.boolean(),
+  canRate: z.boolean(),
+  canDispute: z.boolean(),
+  canJoinWaitlist: z.boolean(),
+  canAnnounceArrival: z.boolean(),
+  canSharePlan: z.boolean(),
+  /** Leaving after this instant counts as half a no-show. Null when leaving is free. */
+  lateLeaveAfter: instant.nullable(),
+  /** 1 is next in line. */
+  waitlistPlace: z.number().nullable(),
+  /** A seat is kept for the viewer until then. Asking for the seat takes it. */
+  offerExpiresAt: instant.nullable(),
+  /** "Still coming?" */
+  reconfirmation: z.enum(['due', 'done']).nullable(),
+  arrival: z.enum(arrivals).nullable(),
+  /** The host offered this table to the viewer. */
+  handOverOffered: z.boolean(),
+  /** For the host. */
+  pendingRequests: z.number(),
+  unreadMessages: z.number(),
+  chatMuted: z.boolean(),
+  plan: z.object({ url: z.string(), homeSafeAt: instant.nullable() }).nullable(),
+});
+
+export const table = tableCard.extend({
+  description: z.string().nullable(),
+  endAt: instant,
+  venue: venue.nullable(),
+  host: person.nullable(),
+  guests: z.array(guest),
+  /** A women-only table shows its venue to confirmed guests only. */
+  hideVenue: z.boolean(),
+  /** For the host and confirmed guests. */
+  meetingNote: z.string().nullable(),
+  repeatWeekly: z.boolean(),
+  mapUrl: z.string().nullable(),
+  /** The viewer's Pusher channel for the chat. It changes whenever someone loses access. */
+  channel: z.string().nullable(),
+  inviteUrl: z.string().nullable(),
+  viewer,
+});
+export type Table = z.output<typeof table>;

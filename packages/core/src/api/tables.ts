@@ -1,0 +1,150 @@
+import * as z from 'zod';
+import { languageKey, limits } from '../rules';
+import { endpoint } from './endpoint';
+import {
+  date,
+  idParams,
+  integer,
+  pageOf,
+  pageQuery,
+  queryFlag,
+  queryList,
+  text,
+  uuid,
+  wallTime,
+} from './fields';
+import { namesAPlace, placeQuery } from './places';
+import {
+  approvalModes,
+  billSplits,
+  dietaryTags,
+  priceBands,
+  table,
+  tableCard,
+} from './table-shapes';
+
+const language = text(limits.language).overwrite(languageKey);
+
+export const tableFields = z.object({
+  title: text(limits.title),
+  description: text(limits.description).optional(),
+  venueId: uuid,
+  /** The venue's wall-clock time. */
+  startLocal: wallTime,
+  durationMin: integer(limits.durationMin),
+  /** The host's included. */
+  seats: integer(limits.seats),
+  womenOnly: z.boolean().optional(),
+  /** For women-only tables, where it is on unless turned off. */
+  hideVenue: z.boolean().optional(),
+  approvalMode: z.enum(approvalModes),
+  priceBand: z.enum(priceBands).nullable().optional(),
+  billSplit: z.enum(billSplits).nullable().optional(),
+  language: language.nullable().optional(),
+  dietary: z.array(z.enum(dietaryTags)).max(dietaryTags.length).optional(),
+  meetingNote: text(limits.meetingNote).optional(),
+  /** Post the same table for a week later when this one starts. */
+  repeatWeekly: z.boolean().optional(),
+  /** Invite each week's guests to the next. */
+  inviteBack: z.boolean().optional(),
+});
+export type TableFields = z.output<typeof tableFields>;
+
+export const newTable = tableFields.extend({
+  /** Made by the client, so that a retry creates nothing new. */
+  id: uuid.optional(),
+  /** An earlier table of yours, whose guests are invited. */
+  inviteGuestsOf: uuid.optional(),
+});
+export type NewTable = z.output<typeof newTable>;
+
+const feedQuery = placeQuery
+  .extend({
+    ...pageQuery.shape,
+    when: z.enum(['today', 'week']).optional(),
+    /** First and last evening, as for a trip. */
+    from: date.optional(),
+    to: date.optional(),
+    womenOnly: queryFlag.optional(),
+    originals: queryFlag.optional(),
+    hasSeats: queryFlag.optional(),
+    priceBand: z.enum(priceBands).optional(),
+    billSplit: z.enum(billSplits).optional(),
+    language: language.optional(),
+    dietary: queryList(z.enum(dietaryTags), dietaryTags.length).optional(),
+  })
+  .check(namesAPlace);
+export type FeedQuery = z.output<typeof feedQuery>;
+
+export const myTableLists = ['upcoming', 'pending', 'past'] as const;
+export type MyTableList = (typeof myTableLists)[number];
+
+export const tableEndpoints = {
+  listTables: endpoint({
+    method: 'GET',
+    path: '/v1/tables',
+    access: 'member',
+    summary: 'Upcoming tables within 15 km, soonest first',
+    query: feedQuery,
+    reply: pageOf(tableCard),
+  }),
+  listMyTables: endpoint({
+    method: 'GET',
+    path: '/v1/me/tables',
+    access: 'member',
+    summary: 'Your upcoming (and running), pending or past tables',
+    query: pageQuery.extend({ list: z.enum(myTableLists).default('upcoming') }),
+    reply: pageOf(table),
+  }),
+  prefetchTables: endpoint({
+    method: 'GET',
+    path: '/v1/table-details',
+    access: 'member',
+    summary: 'Several tables in full, for an offline cache; those you may not see are left out',
+    query: z.object({ ids: queryList(uuid, limits.page.max) }),
+    reply: pageOf(table),
+  }),
+  getTable: endpoint({
+    method: 'GET',
+    path: '/v1/tables/:id',
+    access: 'member',
+    summary: 'One table. Opening it counts as having seen a promotion from its waitlist',
+    params: idParams,
+    reply: table,
+  }),
+  hostTable: endpoint({
+    method: 'POST',
+    path: '/v1/tables',
+    access: 'member',
+    summary: 'Host a table',
+    body: newTable,
+    reply: table,
+    creates: true,
+  }),
+  editTable: endpoint({
+    method: 'PATCH',
+    path: '/v1/tables/:id',
+    access: 'member',
+    summary: 'Change an upcoming table that you host',
+    params: idParams,
+    body: tableFields.partial(),
+    reply: table,
+  }),
+  cancelTable: endpoint({
+    method: 'POST',
+    path: '/v1/tables/:id/cancel',
+    access: 'member',
+    summary: 'Cancel an upcoming table; a weekly one stops unless `keepRepeating` is set',
+    params: idParams,
+    body: z.object({ keepRepeating: z.boolean().optional() }),
+    reply: table,
+  }),
+  getCalendarFile: endpoint({
+    method: 'GET',
+    path: '/v1/tables/:id/calendar.ics',
+    access: 'member',
+    summary: 'The table as a calendar event, for the host and confirmed guests',
+    params: idParams,
+    file: 'text/calendar',
+  }),
+};

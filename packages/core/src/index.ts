@@ -1,0 +1,5 @@
+export * from './api';
+export * from './events';
+export * from './locales';
+export * from './problems';
+export * from './rules';

@@ -1,0 +1,41 @@
+import type { ErrorCode } from '../codes';
+
+const byCode = {
+  invalid: 'Some of that needs another look.',
+  unauthenticated: 'Sign in to continue.',
+  forbidden: 'You can’t do that.',
+  women_only: 'This table is for women only.',
+  not_available: 'This seat isn’t available.',
+  chat_closed: 'This chat has closed.',
+  suspended: 'Your account is suspended.',
+  email_unverified: 'Verify your e-mail address first.',
+  not_found: 'We couldn’t find that.',
+  profile_missing: 'Set up your profile first.',
+  table_full: 'This table is full.',
+  overlap: 'This overlaps with another table that you have a seat at.',
+  table_closed: 'This table has started or was cancelled.',
+  conflict: 'That has changed in the meantime. Have another look.',
+  too_large: 'That is too large to send.',
+  rate_limited: 'That’s a lot at once. Wait a little, then try again.',
+  internal: 'Something went wrong on our side. Try again.',
+  unavailable: 'We can’t do that right now. Try again shortly.',
+} satisfies Record<ErrorCode, string>;
+
+export const general = {
+  ...byCode,
+  required: 'This is needed.',
+  wrongValue: 'This isn’t a value that we can use.',
+  notOneOf: 'Choose one of: {{options}}.',
+  tooShort: 'Use at least {{min}} characters.',
+  tooLong: 'Use at most {{max}} characters.',
+  tooSmall: 'This must be at least {{min}}.',
+  tooBig: 'This must be at most {{max}}.',
+  tooFew: 'Choose at least {{min}}.',
+  tooMany: 'Choose at most {{max}}.',
+  unstorableText: 'This has a character that we can’t save. Type it again.',
+  objectionableText: 'Please reword this. Keep it friendly.',
+  unreadableBody: 'Send the request’s body as JSON.',
+  badCursor: 'This list has moved on. Load it again from the top.',
+  idTaken: 'This id is already in use.',
+  diskFull: 'The server’s disk is full, so nothing was saved.',
+};
