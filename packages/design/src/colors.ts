@@ -1,0 +1,78 @@
+const light = {
+  /** The page. */
+  paper: '#FAF4E8',
+  /** Cards, fields and sheets. */
+  surface: '#FFFDF8',
+  /** Wells, tracks and pressed rows. */
+  sunken: '#F2E9D8',
+  /** Dividers, which carry no meaning. */
+  line: '#E7DBC6',
+  /** The edge of a field or a free chair, which must be seen. */
+  outline: '#8F7D69',
+  ink: '#2A1F1A',
+  muted: '#6B5A4C',
+  accent: '#B2401C',
+  accentSoft: '#FAE5D6',
+  plum: '#7A2E68',
+  plumSoft: '#F4E2EE',
+  gold: '#765200',
+  goldSoft: '#F9E8B6',
+  herb: '#386139',
+  herbSoft: '#E3EDD7',
+  danger: '#A61F2B',
+  dangerSoft: '#FBE2DF',
+  /** Text on a ground of `ink` or of any strong colour. */
+  onStrong: '#FFFAF1',
+  scrim: '#1A110CA6',
+};
+
+export type Palette = typeof light;
+export type ColorName = keyof Palette;
+
+const dark: Palette = {
+  paper: '#191310',
+  surface: '#251D18',
+  sunken: '#322820',
+  line: '#3D3128',
+  outline: '#94816E',
+  ink: '#F6ECDD',
+  muted: '#BFAE9B',
+  accent: '#F28E62',
+  accentSoft: '#43251A',
+  plum: '#E5A6D4',
+  plumSoft: '#3E2238',
+  gold: '#EDC565',
+  goldSoft: '#3E3114',
+  herb: '#A6CE98',
+  herbSoft: '#25341F',
+  danger: '#FF9C98',
+  dangerSoft: '#48201F',
+  onStrong: '#21130C',
+  scrim: '#000000B3',
+};
+
+export const palettes = { light, dark };
+export type Scheme = keyof typeof palettes;
+
+/** Each meaning's strong colour, and the soft ground on which it is written. */
+export const tones = {
+  neutral: { strong: 'muted', soft: 'sunken' },
+  accent: { strong: 'accent', soft: 'accentSoft' },
+  plum: { strong: 'plum', soft: 'plumSoft' },
+  gold: { strong: 'gold', soft: 'goldSoft' },
+  success: { strong: 'herb', soft: 'herbSoft' },
+  danger: { strong: 'danger', soft: 'dangerSoft' },
+} as const satisfies Record<string, { strong: ColorName; soft: ColorName }>;
+export type Tone = keyof typeof tones;
+
+/** Grounds for initials, the same in both schemes. */
+export const avatarColors = {
+  ink: '#2A1F1A',
+  grounds: ['#F2B88F', '#EBCB72', '#B5CD9A', '#9CC9C4', '#B4BDE3', '#EFB1A8'],
+} as const;
+
+export function avatarGround(name: string): string {
+  const { grounds } = avatarColors;
+  const sum = Array.from(name).reduce((total, letter) => total + (letter.codePointAt(0) ?? 0), 0);
+  return grounds[sum % grounds.length] ?? grounds[0];
+}
