@@ -11,7 +11,7 @@ export interface RoundTableLayout {
   places: { chair: Spot; plate: Spot }[];
 }
 
-const LARGEST_CHAIR = 0.135;
+const LARGEST_CHAIR = 0.105;
 /** The share of its room on the ring that a chair fills. */
 const CHAIR_FILL = 0.88;
 

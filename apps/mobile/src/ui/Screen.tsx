@@ -1,0 +1,110 @@
+import { COLUMN_WIDTH, space, TOUCH_TARGET } from '@sdt/design';
+import { useState, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
+import { IconButton } from './Button';
+import { Row } from './layout';
+import { Text } from './Text';
+import { makeStyles, useTheme } from './theme';
+
+/** The margin at each side of a screen's content. */
+export const GUTTER = 20;
+
+export interface ScreenProps {
+  /** Small beside a back button, large without. Left out, the content must bring a heading. */
+  title?: string;
+  onBack?: () => void;
+  /** IconButtons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays under the header. */
+  banner?: ReactNode;
+  /** The main action: pinned, above the keyboard and inside the safe area. */
+  footer?: ReactNode;
+  /** Off for a list that scrolls by itself, which then pads itself by GUTTER. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  onRefresh?: () => PromiseLike<unknown>;
+  /** The tab bar already keeps clear of the home bar. */
+  inTabs?: boolean;
+  children: ReactNode;
+}
+
+export function Screen(props: ScreenProps) {
+  const { title, onBack, actions, banner, footer, scroll = true, inTabs, children } = props;
+  const styles = useStyles();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: inTabs ? 0 : bottom,
+  };
+
+  return (
+    <View role="main" style={[styles.screen, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title || onBack || actions ? (
+          <Row gap="xs" style={[styles.column, styles.header, !onBack && styles.largeHeader]}>
+            {onBack && <IconButton icon="back" label={t('ui.back')} onPress={onBack} />}
+            <View style={styles.fill}>
+              {title ? (
+                <Text variant={onBack ? 'heading' : 'display'} heading={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+                  {title}
+                </Text>
+              ) : null}
+            </View>
+            {actions}
+          </Row>
+        ) : null}
+        {banner ? <View style={[styles.column, styles.banner]}>{banner}</View> : null}
+        {scroll ? <Scroller {...props} /> : <View style={[styles.column, styles.fill]}>{children}</View>}
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function Scroller({ scrollRef, onRefresh, children }: ScreenProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = () => {
+    setRefreshing(true);
+    void Promise.resolve(onRefresh?.()).finally(() => setRefreshing(false));
+  };
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.column, styles.content]}
+      refreshControl={
+        onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.accent} />
+      }
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.paper },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  header: { minHeight: TOUCH_TARGET + space.md, paddingHorizontal: space.sm },
+  largeHeader: { paddingStart: GUTTER, paddingTop: space.lg, paddingBottom: space.sm },
+  banner: { paddingHorizontal: GUTTER, paddingBottom: space.sm, gap: space.sm },
+  content: {
+    flexGrow: 1,
+    gap: space.xl,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.sm,
+    paddingBottom: space.xxl,
+  },
+  footer: { borderTopWidth: 1, borderTopColor: colors.line },
+  footerContent: { paddingHorizontal: GUTTER, paddingVertical: space.md, gap: space.sm },
+}));

@@ -1,0 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from './theme';
+
+/** Dims what is behind a sheet or dialog. Not a button, so that focus never lands on it. */
+export function Scrim({ onPress }: { onPress: () => void }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ColorName, TypeStyle } from '@sdt/design';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { fontStyle } from './fonts';
+import { useTheme } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TypeStyle;
+  color?: ColorName;
+  center?: boolean;
+  /** Makes it a heading of this level. A screen's title is the only 1. */
+  heading?: 1 | 2 | 3;
+}
+
+export function Text({ variant = 'body', color = 'ink', center, heading, style, ...rest }: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...rest}
+      style={[
+        fontStyle(variant),
+        { color: colors[color], flexShrink: 1 },
+        center && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

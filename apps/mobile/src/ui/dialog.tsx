@@ -1,0 +1,91 @@
+import { radius, space } from '@sdt/design';
+import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
+import { Modal, Platform, ScrollView, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { t } from '../i18n';
+import { Button } from './Button';
+import { Column } from './layout';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+
+interface Question {
+  title: string;
+  /** Name the cost here. */
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+type Confirm = (question: Question) => Promise<boolean>;
+
+const ConfirmContext = createContext<Confirm>(() => Promise.reject(new Error('No UiProvider')));
+
+/** `if (await confirm({ … }))`, on phones and on the web, where `Alert` does nothing. */
+export const useConfirm = (): Confirm => use(ConfirmContext);
+
+export function DialogProvider({ children }: { children: ReactNode }) {
+  const [question, setQuestion] = useState<Question | null>(null);
+  const settle = useRef<(agreed: boolean) => void>(null);
+  const confirm = useCallback<Confirm>((next) => {
+    settle.current?.(false);
+    setQuestion(next);
+    return new Promise((resolve) => (settle.current = resolve));
+  }, []);
+  const answer = (agreed: boolean) => {
+    setQuestion(null);
+    settle.current?.(agreed);
+  };
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {question && <Dialog {...question} onAnswer={answer} />}
+    </ConfirmContext>
+  );
+}
+
+function Dialog(props: Question & { onAnswer: (agreed: boolean) => void }) {
+  const { title, message, confirmLabel, cancelLabel, destructive, onAnswer } = props;
+  const styles = useStyles();
+  const decline = () => onAnswer(false);
+  const content = (
+    <View style={styles.frame}>
+      <Scrim onPress={decline} />
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content} onAccessibilityEscape={decline}>
+        <Column gap="sm">
+          <Text variant="title" heading={2}>
+            {title}
+          </Text>
+          {message ? <Text color="muted">{message}</Text> : null}
+        </Column>
+        {/* The harmless answer comes first for the keyboard, and last on the screen. */}
+        <Column gap="xs" style={styles.answers}>
+          <Button variant="plain" label={cancelLabel ?? t('ui.cancel')} onPress={decline} />
+          <Button variant={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => onAnswer(true)} />
+        </Column>
+      </ScrollView>
+    </View>
+  );
+  // iOS presents one Modal at a time, and a question may come from a Sheet.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={decline}>
+      {content}
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 380,
+    maxHeight: '85%',
+    borderRadius: radius.lg + 4,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: space.xl, padding: space.xl, paddingBottom: space.md },
+  answers: { flexDirection: 'column-reverse' },
+}));

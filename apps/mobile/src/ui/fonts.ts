@@ -1,0 +1,21 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { typeScale, type Typeface, type TypeStyle } from '@sdt/design';
+import { Platform } from 'react-native';
+
+export const fontFiles = { Fraunces_600SemiBold, Figtree_400Regular, Figtree_600SemiBold };
+
+const families: Record<Typeface, keyof typeof fontFiles> = {
+  serif: 'Fraunces_600SemiBold',
+  sans: 'Figtree_400Regular',
+  sansBold: 'Figtree_600SemiBold',
+};
+
+// For scripts that our fonts lack, phones use the system's font and browsers would use Times.
+const fallback = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+
+export function fontStyle(variant: TypeStyle) {
+  const { face, size, lineHeight } = typeScale[variant];
+  return { fontFamily: families[face] + fallback, fontSize: size, lineHeight };
+}
