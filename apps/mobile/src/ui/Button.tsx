@@ -86,7 +86,11 @@ export function Button({ icon, small, grow, spokenLabel, ...props }: ButtonProps
 }
 
 /** The label is only spoken, so it must include what `count` shows. */
-export function IconButton({ icon, count = 0, ...props }: PressProps & { icon: IconName; count?: number }) {
+export function IconButton({
+  icon,
+  count = 0,
+  ...props
+}: PressProps & { icon: IconName; count?: number }) {
   const { color, spinner, paint, touch } = useButton({ variant: 'plain', ...props });
   return (
     <Touchable {...touch} aria-label={props.label} style={[styles.base, styles.round, paint]}>

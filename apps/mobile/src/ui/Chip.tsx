@@ -27,7 +27,12 @@ export function Chip({ label, selected = false, icon, role = 'checkbox', ...touc
     ? { backgroundColor: colors.ink, borderColor: colors.ink }
     : { backgroundColor: colors.surface, borderColor: colors.line };
   return (
-    <Touchable {...touch} role={role} aria-checked={role === 'button' ? undefined : selected} style={styles.target}>
+    <Touchable
+      {...touch}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={styles.target}
+    >
       <View style={[styles.chip, paint]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color}>

@@ -46,11 +46,15 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   }
   const words =
     error.code === 'network'
-      ? ({ art: 'offline', title: t('ui.unreachable'), message: t('ui.unreachableHelp') } as const)
-      : ({ art: 'error', title: t('ui.failed'), message: error.message } as const);
+      ? ({
+          art: 'offline',
+          title: t('ui.noConnection'),
+          message: t('common.noConnection'),
+        } as const)
+      : ({ art: 'error', title: t('common.couldNotLoad'), message: error.message } as const);
   return (
     <EmptyState {...words}>
-      <Button variant="secondary" label={t('ui.retry')} onPress={onRetry} />
+      <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );
 }

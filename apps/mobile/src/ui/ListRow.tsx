@@ -43,7 +43,11 @@ export function ListRow(props: ListRowProps) {
   return (
     <Row>
       {onPress ? (
-        <Touchable onPress={onPress} disabled={disabled} style={[styles.row, disabled && styles.disabled]}>
+        <Touchable
+          onPress={onPress}
+          disabled={disabled}
+          style={[styles.row, disabled && styles.disabled]}
+        >
           {content}
           {!action && !danger && <Icon name="forward" size={18} color="outline" />}
         </Touchable>
@@ -56,6 +60,12 @@ export function ListRow(props: ListRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TOUCH_TARGET,
+  },
   disabled: { opacity: 0.5 },
 });

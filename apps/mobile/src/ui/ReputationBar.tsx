@@ -1,15 +1,12 @@
 import { radius } from '@sdt/design';
 import { View } from 'react-native';
 import { t } from '../i18n';
+import { formatReputation } from '../i18n/format';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
 const TOP_SCORE = 5;
-
-/** "4.8", or "New" for someone who has never been rated. */
-export const reputationText = (reputation: number | null): string =>
-  reputation === null ? t('ui.newMember') : t('ui.score', { score: reputation });
 
 /** A bar that is `share` (0 to 1) full. Decoration: say the amount in words. */
 export function Meter({ share, color = 'accent' }: { share: number; color?: 'accent' | 'gold' }) {
@@ -28,7 +25,7 @@ export function ReputationBar(props: { reputation: number | null; ratingsCount: 
     <Column gap="sm" accessible>
       <Row justify="space-between" align="baseline">
         <Text variant="label">{t('ui.reputation')}</Text>
-        <Text variant="heading">{reputationText(reputation)}</Text>
+        <Text variant="heading">{formatReputation(reputation)}</Text>
       </Row>
       <Meter share={(reputation ?? 0) / TOP_SCORE} />
       <Text variant="small" color="muted">

@@ -54,7 +54,12 @@ export function RoundTable(props: RoundTableProps) {
   return (
     <View aria-hidden style={{ width: side, height: side }}>
       <View style={[cloth, styles.centred, { backgroundColor: colors[soft] }]}>
-        <Text variant="display" color={strong} allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.15 }}>
+        <Text
+          variant="display"
+          color={strong}
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.15 }}
+        >
           {figure}
         </Text>
         {caption ? (
@@ -66,7 +71,9 @@ export function RoundTable(props: RoundTableProps) {
       {!small &&
         places
           .slice(0, taken)
-          .map((place, index) => <View key={index} style={[circle(place.plate, plateRadius), plate]} />)}
+          .map((place, index) => (
+            <View key={index} style={[circle(place.plate, plateRadius), plate]} />
+          ))}
       {places.map(({ chair }, index) => {
         const diner = diners[index];
         const unknown = index < taken ? { backgroundColor: colors[strong] } : free;

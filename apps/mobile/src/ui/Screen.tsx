@@ -46,10 +46,15 @@ export function Screen(props: ScreenProps) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title || onBack || actions ? (
           <Row gap="xs" style={[styles.column, styles.header, !onBack && styles.largeHeader]}>
-            {onBack && <IconButton icon="back" label={t('ui.back')} onPress={onBack} />}
+            {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
             <View style={styles.fill}>
               {title ? (
-                <Text variant={onBack ? 'heading' : 'display'} heading={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+                <Text
+                  variant={onBack ? 'heading' : 'display'}
+                  heading={1}
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.5}
+                >
                   {title}
                 </Text>
               ) : null}
@@ -58,7 +63,11 @@ export function Screen(props: ScreenProps) {
           </Row>
         ) : null}
         {banner ? <View style={[styles.column, styles.banner]}>{banner}</View> : null}
-        {scroll ? <Scroller {...props} /> : <View style={[styles.column, styles.fill]}>{children}</View>}
+        {scroll ? (
+          <Scroller {...props} />
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
         {footer ? (
           <View style={styles.footer}>
             <View style={[styles.column, styles.footerContent]}>{footer}</View>
@@ -83,7 +92,9 @@ function Scroller({ scrollRef, onRefresh, children }: ScreenProps) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.column, styles.content]}
       refreshControl={
-        onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.accent} />
+        onRefresh && (
+          <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.accent} />
+        )
       }
     >
       {children}

@@ -35,13 +35,16 @@ export function Sheet({ title, visible = true, onClose, footer, tall, children }
       onRequestClose={onClose}
     >
       <Scrim onPress={onClose} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { marginTop: top + space.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { marginTop: top + space.xl }]}
+      >
         <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
           <Row justify="space-between" style={styles.header}>
             <Text variant="title" heading={2}>
               {title}
             </Text>
-            <IconButton icon="close" label={t('ui.close')} onPress={onClose} />
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}

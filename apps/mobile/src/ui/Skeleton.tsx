@@ -21,7 +21,7 @@ export function Skeleton({ width = '100%', height = 16, round }: SkeletonProps) 
 /** Announces a group of skeletons once. */
 export function Loading({ children }: { children: ReactNode }) {
   return (
-    <Column accessible role="progressbar" aria-label={t('ui.loading')} gap="md">
+    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="md">
       {children}
     </Column>
   );

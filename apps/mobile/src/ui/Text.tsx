@@ -11,7 +11,14 @@ interface TextProps extends NativeTextProps {
   heading?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', color = 'ink', center, heading, style, ...rest }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  center,
+  heading,
+  style,
+  ...rest
+}: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText

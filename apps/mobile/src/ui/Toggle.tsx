@@ -57,7 +57,11 @@ export function Toggle({ label, value, onChange, hint, error, disabled, checkbox
 }
 
 const useStyles = makeStyles((colors) => {
-  const edged = { borderWidth: 1.5, borderColor: colors.outline, justifyContent: 'center' } as const;
+  const edged = {
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    justifyContent: 'center',
+  } as const;
   return {
     row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET },
     disabled: { opacity: 0.6 },

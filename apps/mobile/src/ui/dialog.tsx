@@ -52,7 +52,11 @@ function Dialog(props: Question & { onAnswer: (agreed: boolean) => void }) {
   const content = (
     <View style={styles.frame}>
       <Scrim onPress={decline} />
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content} onAccessibilityEscape={decline}>
+      <ScrollView
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+        onAccessibilityEscape={decline}
+      >
         <Column gap="sm">
           <Text variant="title" heading={2}>
             {title}
@@ -61,8 +65,12 @@ function Dialog(props: Question & { onAnswer: (agreed: boolean) => void }) {
         </Column>
         {/* The harmless answer comes first for the keyboard, and last on the screen. */}
         <Column gap="xs" style={styles.answers}>
-          <Button variant="plain" label={cancelLabel ?? t('ui.cancel')} onPress={decline} />
-          <Button variant={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => onAnswer(true)} />
+          <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={decline} />
+          <Button
+            variant={destructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
         </Column>
       </ScrollView>
     </View>
@@ -70,7 +78,13 @@ function Dialog(props: Question & { onAnswer: (agreed: boolean) => void }) {
   // iOS presents one Modal at a time, and a question may come from a Sheet.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={decline}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={decline}
+    >
       {content}
     </Modal>
   );

@@ -51,7 +51,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  frame: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
+  frame: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   toast: {
     maxWidth: '100%',
     paddingHorizontal: space.lg,

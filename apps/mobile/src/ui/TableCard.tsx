@@ -1,0 +1,134 @@
+import type { TableCard as TableCardData } from '@sdt/core';
+import { space } from '@sdt/design';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDistance, formatStart, formatTime } from '../i18n/format';
+import { Cover } from './Art';
+import { Avatar } from './Avatar';
+import { Card, Divider } from './Card';
+import { Column, Row } from './layout';
+import { RoundTable } from './RoundTable';
+import { Loading, Skeleton } from './Skeleton';
+import { SeatBadge, seatingOf, Standing, TableBadges, tagsOf, toneOfTable } from './table-facts';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface TableCardProps {
+  table: TableCardData;
+  onPress: () => void;
+  /** Where no heading above the card names the day. */
+  showDay?: boolean;
+  /** Buttons of their own under the card's words, such as the prompt to rate. */
+  footer?: ReactNode;
+}
+
+const whereOf = ({ venue, cityName, distanceKm }: TableCardData) =>
+  [venue?.name ?? cityName, distanceKm === null ? null : formatDistance(distanceKm)]
+    .filter(Boolean)
+    .join(' · ');
+
+/** When, where, how far, who and how many seats, at a glance. */
+export function TableCard({ table, onPress, showDay, footer }: TableCardProps) {
+  const { host } = table;
+  const { text: seatsText, ...seating } = seatingOf(table);
+  const tags = tagsOf(table);
+  return (
+    <Card style={styles.bare}>
+      <Touchable onPress={onPress} style={styles.body}>
+        <Row gap="md" align="flex-start">
+          <Column grow gap="xs">
+            <Row wrap style={styles.tight}>
+              <Text variant="label" color="accent">
+                {showDay ? formatStart(table) : formatTime(table.startLocal)}
+              </Text>
+              <TableBadges table={table} />
+              <SeatBadge table={table} />
+            </Row>
+            <Text variant="heading" numberOfLines={3}>
+              {table.title}
+            </Text>
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {whereOf(table)}
+            </Text>
+            {host && (
+              <Row wrap style={[styles.tight, styles.host]}>
+                <Avatar name={host.displayName} photoUrl={host.photoUrl} size={24} />
+                <Text variant="label" numberOfLines={1} style={styles.name}>
+                  {host.displayName}
+                </Text>
+                <Standing level={host.level} reputation={host.reputation} />
+              </Row>
+            )}
+          </Column>
+          <Column align="center" gap="xs" style={styles.seats}>
+            <RoundTable seats={table.seats} tone={toneOfTable(table)} {...seating} />
+            <Text variant="caption" color="muted" center>
+              {seatsText}
+            </Text>
+          </Column>
+        </Row>
+        {tags.length > 0 && (
+          <>
+            <Divider />
+            <Text variant="small" color="muted">
+              {tags.join(' · ')}
+            </Text>
+          </>
+        )}
+      </Touchable>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Card>
+  );
+}
+
+/** An Original's teaser, for a horizontal row. */
+export function TeaserCard({ table, onPress }: Pick<TableCardProps, 'table' | 'onPress'>) {
+  return (
+    <Card onPress={onPress} style={[styles.bare, styles.teaser]}>
+      <Cover themeId={table.themeId} coverUrl={table.coverUrl} />
+      <Column gap="xs" style={styles.teaserBody}>
+        <Row wrap style={styles.tight}>
+          <TableBadges table={table} />
+        </Row>
+        <Text variant="heading" numberOfLines={2}>
+          {table.title}
+        </Text>
+        <Text variant="small" color="muted">
+          {`${formatStart(table)} · ${seatingOf(table).text}`}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+export function TableCardSkeletons({ count = 3 }: { count?: number }) {
+  return (
+    <Loading>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index}>
+          <Row gap="lg">
+            <Column grow gap="md">
+              <Skeleton width={56} />
+              <Skeleton width="85%" height={22} />
+              <Skeleton width="60%" />
+              <Skeleton width="45%" />
+            </Column>
+            <Skeleton round width={76} height={76} />
+          </Row>
+        </Card>
+      ))}
+    </Loading>
+  );
+}
+
+const styles = StyleSheet.create({
+  bare: { padding: 0, gap: 0 },
+  body: { padding: space.lg, gap: space.md, outlineOffset: -3 },
+  tight: { columnGap: 6, rowGap: space.xs },
+  host: { marginTop: space.xs },
+  name: { maxWidth: '80%' },
+  seats: { width: 84 },
+  footer: { padding: space.lg, paddingTop: 0, gap: space.sm },
+  teaser: { width: 256 },
+  teaserBody: { padding: space.md },
+});

@@ -1,0 +1,82 @@
+import { languageName, type TableCard } from '@sdt/core';
+import type { Tone } from '@sdt/design';
+import { t } from '../i18n';
+import { formatReputation } from '../i18n/format';
+import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+
+const isUpcoming = (table: TableCard) => table.status === 'open' || table.status === 'full';
+
+export function toneOfTable(table: TableCard): Tone {
+  if (table.status === 'cancelled') return 'neutral';
+  if (table.womenOnly) return 'plum';
+  return table.isOriginal ? 'gold' : 'accent';
+}
+
+/** The chairs to draw as taken, and the number on the cloth with its meaning. */
+export function seatingOf(table: TableCard) {
+  const { seats, seatsLeft, seatsTaken } = table;
+  if (!isUpcoming(table)) {
+    return { taken: seatsTaken, figure: seatsTaken, text: t('ui.seated', { count: seatsTaken }) };
+  }
+  const text = seatsLeft === 0 ? t('ui.full') : t('ui.seatsLeft', { count: seatsLeft });
+  return { taken: seats - seatsLeft, figure: seatsLeft, text };
+}
+
+/** Price, bill, language and diets, in words. */
+export const tagsOf = (table: TableCard): string[] => [
+  ...(table.priceBand ? [t(`ui.priceBand.${table.priceBand}`)] : []),
+  ...(table.billSplit ? [t(`ui.billSplit.${table.billSplit}`)] : []),
+  ...(table.language ? [languageName(table.language)] : []),
+  ...table.dietary.map((tag) => t(`ui.dietary.${tag}`)),
+];
+
+/** What kind of table it is, and whether it is still to come. */
+export function TableBadges({ table }: { table: TableCard }) {
+  const { status } = table;
+  return (
+    <>
+      {status === 'cancelled' && <Badge tone="danger" label={t('ui.status.cancelled')} />}
+      {status === 'started' && <Badge tone="accent" label={t('ui.status.started')} />}
+      {table.isOriginal && <Badge tone="gold" icon="original" label={t('ui.original')} />}
+      {table.womenOnly && <Badge tone="plum" icon="women" label={t('ui.womenOnly')} />}
+    </>
+  );
+}
+
+const seatTones = {
+  requested: 'neutral',
+  waiting: 'neutral',
+  offered: 'accent',
+  confirmed: 'success',
+  attended: 'success',
+  noShow: 'danger',
+} as const;
+
+/** The viewer's own part in a table. */
+export function SeatBadge({ table }: { table: TableCard }) {
+  const { action, seatStatus } = table.viewer;
+  if (table.status === 'cancelled') return null;
+  if (action === 'manage') {
+    const label = t(table.status === 'completed' ? 'ui.seat.hosted' : 'ui.seat.hosting');
+    return <Badge tone="success" label={label} />;
+  }
+  if (seatStatus === null || !(seatStatus in seatTones)) return null;
+  const status = seatStatus as keyof typeof seatTones;
+  return <Badge tone={seatTones[status]} label={t(`ui.seat.${status}`)} />;
+}
+
+/** "Level 3 · ★ 4.8" */
+export function Standing({ level, reputation }: { level: number; reputation: number | null }) {
+  return (
+    <Row gap="xs">
+      <Text variant="small" color="muted">{`${t('common.level', { level })} ·`}</Text>
+      {reputation !== null && <Icon name="star" size={13} color="gold" filled />}
+      <Text variant="small" color="muted">
+        {formatReputation(reputation)}
+      </Text>
+    </Row>
+  );
+}
