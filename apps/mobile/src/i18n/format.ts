@@ -1,0 +1,86 @@
+import { addDays, dateOf, listingDay, utcOffsetOf, wallTimeAt, type WallTime } from '@sdt/core';
+import { locale, t } from '.';
+import { deviceLocale } from '../platform/device-locale';
+
+const KM_PER_MILE = 1.609344;
+
+const device = deviceLocale();
+// The language of the app's text, with the member's regional habits where they go together.
+const tag = device.tags.find((candidate) => candidate.startsWith(locale)) ?? locale;
+
+const clock: Intl.DateTimeFormatOptions = {
+  hour: 'numeric',
+  minute: '2-digit',
+  ...(device.uses24Hours !== null && { hourCycle: device.uses24Hours ? 'h23' : 'h12' }),
+};
+
+/** A wall time belongs to no zone, so it is written as if it were UTC. */
+function wallFormat(options: Intl.DateTimeFormatOptions): (wallTimeOrDate: string) => string {
+  let format: Intl.DateTimeFormat | undefined;
+  return (value) => {
+    format ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' });
+    return format.format(new Date(value.includes('T') ? `${value}Z` : value));
+  };
+}
+
+/** "19:00" or "7:00 PM" */
+export const formatTime = wallFormat(clock);
+/** "Fri 12 Mar" */
+export const formatDate = wallFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+/** "12 March" */
+export const formatDayOfMonth = wallFormat({ day: 'numeric', month: 'long' });
+/** "Friday" */
+export const formatWeekday = wallFormat({ weekday: 'long' });
+
+/** An instant as a wall time on this device's clock, for the functions above. */
+export const onDeviceClock = (instant: string): WallTime =>
+  wallTimeAt(Date.parse(instant), -new Date(instant).getTimezoneOffset());
+
+export const todayAt = (utcOffsetMin: number): string =>
+  dateOf(wallTimeAt(Date.now(), utcOffsetMin));
+
+/** "Today", "Tomorrow", a weekday of the coming week, or else the date. */
+export function formatDay(date: string, today: string): string {
+  if (date === today) return t('common.today');
+  if (date === addDays(today, 1)) return t('common.tomorrow');
+  return date > today && date < addDays(today, 7) ? formatWeekday(date) : formatDate(date);
+}
+
+interface Start {
+  startAt: string;
+  startLocal: WallTime;
+}
+
+/** The heading that an upcoming table goes under, as a date, with today's date at its venue. */
+export function dayOfTable(table: Start): { day: string; today: string } {
+  const today = todayAt(utcOffsetOf(table));
+  return { day: listingDay(table.startLocal, today), today };
+}
+
+/** "Tomorrow, 19:00", on the venue's calendar and clock. */
+export const formatStart = (table: Start): string =>
+  t('common.dayAndTime', {
+    day: formatDay(dateOf(table.startLocal), todayAt(utcOffsetOf(table))),
+    time: formatTime(table.startLocal),
+  });
+
+export const formatNumber = (value: number, decimals = 0): string =>
+  value.toLocaleString(tag, { minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+
+export function formatDistance(km: number): string {
+  const distance = Math.max(0.1, device.usesMiles ? km / KM_PER_MILE : km);
+  return t(device.usesMiles ? 'common.miles' : 'common.kilometres', {
+    distance: formatNumber(distance, distance < 10 ? 1 : 0),
+  });
+}
+
+export function formatDuration(totalMinutes: number): string {
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  return minutes === 0
+    ? t('common.hours', { count: hours })
+    : t('common.hoursAndMinutes', { hours, minutes });
+}
+
+/** "4.8", or "New" for someone who has never been rated. */
+export const formatReputation = (reputation: number | null): string =>
+  reputation === null ? t('common.newMember') : formatNumber(reputation, 1);

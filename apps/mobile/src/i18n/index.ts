@@ -1,0 +1,37 @@
+import { pickLocale, type Locale } from '@sdt/core';
+import { createInstance } from 'i18next';
+import { deviceLocale } from '../platform/device-locale';
+import { en } from './en';
+
+type Singular<Name> = Name extends `${infer Base}_${'zero' | 'one' | 'many' | 'other'}`
+  ? Base
+  : Name;
+
+type Paths<Messages> = {
+  [Name in keyof Messages & string]: Messages[Name] extends string
+    ? Singular<Name>
+    : `${Name}.${Paths<Messages[Name]>}`;
+}[keyof Messages & string];
+
+export type MessageKey = Paths<typeof en>;
+
+const catalogues: Partial<Record<Locale, typeof en>> = { en };
+
+/** The device's first language that we speak. */
+export const locale: Locale = pickLocale(deviceLocale().tags.join(','));
+
+const i18n = createInstance({
+  lng: locale,
+  fallbackLng: 'en',
+  resources: Object.fromEntries(
+    Object.entries(catalogues).map(([language, translation]) => [language, { translation }]),
+  ),
+  initAsync: false,
+  showSupportNotice: false,
+  interpolation: { escapeValue: false },
+});
+void i18n.init();
+
+/** A `count` value chooses between `key_one` and `key_other`. */
+export const t = (key: MessageKey, values?: Record<string, string | number>): string =>
+  i18n.t(key, { replace: values, count: values?.count as number | undefined });

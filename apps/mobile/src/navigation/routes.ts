@@ -1,0 +1,73 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Fills in the Host form. All of it is text, since it also travels in a URL. */
+export interface HostPrefill {
+  /** A table to host again. */
+  again?: string;
+  /** A group that is forming from wishes. */
+  group?: string;
+  title?: string;
+  startLocal?: string;
+}
+
+export type TabParams = {
+  Home: undefined;
+  Host: HostPrefill | undefined;
+  MyTables: undefined;
+  Profile: undefined;
+};
+
+export type MemberParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Table: { id: string };
+  Manage: { id: string };
+  EditTable: { id: string };
+  Attendance: { id: string };
+  Rate: { id: string };
+  Chat: { id: string };
+  Inbox: undefined;
+  Person: { id: string };
+  Report: { targetUserId?: string; tableId?: string; messageId?: string };
+  CitySearch: undefined;
+  EditProfile: undefined;
+  Blocked: undefined;
+  About: undefined;
+};
+
+export type VisitorParams = {
+  SignIn: undefined;
+  CreateAccount: undefined;
+  ForgotPassword: undefined;
+};
+
+export type ScreenProps<Name extends keyof MemberParams> = NativeStackScreenProps<
+  MemberParams,
+  Name
+>;
+
+/** Each screen's address on the web, and in links that open the app. */
+export const paths = {
+  Table: { path: 'tables/:id', alias: ['t/:id'] },
+  Manage: 'tables/:id/manage',
+  EditTable: 'tables/:id/edit',
+  Attendance: 'tables/:id/attendance',
+  Rate: 'tables/:id/rate',
+  Chat: 'tables/:id/chat',
+  Inbox: 'inbox',
+  Person: 'people/:id',
+  Report: 'report',
+  CitySearch: 'cities',
+  EditProfile: 'profile/edit',
+  Blocked: 'profile/blocked',
+  About: 'about',
+  Tabs: { screens: { Home: '', Host: 'host', MyTables: 'my-tables', Profile: 'profile' } },
+} satisfies Record<keyof MemberParams, unknown>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how useNavigation() gets its types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends MemberParams {}
+  }
+}

@@ -1,0 +1,3 @@
+export const hasAppleSignIn = false;
+export const askApple = async () => null;
+export const AppleButton = () => null;

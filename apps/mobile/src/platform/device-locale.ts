@@ -1,0 +1,15 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+export function deviceLocale() {
+  const preferred = getLocales();
+  const [first] = preferred;
+  return {
+    /** In order of preference, such as `pt-BR`. */
+    tags: preferred.map((locale) => locale.languageTag),
+    /** Null where the system does not say, and the locale's own habit applies. */
+    uses24Hours: getCalendars()[0]?.uses24hourClock ?? null,
+    usesMiles: first.measurementSystem
+      ? first.measurementSystem !== 'metric'
+      : ['US', 'GB', 'LR', 'MM'].includes(first.regionCode ?? ''),
+  };
+}

@@ -1,0 +1,2 @@
+/** An installed app carries its own code. */
+export function keepForOffline(): void {}

@@ -1,0 +1,6 @@
+import { roundPoint, type Point } from '@sdt/core';
+
+export type Fix = Point | 'denied' | 'unavailable';
+
+/** About 100 metres. Nothing finer leaves this folder. */
+export const roughly = (point: Point): Point => roundPoint(point, 3);

@@ -1,0 +1,14 @@
+import { roughly, type Fix } from './position-fix';
+
+export async function findPosition({ ask = false, exact = false }): Promise<Fix> {
+  if (!ask && (await navigator.permissions.query({ name: 'geolocation' })).state !== 'granted') {
+    return 'denied';
+  }
+  return new Promise((resolve) =>
+    navigator.geolocation.getCurrentPosition(
+      ({ coords }) => resolve(roughly({ lat: coords.latitude, lon: coords.longitude })),
+      (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
+      { enableHighAccuracy: exact, timeout: 15_000 },
+    ),
+  );
+}

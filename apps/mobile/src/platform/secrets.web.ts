@@ -1,0 +1,2 @@
+// A browser has no keychain.
+export { storage as secrets } from './storage';

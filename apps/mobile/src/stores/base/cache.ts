@@ -1,0 +1,48 @@
+import { reaction } from 'mobx';
+import { storage } from '../../platform/storage';
+import type { Lifetime } from './lifetime';
+
+/** Raise the number when a cached shape changes: older entries are then dropped unread. */
+const PREFIX = 'cache.1.';
+const FAMILY = 'cache.';
+
+/** What the app last knew. It is read once at launch, so that screens paint before any request. */
+export class Cache {
+  private constructor(
+    private saved: Map<string, string | null>,
+    private lifetime: Lifetime,
+  ) {}
+
+  static async open(lifetime: Lifetime): Promise<Cache> {
+    const keys = await cachedKeys();
+    const outdated = keys.filter((key) => !key.startsWith(PREFIX));
+    if (outdated.length > 0) await storage.multiRemove(outdated);
+    return new Cache(new Map(await storage.multiGet(keys)), lifetime);
+  }
+
+  static async clear(): Promise<void> {
+    await storage.multiRemove(await cachedKeys());
+  }
+
+  read<Value>(key: string): Value | undefined {
+    const json = this.saved.get(PREFIX + key);
+    return json ? (JSON.parse(json) as Value) : undefined;
+  }
+
+  /** Saves `snapshot()` whenever the observables that it reads change. Undefined saves nothing. */
+  keep(key: string, snapshot: () => unknown): void {
+    const save = (json: string | undefined) => {
+      if (json === undefined || json === this.saved.get(PREFIX + key)) return;
+      this.saved.set(PREFIX + key, json);
+      // A full disk costs the offline copy and nothing else.
+      storage.setItem(PREFIX + key, json).catch(console.warn);
+    };
+    // One reply often changes many objects; they are saved together.
+    const scheduler = (run: () => void) => void Promise.resolve().then(run);
+    this.lifetime.own(
+      reaction(() => JSON.stringify(snapshot()), save, { scheduler, fireImmediately: true }),
+    );
+  }
+}
+
+const cachedKeys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(FAMILY));

@@ -1,0 +1,24 @@
+import type { Config } from '@sdt/core';
+import { makeObservable, observableStruct, runInAction } from 'mobx';
+import type { Api } from './api';
+import type { Cache } from './base/cache';
+import { merged } from './base/merged';
+
+/** What the server says about this deployment. */
+export class ConfigStore {
+  current: Config | null;
+
+  constructor(
+    private api: Api,
+    cache: Cache,
+  ) {
+    this.current = cache.read<Config>('config') ?? null;
+    makeObservable(this, { current: observableStruct });
+    cache.keep('config', () => this.current);
+  }
+
+  refresh = merged(async () => {
+    const result = await this.api.getConfig();
+    if (result.isOk()) runInAction(() => (this.current = result.value));
+  });
+}

@@ -1,0 +1,45 @@
+import { SECOND } from '@sdt/core';
+import { makeAutoObservable } from 'mobx';
+import { onForeground } from '../platform/foreground';
+import { watchNetwork } from '../platform/network';
+import type { Lifetime } from './base/lifetime';
+import { Signal } from './base/signal';
+
+const RETRY_EVERY = 5 * SECOND;
+
+export class ConnectivityStore {
+  /** The device has no connection: joining, hosting and sending are disabled. */
+  offline = false;
+  /** What is on screen may be out of date: the app is back online or back in front. */
+  readonly resumed = new Signal();
+  private answered = true;
+
+  constructor(lifetime: Lifetime) {
+    makeAutoObservable(this, { resumed: false }, { autoBind: true });
+    const timer = setInterval(() => this.unreachable && this.retry(), RETRY_EVERY);
+    lifetime.own(watchNetwork(this.noteNetwork), onForeground(this.retry), () =>
+      clearInterval(timer),
+    );
+  }
+
+  /** The device is connected, but the last request got no answer. */
+  get unreachable(): boolean {
+    return !this.offline && !this.answered;
+  }
+
+  retry(): void {
+    void this.resumed.emit();
+  }
+
+  noteAnswer(answered: boolean): void {
+    this.answered = answered;
+  }
+
+  private noteNetwork(connected: boolean): void {
+    const isBack = connected && this.offline;
+    this.offline = !connected;
+    if (!isBack) return;
+    this.answered = true;
+    this.retry();
+  }
+}

@@ -1,0 +1,48 @@
+import type { Me } from '@sdt/core';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { Cache } from './base/cache';
+import { Lifetime } from './base/lifetime';
+import { createStores, type Stores } from './root';
+
+const StoresContext = createContext<Stores | null>(null);
+
+export function StoresProvider({ children }: { children: ReactNode }) {
+  const [stores, setStores] = useState<Stores | null>(null);
+  const [sessionsEnded, setSessionsEnded] = useState(0);
+
+  useEffect(() => {
+    const lifetime = new Lifetime();
+    let mounted = true;
+    const reset = async () => {
+      lifetime.end();
+      setStores(null);
+      await Cache.clear();
+      setSessionsEnded(sessionsEnded + 1);
+    };
+    void Cache.open(lifetime).then((cache) => {
+      if (!mounted) return;
+      const opened = createStores(cache, lifetime);
+      lifetime.own(opened.session.ended.on(reset));
+      setStores(opened);
+    });
+    return () => {
+      mounted = false;
+      lifetime.end();
+    };
+  }, [sessionsEnded]);
+
+  return stores && <StoresContext value={stores}>{children}</StoresContext>;
+}
+
+export function useStores(): Stores {
+  const stores = useContext(StoresContext);
+  if (!stores) throw new Error('useStores needs a StoresProvider');
+  return stores;
+}
+
+/** For members' screens, inside an observer. */
+export function useMe(): Me {
+  const { me } = useStores().session;
+  if (!me) throw new Error('useMe is for members’ screens');
+  return me;
+}

@@ -1,0 +1,86 @@
+import type { FeedQuery, Page, TableCard } from '@sdt/core';
+import { action, computed, makeObservable, observableStruct } from 'mobx';
+import { PagedList } from './base/paged-list';
+import type { LocationStore } from './location';
+import type { Services } from './services';
+import { restoreEntries, snapshotsOf } from './tables/snapshots';
+import { tick, type TableEntry, type TableSnapshot } from './tables/table-entry';
+import type { TablesStore } from './tables/tables';
+
+export type Filters = Omit<FeedQuery, 'lat' | 'lon' | 'cityId' | 'cursor' | 'limit'>;
+
+interface Saved {
+  key: string;
+  tables: TableSnapshot[];
+}
+
+const isSet = (value: unknown) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
+
+/** Home's list: the upcoming tables around the place on show. */
+export class FeedStore {
+  /** Holds only those that are switched on. */
+  filters: Filters = {};
+  private lists = new Map<string, PagedList<TableEntry>>();
+
+  constructor(
+    private services: Services,
+    private location: LocationStore,
+    private tables: TablesStore,
+  ) {
+    makeObservable(this, {
+      filters: observableStruct,
+      list: computed,
+      filter: action,
+      clearFilters: action,
+    });
+    const saved = services.cache.read<Saved>('feed');
+    if (saved) this.addList(saved.key, restoreEntries(tables, saved.tables));
+    // What a launch opens on: the member's own city, unfiltered.
+    services.cache.keep('feed', (): Saved | undefined => {
+      const isOwnCity = (location.city?.id ?? null) === services.session.me?.currentCityId;
+      const items = isOwnCity && !this.isFiltered && this.list?.items;
+      return items ? { key: this.key, tables: snapshotsOf(items) } : undefined;
+    });
+  }
+
+  get isFiltered(): boolean {
+    return Object.keys(this.filters).length > 0;
+  }
+
+  /** Null until there is a place to look in. */
+  get list(): PagedList<TableEntry> | null {
+    if (!this.location.place) return null;
+    return this.lists.get(this.key) ?? this.addList(this.key, null);
+  }
+
+  filter(changes: Filters): void {
+    const entries = Object.entries({ ...this.filters, ...changes });
+    this.filters = Object.fromEntries(entries.filter(([, value]) => isSet(value)).sort());
+  }
+
+  clearFilters(): void {
+    this.filters = {};
+  }
+
+  // By city and not by position, so that walking down the street keeps the list on screen.
+  private get key(): string {
+    return JSON.stringify([this.location.city?.id, this.filters]);
+  }
+
+  private addList(key: string, cached: TableEntry[] | null): PagedList<TableEntry> {
+    const list = new PagedList((page) => {
+      const asOf = tick();
+      return this.services.api
+        .listTables({ query: { ...this.location.place, ...this.filters, ...page } })
+        .map(action((found: Page<TableCard>) => this.take(found, asOf)));
+    }, cached);
+    this.lists.set(key, list);
+    return list;
+  }
+
+  private take({ items, nextCursor }: Page<TableCard>, asOf: number): Page<TableEntry> {
+    for (const card of items) this.tables.entry(card.id).putCard(card, asOf);
+    this.tables.prefetch(items.map((card) => card.id));
+    return { items: items.map((card) => this.tables.entry(card.id)), nextCursor };
+  }
+}

@@ -1,0 +1,38 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useStores } from './context';
+import type { TableEntry } from './tables/table-entry';
+
+/** Calls a stable `refresh` when the screen comes into view, and on resuming while it is. */
+export function useFresh(refresh: (() => unknown) | undefined): void {
+  const { connectivity } = useStores();
+  useFocusEffect(
+    useCallback(() => {
+      if (!refresh) return;
+      refresh();
+      return connectivity.resumed.on(refresh);
+    }, [connectivity, refresh]),
+  );
+}
+
+/** For a screen about one table: what is cached at once, then fresh and live. */
+export function useTable(id: string): TableEntry {
+  const { tables } = useStores();
+  const entry = tables.entry(id);
+  useFresh(entry.load);
+  useEffect(() => tables.watch(id), [tables, id]);
+  return entry;
+}
+
+/** Cards that only scroll past are not worth a subscription. */
+const SETTLE_MS = 400;
+
+/** Keeps a mounted card's seats live. */
+export function useLiveSeats(id: string): void {
+  const { tables } = useStores();
+  useEffect(() => {
+    let stop = () => clearTimeout(timer);
+    const timer = setTimeout(() => (stop = tables.watch(id)), SETTLE_MS);
+    return () => stop();
+  }, [tables, id]);
+}

@@ -1,0 +1,3 @@
+export { useMe, useStores } from './context';
+export { useFresh, useLiveSeats, useTable } from './hooks';
+export type { TableEntry } from './tables/table-entry';

@@ -1,0 +1,64 @@
+import type { MyTableList, Page, Table } from '@sdt/core';
+import { action, reaction } from 'mobx';
+import { PagedList } from './base/paged-list';
+import type { Services } from './services';
+import { restoreEntries, snapshotsOf } from './tables/snapshots';
+import { tick, type TableEntry, type TableSnapshot } from './tables/table-entry';
+import type { TablesStore } from './tables/tables';
+
+/** The member's own tables. They are kept fresh unseen, so that the address is there on the way. */
+export class MyTablesStore {
+  readonly lists: Record<MyTableList, PagedList<TableEntry>>;
+
+  constructor(
+    private services: Services,
+    private tables: TablesStore,
+  ) {
+    const { connectivity, lifetime, realtime, session } = services;
+    this.lists = {
+      upcoming: this.createList('upcoming'),
+      pending: this.createList('pending'),
+      past: this.createList('past'),
+    };
+    lifetime.own(
+      reaction(() => session.phase, this.refresh, { fireImmediately: true }),
+      tables.changed.on(this.refresh),
+      realtime.inboxChanged.on(this.refresh),
+      connectivity.resumed.on(this.refresh),
+    );
+  }
+
+  /** How many requests and messages await the member, in one list or in all. */
+  waiting(name?: MyTableList): number {
+    const lists = name ? [this.lists[name]] : Object.values(this.lists);
+    return [...new Set(lists.flatMap((list) => list.items ?? []))]
+      .map(({ detail }) => detail?.viewer)
+      .reduce((sum, it) => sum + (it ? it.pendingRequests + it.unreadMessages : 0), 0);
+  }
+
+  refresh = async (): Promise<void> => {
+    if (this.services.session.phase !== 'member') return;
+    await Promise.all(Object.values(this.lists).map((list) => list.refresh()));
+  };
+
+  private createList(name: MyTableList): PagedList<TableEntry> {
+    const { api, cache } = this.services;
+    const key = `myTables.${name}`;
+    const list = new PagedList(
+      (page) => {
+        const asOf = tick();
+        return api
+          .listMyTables({ query: { list: name, ...page } })
+          .map(action((found: Page<Table>) => this.take(found, asOf)));
+      },
+      restoreEntries(this.tables, cache.read<TableSnapshot[]>(key)),
+    );
+    cache.keep(key, () => (list.items ? snapshotsOf(list.items) : undefined));
+    return list;
+  }
+
+  private take({ items, nextCursor }: Page<Table>, asOf: number): Page<TableEntry> {
+    for (const table of items) this.tables.entry(table.id).put(table, asOf);
+    return { items: items.map((table) => this.tables.entry(table.id)), nextCursor };
+  }
+}

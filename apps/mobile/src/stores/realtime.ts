@@ -1,0 +1,132 @@
+import { memberChannel, SECOND, type Config, type Events } from '@sdt/core';
+import { action, makeObservable, observable, reaction } from 'mobx';
+import type PusherClient from 'pusher-js';
+import type { Options } from 'pusher-js';
+import { Pusher } from '../platform/pusher';
+import { serverUrl } from '../platform/server-url';
+import type { Api } from './api';
+import type { Lifetime } from './base/lifetime';
+import { Signal } from './base/signal';
+import type { ConfigStore } from './config';
+import type { ConnectivityStore } from './connectivity';
+import type { SessionStore } from './session/session';
+
+const POLL_EVERY = 30 * SECOND;
+
+export type Handlers = { [Name in keyof Events]?: (data: Events[Name]) => unknown };
+
+interface Watcher {
+  handlers: Handlers;
+  catchUp?: () => unknown;
+}
+
+interface Needs {
+  api: Api;
+  config: ConfigStore;
+  connectivity: ConnectivityStore;
+  lifetime: Lifetime;
+  session: SessionStore;
+}
+
+/** One socket, open while a member is signed in, shared by all who watch a channel. */
+export class RealtimeStore {
+  connected = false;
+  /** The member's inbox or their place at a table changed, or may have while we weren't listening. */
+  readonly inboxChanged = new Signal<{ tableId: string | null }>();
+  private client: PusherClient | null = null;
+  private watchers = new Map<string, Set<Watcher>>();
+  private stopWatchingMember = () => {};
+
+  constructor(private needs: Needs) {
+    const { config, connectivity, lifetime, session } = needs;
+    makeObservable(this, { connected: observable });
+    const wanted = () =>
+      session.phase === 'member' && JSON.stringify([session.me?.id, config.current?.pusher]);
+    const timer = setInterval(() => connectivity.offline || this.poll(), POLL_EVERY);
+    lifetime.own(
+      reaction(wanted, () => this.reconnect(), { fireImmediately: true }),
+      () => clearInterval(timer),
+      () => this.client?.disconnect(),
+    );
+  }
+
+  /**
+   * Listens until the returned function is called. Events can be missed, so `catchUp` should
+   * refetch: it runs after every subscription, and every 30 seconds while there is none.
+   */
+  watch(channel: string, handlers: Handlers, catchUp?: () => unknown): () => void {
+    const watcher = { handlers, catchUp };
+    const watchers = this.watchers.get(channel) ?? new Set();
+    this.watchers.set(channel, watchers.add(watcher));
+    if (watchers.size === 1) this.subscribe(channel);
+    return () => {
+      if (!watchers.delete(watcher) || watchers.size > 0) return;
+      this.watchers.delete(channel);
+      this.client?.unsubscribe(channel);
+    };
+  }
+
+  private subscribe(name: string): void {
+    const deliver = (event: string, data: unknown) => {
+      for (const { handlers, catchUp } of [...(this.watchers.get(name) ?? [])]) {
+        if (event === 'pusher:subscription_succeeded') catchUp?.();
+        else handlers[event as keyof Events]?.(data as never);
+      }
+    };
+    // A channel that was dropped while still subscribing comes back with its old binding.
+    this.client?.subscribe(name).unbind_global().bind_global(deliver);
+  }
+
+  private poll(): void {
+    for (const [name, watchers] of this.watchers) {
+      if (this.connected && this.client?.channel(name)?.subscribed) continue;
+      if (this.connected) this.subscribe(name);
+      for (const { catchUp } of watchers) catchUp?.();
+    }
+  }
+
+  private reconnect(): void {
+    const { config, session } = this.needs;
+    this.stopWatchingMember();
+    this.client?.disconnect();
+    this.client = null;
+    if (session.phase !== 'member' || !session.me || !config.current) return;
+
+    const { pusher } = config.current;
+    this.client = new Pusher(pusher.key, this.optionsFor(pusher));
+    this.client.connection.bind(
+      'state_change',
+      action(({ current }: { current: string }) => (this.connected = current === 'connected')),
+    );
+    for (const name of this.watchers.keys()) this.subscribe(name);
+    this.stopWatchingMember = this.watch(
+      memberChannel(session.me.id),
+      {
+        'inbox.changed': (change) => this.inboxChanged.emit(change),
+        'account.changed': session.refresh,
+      },
+      () => Promise.all([session.refresh(), this.inboxChanged.emit({ tableId: null })]),
+    );
+  }
+
+  private optionsFor({ cluster, embedded }: Config['pusher']): Options {
+    const { hostname, port, protocol } = new URL(serverUrl());
+    const secure = protocol === 'https:';
+    const ownPort = Number(port || (secure ? 443 : 80));
+    return {
+      cluster,
+      // The other transports would load code from Pusher's servers.
+      enabledTransports: ['ws', 'wss'],
+      ...(embedded && { wsHost: hostname, wsPort: ownPort, wssPort: ownPort, forceTLS: secure }),
+      channelAuthorization: {
+        customHandler: ({ socketId, channelName }, done) =>
+          void this.needs.api
+            .authorizeChannel({ body: { socket_id: socketId, channel_name: channelName } })
+            .match(
+              (signature) => done(null, signature),
+              (error) => done(new Error(error.message), null),
+            ),
+      },
+    };
+  }
+}

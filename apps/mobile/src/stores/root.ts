@@ -1,0 +1,25 @@
+import type { Cache } from './base/cache';
+import type { Lifetime } from './base/lifetime';
+import { FeedStore } from './feed';
+import { LinksStore } from './links';
+import { LocationStore } from './location';
+import { MyTablesStore } from './my-tables';
+import { createServices } from './services';
+import { TablesStore } from './tables/tables';
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** No store has a reset of its own: when a session ends, all are dropped and made anew. */
+export function createStores(cache: Cache, lifetime: Lifetime) {
+  const services = createServices(cache, lifetime);
+  const location = new LocationStore(services);
+  const tables = new TablesStore(services);
+  return {
+    ...services,
+    location,
+    tables,
+    feed: new FeedStore(services, location, tables),
+    links: new LinksStore(services),
+    myTables: new MyTablesStore(services, tables),
+  };
+}

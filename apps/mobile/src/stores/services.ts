@@ -1,0 +1,38 @@
+import { createApi, type Api } from './api';
+import type { Cache } from './base/cache';
+import type { Lifetime } from './base/lifetime';
+import { ConfigStore } from './config';
+import { ConnectivityStore } from './connectivity';
+import { RealtimeStore } from './realtime';
+import { Identity } from './session/identity';
+import { SessionStore } from './session/session';
+import { VerificationGate } from './session/verification';
+
+const COMMITMENTS: (keyof Api)[] = ['askForSeat', 'joinWaitlist', 'hostTable'];
+
+/** What every feature's store stands on. */
+export type Services = ReturnType<typeof createServices>;
+
+export function createServices(cache: Cache, lifetime: Lifetime) {
+  const connectivity = new ConnectivityStore(lifetime);
+  const api: Api = createApi({
+    getToken: (refresh) => identity.token(refresh),
+    verifyEmail: () => verification.pass(),
+    onOutcome: (name, error) => {
+      connectivity.noteAnswer(error?.code !== 'network');
+      if (error?.code === 'suspended') session.cutOff();
+      if (!error && COMMITMENTS.includes(name)) void session.pushWanted.emit();
+    },
+  });
+  const config = new ConfigStore(api, cache);
+  const identity = new Identity(config, lifetime);
+  const verification = new VerificationGate(identity);
+  const session = new SessionStore(api, identity, cache);
+  const realtime = new RealtimeStore({ api, config, connectivity, lifetime, session });
+
+  connectivity.resumed.on(() => (session.account ? session.refresh() : config.refresh()));
+  void config.refresh();
+  void session.refresh();
+
+  return { api, cache, config, connectivity, identity, lifetime, realtime, session, verification };
+}

@@ -1,0 +1,146 @@
+import type { ApiError } from '@sdt/client';
+import type { Config } from '@sdt/core';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  connectAuthEmulator,
+  createUserWithEmailAndPassword,
+  initializeAuth,
+  OAuthProvider,
+  onIdTokenChanged,
+  revokeAccessToken,
+  sendEmailVerification,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signInWithEmailAndPassword,
+  type Auth,
+} from 'firebase/auth';
+import { reaction } from 'mobx';
+import { ResultAsync } from 'neverthrow';
+import { locale } from '../../i18n';
+import { askApple } from '../../platform/apple';
+import { authPersistence } from '../../platform/auth-persistence';
+import { secrets } from '../../platform/secrets';
+import { serverUrl } from '../../platform/server-url';
+import type { Lifetime } from '../base/lifetime';
+import { Signal } from '../base/signal';
+import type { ConfigStore } from '../config';
+import { authCodeOf, NO_ANSWER, toAuthError } from './auth-errors';
+
+const LAST_TOKEN = 'last-id-token';
+const APPLE = 'apple.com';
+const REJECTED_REFRESH = ['auth/invalid-refresh-token', 'auth/invalid-user-token'];
+
+export interface Account {
+  uid: string;
+  email: string | null;
+}
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+type Attempt<Value = unknown> = ResultAsync<Value, ApiError>;
+
+/** All that the app asks of Firebase Authentication, real or embedded. */
+export class Identity {
+  readonly changed = new Signal<Account | null>();
+  private auth: Auth | null = null;
+  private restored = false;
+  private disconnect = () => {};
+
+  constructor(
+    private config: ConfigStore,
+    lifetime: Lifetime,
+  ) {
+    const settings = () => JSON.stringify(config.current?.firebase);
+    const connect = () => config.current && this.connect(config.current.firebase);
+    lifetime.own(reaction(settings, connect, { fireImmediately: true }), () => this.disconnect());
+  }
+
+  async token(refresh: boolean): Promise<string | null> {
+    // Firebase restores a session with a request of its own, which Home need not wait for.
+    const last = this.restored || refresh ? null : await secrets.getItem(LAST_TOKEN);
+    if (last) return last;
+    const auth = await this.ready();
+    try {
+      return (await auth.currentUser?.getIdToken(refresh)) ?? null;
+    } catch (cause) {
+      // The SDK itself signs out on the other rejections. A mere failure keeps the session.
+      if (REJECTED_REFRESH.includes(authCodeOf(cause))) await auth.signOut();
+      throw cause;
+    }
+  }
+
+  signIn = ({ email, password }: Credentials): Attempt =>
+    this.attempt((auth) => signInWithEmailAndPassword(auth, email, password));
+
+  signUp = ({ email, password }: Credentials): Attempt =>
+    this.attempt((auth) => createUserWithEmailAndPassword(auth, email, password));
+
+  signInWithApple = (): Attempt =>
+    this.attempt(async (auth) => {
+      const proof = await askApple();
+      if (proof) await signInWithCredential(auth, new OAuthProvider(APPLE).credential(proof));
+    });
+
+  sendPasswordReset = (email: string): Attempt =>
+    this.attempt((auth) => sendPasswordResetEmail(auth, email));
+
+  sendVerification = (): Attempt =>
+    this.attempt(async ({ currentUser }) => currentUser && sendEmailVerification(currentUser));
+
+  /** Also renews the token, since that is where the server reads it. */
+  checkVerified = (): Attempt<boolean> =>
+    this.attempt(async ({ currentUser }) => {
+      await currentUser?.reload();
+      if (currentUser?.emailVerified) await currentUser.getIdToken(true);
+      return currentUser?.emailVerified ?? false;
+    });
+
+  /** Apple requires this before an account is deleted. False if the member backs out. */
+  revokeApple = (): Attempt<boolean> =>
+    this.attempt(async (auth) => {
+      const providers = auth.currentUser?.providerData ?? [];
+      if (!providers.some(({ providerId }) => providerId === APPLE)) return true;
+      const proof = await askApple();
+      if (proof) await revokeAccessToken(auth, proof.authorizationCode);
+      return proof !== null;
+    });
+
+  signOut = (): Attempt => this.attempt((auth) => auth.signOut());
+
+  private attempt<Value>(run: (auth: Auth) => Promise<Value>): Attempt<Value> {
+    return ResultAsync.fromPromise(this.ready().then(run), toAuthError);
+  }
+
+  private async ready(): Promise<Auth> {
+    if (!this.auth) await this.config.refresh();
+    if (!this.auth) throw Object.assign(new Error('No settings yet'), { code: NO_ANSWER });
+    await this.auth.authStateReady();
+    return this.auth;
+  }
+
+  private connect({ embedded, ...options }: Config['firebase']): void {
+    this.disconnect();
+    const app = initializeApp(options);
+    const auth = initializeAuth(app, { persistence: authPersistence });
+    if (embedded) connectAuthEmulator(auth, serverUrl(), { disableWarnings: true });
+    auth.languageCode = locale;
+
+    const stop = onIdTokenChanged(auth, (user) => {
+      this.restored = true;
+      void this.changed.emit(user && { uid: user.uid, email: user.email });
+      const saving = user
+        ? user.getIdToken().then((token) => secrets.setItem(LAST_TOKEN, token))
+        : secrets.removeItem(LAST_TOKEN);
+      // Without it the next launch only waits for Firebase.
+      saving.catch(() => {});
+    });
+    this.auth = auth;
+    this.disconnect = () => {
+      stop();
+      void deleteApp(app);
+    };
+  }
+}

@@ -1,0 +1,102 @@
+import type { ApiError } from '@sdt/client';
+import { SECOND, type Me, type ProfileFields } from '@sdt/core';
+import { makeAutoObservable, observableRef, observableStruct, runInAction } from 'mobx';
+import { okAsync, type ResultAsync } from 'neverthrow';
+import { locale } from '../../i18n';
+import type { Api } from '../api';
+import type { Cache } from '../base/cache';
+import { merged } from '../base/merged';
+import { Signal } from '../base/signal';
+import type { Account, Identity } from './identity';
+
+const FAREWELL_LIMIT = 3 * SECOND;
+
+export type Phase = 'signedOut' | 'starting' | 'needsProfile' | 'member' | 'suspended';
+
+interface Saved {
+  account: Account | null;
+  me: Me | null;
+  phase: Phase;
+}
+
+/** Who is signed in, and how far the server lets them in. */
+export class SessionStore {
+  account: Account | null = null;
+  me: Me | null = null;
+  phase: Phase = 'signedOut';
+  error: ApiError | null = null;
+
+  /** The member has joined, hosted or said yes to alerts: the moment to ask for push permission. */
+  readonly pushWanted = new Signal();
+  /** Listeners are awaited, briefly, while the token still works. */
+  readonly signingOut = new Signal();
+  /** The account is gone from this device, and everything known about it must go too. */
+  readonly ended = new Signal();
+
+  constructor(
+    private api: Api,
+    private identity: Identity,
+    cache: Cache,
+  ) {
+    Object.assign(this, cache.read<Saved>('session'));
+    makeAutoObservable(
+      this,
+      { account: observableStruct, me: observableStruct, error: observableRef, refresh: false },
+      { autoBind: true },
+    );
+    cache.keep('session', (): Saved => ({ account: this.account, me: this.me, phase: this.phase }));
+    identity.changed.on(this.setAccount);
+  }
+
+  refresh = merged(async () => {
+    if (!this.account) return;
+    const before = this.me;
+    const result = await this.api.getMe();
+    // A save that finished meanwhile is newer than this answer.
+    if (this.me !== before) return;
+    runInAction(() => {
+      this.error = result.isErr() ? result.error : null;
+      if (result.isOk()) this.setMe(result.value);
+      else if (result.error.code === 'profile_missing') this.phase = 'needsProfile';
+    });
+    if (result.isOk() && result.value.locale !== locale) await this.update({ locale });
+  });
+
+  setMe(me: Me): void {
+    this.me = me;
+    this.phase = 'member';
+  }
+
+  cutOff(): void {
+    this.phase = 'suspended';
+  }
+
+  update(changes: Partial<ProfileFields>): ResultAsync<Me, ApiError> {
+    return this.api
+      .updateMe({ body: changes })
+      .andTee(this.setMe)
+      .andTee(() => changes.notifyPrefs?.newInCity && this.pushWanted.emit());
+  }
+
+  async signOut(): Promise<void> {
+    let timer;
+    const tooLong = new Promise((resolve) => (timer = setTimeout(resolve, FAREWELL_LIMIT)));
+    await Promise.race([this.signingOut.emit(), tooLong]);
+    clearTimeout(timer);
+    await this.identity.signOut();
+  }
+
+  deleteAccount(): ResultAsync<unknown, ApiError> {
+    return this.identity
+      .revokeApple()
+      .andThen((go) => (go ? this.api.deleteMe().andThen(this.identity.signOut) : okAsync()));
+  }
+
+  private setAccount(account: Account | null): void {
+    if (account?.uid === this.account?.uid) return;
+    if (this.account) return void this.ended.emit();
+    this.account = account;
+    this.phase = 'starting';
+    void this.refresh();
+  }
+}

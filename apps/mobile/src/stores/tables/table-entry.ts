@@ -1,0 +1,112 @@
+import type { ApiError } from '@sdt/client';
+import { tableCard, type Events, type Table, type TableCard } from '@sdt/core';
+import { action, makeObservable, observable, observableRef, observableStruct } from 'mobx';
+import type { ResultAsync } from 'neverthrow';
+import type { Api } from '../api';
+import { merged } from '../base/merged';
+import type { Signal } from '../base/signal';
+
+let ticks = 0;
+
+/** Taken when a request leaves, so that a slow answer cannot overwrite a newer one. */
+export const tick = (): number => ++ticks;
+
+export interface TableSnapshot {
+  card: TableCard;
+  detail: Table | null;
+}
+
+/** All that is known of one table. Every list and screen shares this object. */
+export class TableEntry {
+  /** Enough for a card, and for the top of the detail screen. */
+  card: TableCard | null = null;
+  detail: Table | null = null;
+  /** Why the last `load` failed. */
+  error: ApiError | null = null;
+  /** It does not exist for this member, whatever the reason. */
+  gone = false;
+  private cardAsOf = 0;
+  private detailAsOf = 0;
+
+  constructor(
+    readonly id: string,
+    private api: Api,
+    private changed: Signal<string>,
+  ) {
+    makeObservable<this, 'fail'>(this, {
+      card: observableStruct,
+      detail: observableStruct,
+      error: observableRef,
+      gone: observable,
+      put: action,
+      putCard: action,
+      putSeats: action,
+      restore: action,
+      forget: action,
+      fail: action,
+    });
+  }
+
+  load = merged(async () => {
+    const asOf = tick();
+    await this.api.getTable({ params: { id: this.id } }).match(
+      (table) => this.put(table, asOf),
+      (error) => this.fail(error),
+    );
+  });
+
+  /** Does something at this table and shows the outcome. A refusal means that our copy is stale. */
+  act(
+    request: (api: Api, params: { id: string }) => ResultAsync<Table, ApiError>,
+  ): ResultAsync<Table, ApiError> {
+    return request(this.api, { id: this.id })
+      .andTee((table) => this.put(table))
+      .andTee(() => this.changed.emit(this.id))
+      .orTee((error) => error.code === 'network' || this.load());
+  }
+
+  put(table: Table, asOf = tick()): void {
+    if (asOf < this.detailAsOf) return;
+    this.detailAsOf = asOf;
+    this.detail = table;
+    this.error = null;
+    this.putCard({ ...cardOf(table), distanceKm: this.card?.distanceKm ?? null }, asOf);
+  }
+
+  putCard(card: TableCard, asOf: number): void {
+    if (asOf < this.cardAsOf) {
+      // Only Home's list knows the distance, so even its late answer has that to give.
+      this.card &&= { ...this.card, distanceKm: card.distanceKm };
+      return;
+    }
+    this.cardAsOf = asOf;
+    this.card = card;
+    this.gone = false;
+  }
+
+  putSeats(seats: Events['seats.changed']): void {
+    this.cardAsOf = this.detailAsOf = tick();
+    this.card &&= { ...this.card, ...seats };
+    this.detail &&= { ...this.detail, ...seats };
+  }
+
+  restore({ card, detail }: TableSnapshot): void {
+    this.card ??= card;
+    this.detail ??= detail;
+  }
+
+  forget(asOf = tick()): void {
+    if (asOf < this.cardAsOf) return;
+    this.cardAsOf = this.detailAsOf = asOf;
+    this.card = this.detail = null;
+    this.gone = true;
+  }
+
+  private fail(error: ApiError): void {
+    this.error = error;
+    if (error.code === 'not_found' || error.code === 'invalid') this.forget();
+  }
+}
+
+/** Drops what a card does not show, so that fetching the detail does not redraw it. */
+const cardOf = (table: Table): TableCard => tableCard.parse(table);

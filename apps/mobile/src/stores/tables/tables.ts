@@ -1,0 +1,85 @@
+import type { ApiError } from '@sdt/client';
+import { limits, seatsChannel, type NewTable, type Table } from '@sdt/core';
+import { runInAction } from 'mobx';
+import type { ResultAsync } from 'neverthrow';
+import { merged } from '../base/merged';
+import { Signal } from '../base/signal';
+import type { Services } from '../services';
+import { TableEntry, tick } from './table-entry';
+
+/** One object for each table, so that a change shows everywhere and redraws only that table. */
+export class TablesStore {
+  /** The member did something at the table with this id. */
+  readonly changed = new Signal<string>();
+  private entries = new Map<string, TableEntry>();
+  private wanted = new Set<string>();
+
+  constructor(private services: Services) {
+    services.realtime.inboxChanged.on(({ tableId }) => {
+      if (tableId && this.entries.has(tableId)) this.prefetch([tableId]);
+    });
+  }
+
+  entry(id: string): TableEntry {
+    const entry = this.entries.get(id) ?? new TableEntry(id, this.services.api, this.changed);
+    this.entries.set(id, entry);
+    return entry;
+  }
+
+  host(body: NewTable): ResultAsync<Table, ApiError> {
+    return this.services.api.hostTable({ body }).andTee((table) => this.put(table));
+  }
+
+  /** Takes a table that the member has just made or changed by some other route. */
+  put(table: Table): void {
+    this.entry(table.id).put(table);
+    void this.changed.emit(table.id);
+  }
+
+  /** Keeps a table's seats live until the returned function is called. */
+  watch(id: string): () => void {
+    const refetch = () => this.prefetch([id]);
+    const handlers = {
+      'seats.changed': (seats: Parameters<TableEntry['putSeats']>[0]) => {
+        this.entry(id).putSeats(seats);
+        // The event has the counts, but not the guests or the viewer's button.
+        refetch();
+      },
+    };
+    return this.services.realtime.watch(seatsChannel(id), handlers, refetch);
+  }
+
+  /** Fetches details in batches, so that they open at once, and offline. */
+  prefetch(ids: string[]): void {
+    for (const id of ids) this.wanted.add(id);
+    void this.fetchWanted();
+  }
+
+  /** After a block, asks again about every table that the two might share. */
+  recheckAround(personId: string): void {
+    const around = [...this.entries.values()].filter(
+      ({ card, detail }) =>
+        card?.host?.id === personId || detail?.guests.some((guest) => guest.id === personId),
+    );
+    this.prefetch(around.map((entry) => entry.id));
+  }
+
+  private fetchWanted = merged(async () => {
+    const ids = [...this.wanted].slice(0, limits.page.max);
+    if (ids.length === 0) return;
+    for (const id of ids) this.wanted.delete(id);
+    if (this.wanted.size > 0) void this.fetchWanted();
+
+    const asOf = tick();
+    const result = await this.services.api.prefetchTables({ query: { ids } });
+    if (result.isErr()) return;
+    const found = new Map(result.value.items.map((table) => [table.id, table]));
+    runInAction(() => {
+      for (const id of ids) {
+        const table = found.get(id);
+        if (table) this.entry(id).put(table, asOf);
+        else this.entry(id).forget(asOf);
+      }
+    });
+  });
+}
