@@ -1,6 +1,6 @@
 import type { ApiError } from '@sdt/client';
 import { check, explainFields } from '@sdt/core';
-import { revalidateLogic, useForm, useStore, type Updater } from '@tanstack/react-form';
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import type { Result } from 'neverthrow';
 import { useState } from 'react';
 import type * as z from 'zod';
@@ -48,7 +48,7 @@ export function useSchemaForm<Values extends object, Output>(options: Options<Va
 
   function set<Name extends keyof Values & string>(name: Name, value: Values[Name]): void {
     setRefusal((last) => last && without(last, name));
-    form.setFieldValue(name, value as Updater<never>);
+    form.setFieldValue(name, value as never);
   }
 
   const refusedWhole = refusal && Object.keys(refusal.fields).length === 0;

@@ -3,8 +3,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Fills in the Host form. All of it is text, since it also travels in a URL. */
 export interface HostPrefill {
-  /** A table to host again. */
-  again?: string;
   /** A group that is forming from wishes. */
   group?: string;
   title?: string;
@@ -23,6 +21,8 @@ export type MemberParams = {
   Table: { id: string };
   Manage: { id: string };
   EditTable: { id: string };
+  HostAgain: { id: string };
+  HandOver: { id: string };
   Attendance: { id: string };
   Rate: { id: string };
   Chat: { id: string };
@@ -51,6 +51,8 @@ export const paths = {
   Table: { path: 'tables/:id', alias: ['t/:id'] },
   Manage: 'tables/:id/manage',
   EditTable: 'tables/:id/edit',
+  HostAgain: 'tables/:id/again',
+  HandOver: 'tables/:id/hand-over',
   Attendance: 'tables/:id/attendance',
   Rate: 'tables/:id/rate',
   Chat: 'tables/:id/chat',

@@ -40,5 +40,5 @@ export function createApi({ getToken, onOutcome, verifyEmail }: Hooks): Api {
   };
 
   const names = Object.keys(endpoints) as (keyof Api)[];
-  return Object.fromEntries(names.map((name) => [name, watched(name)])) as Api;
+  return Object.fromEntries(names.map((name) => [name, watched(name)])) as unknown as Api;
 }

@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Social Dining Table',
+  pageTitle: '{{title}} · Social Dining Table',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -1,0 +1,134 @@
+import type { ExpoConfig } from 'expo/config';
+
+const { API_URL, APP_ID = 'app.socialdiningtable', EAS_PROJECT_ID, PORT = '3000' } = process.env;
+const { EAS_BUILD_PROFILE = 'development', GOOGLE_SERVICES_JSON } = process.env;
+
+if (EAS_BUILD_PROFILE !== 'development' && !API_URL?.startsWith('https://')) {
+  throw new Error('Set API_URL to the server’s https:// address before building a release.');
+}
+
+/** Links to the server's own host open the app. */
+const linkHost = API_URL?.startsWith('https://') ? new URL(API_URL).hostname : undefined;
+
+const PAPER = '#FBF6EE';
+const NIGHT = '#1A1512';
+const TERRACOTTA = '#B5472A';
+
+const collected = (type: string) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+});
+
+const accessed = (category: string, ...reasons: string[]) => ({
+  NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+  NSPrivacyAccessedAPITypeReasons: reasons,
+});
+
+export default {
+  name: 'Social Dining Table',
+  slug: 'social-dining-table',
+  version: '0.1.0',
+  scheme: 'socialdiningtable',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    usesAppleSignIn: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [
+        'Name',
+        'EmailAddress',
+        'UserID',
+        'DeviceID',
+        'CoarseLocation',
+        'PhotosorVideos',
+        'EmailsOrTextMessages',
+        'OtherUserContent',
+        'OtherDataTypes',
+      ].map(collected),
+      NSPrivacyAccessedAPITypes: [
+        accessed('UserDefaults', 'CA92.1'),
+        accessed('FileTimestamp', 'C617.1'),
+        accessed('DiskSpace', 'E174.1'),
+        accessed('SystemBootTime', '35F9.1'),
+      ],
+    },
+  },
+  android: {
+    package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    // The cache holds addresses and chats, which do not belong in a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PAPER },
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: ['/t/', '/tables/'].map((pathPrefix) => ({
+              scheme: 'https',
+              host: linkHost,
+              pathPrefix,
+            })),
+          },
+        ]
+      : undefined,
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-apple-authentication',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location finds your city and the tables near you. Other members never see it.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a profile photo, so that your table can recognise you.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: TERRACOTTA,
+        mode: EAS_BUILD_PROFILE === 'development' ? 'development' : 'production',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: PAPER,
+        dark: { backgroundColor: NIGHT },
+      },
+    ],
+  ],
+  extra: {
+    apiUrl: API_URL?.replace(/\/+$/, ''),
+    devApiPort: PORT,
+    eas: { projectId: EAS_PROJECT_ID },
+  },
+} satisfies ExpoConfig;
