@@ -12,8 +12,8 @@ const icons: Record<string, LogoOptions & { side: number }> = {
   'adaptive-icon': { side: 1024, ...onAccent, fill: 0.5 },
   // Android uses only its outline.
   'notification-icon': { side: 96, color: '#FFFFFF', fill: 0.92 },
-  splash: { side: 512, color: light.accent, fill: 0.9 },
-  'splash-dark': { side: 512, color: dark.accent, fill: 0.9 },
+  'splash-icon': { side: 512, color: light.accent, fill: 0.9 },
+  'splash-icon-dark': { side: 512, color: dark.accent, fill: 0.9 },
   favicon: { side: 96, ...onAccent, ground: light.accent, cornerRadius: 22, fill: 0.82 },
 };
 
