@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from './time';
+import { after, before, DAY, HOUR, MINUTE } from './time';
 
 export const tableStatuses = ['open', 'full', 'started', 'completed', 'cancelled'] as const;
 export type TableStatus = (typeof tableStatuses)[number];
@@ -13,16 +13,15 @@ const CHAT_WINDOW = 24 * HOUR;
 const RATING_WINDOW = 7 * DAY;
 export const REPORT_WINDOW = 30 * DAY;
 
-/** Instants are milliseconds since the epoch. */
 export interface Schedule {
-  startAt: number;
-  endAt: number;
-  cancelledAt: number | null;
+  startAt: Date;
+  endAt: Date;
+  cancelledAt: Date | null;
 }
 
 export function tableStatus(
   table: Schedule & { seats: number; seatsTaken: number },
-  now: number,
+  now: Date,
 ): TableStatus {
   if (table.cancelledAt !== null) return 'cancelled';
   if (now >= table.endAt) return 'completed';
@@ -33,24 +32,24 @@ export function tableStatus(
 const isOn = (table: Schedule) => table.cancelledAt === null;
 
 /** Only an upcoming table can be joined, left, edited or cancelled. */
-export const isUpcoming = (table: Schedule, now: number): boolean =>
+export const isUpcoming = (table: Schedule, now: Date): boolean =>
   isOn(table) && now < table.startAt;
 
-export const hasStarted = (table: Schedule, now: number): boolean =>
+export const hasStarted = (table: Schedule, now: Date): boolean =>
   isOn(table) && now >= table.startAt;
 
 /** Exactly three hours before is not late. */
-export const isLastMinute = (table: Schedule, now: number): boolean =>
-  table.startAt - now < LATE_LEAVE_WINDOW;
+export const isLastMinute = (table: Schedule, now: Date): boolean =>
+  now > before(table.startAt, LATE_LEAVE_WINDOW);
 
-export const isChatOpen = (table: Schedule, now: number): boolean =>
-  now < (table.cancelledAt ?? table.endAt) + CHAT_WINDOW;
+export const isChatOpen = (table: Schedule, now: Date): boolean =>
+  now < after(table.cancelledAt ?? table.endAt, CHAT_WINDOW);
 
-export const isArrivalOpen = (table: Schedule, now: number): boolean =>
-  isOn(table) && now >= table.startAt - ARRIVAL_WINDOW && now < table.endAt;
+export const isArrivalOpen = (table: Schedule, now: Date): boolean =>
+  isOn(table) && now >= before(table.startAt, ARRIVAL_WINDOW) && now < table.endAt;
 
-export const isAttendanceOpen = (table: Schedule, now: number): boolean =>
-  hasStarted(table, now) && now < table.endAt + ATTENDANCE_WINDOW;
+export const isAttendanceOpen = (table: Schedule, now: Date): boolean =>
+  hasStarted(table, now) && now < after(table.endAt, ATTENDANCE_WINDOW);
 
-export const isRatingOpen = (table: Schedule, now: number): boolean =>
-  isOn(table) && now >= table.endAt && now <= table.endAt + RATING_WINDOW;
+export const isRatingOpen = (table: Schedule, now: Date): boolean =>
+  isOn(table) && now >= table.endAt && now <= after(table.endAt, RATING_WINDOW);

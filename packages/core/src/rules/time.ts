@@ -3,6 +3,9 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+export const after = (instant: Date, ms: number): Date => new Date(instant.getTime() + ms);
+export const before = (instant: Date, ms: number): Date => after(instant, -ms);
+
 /** A night out belongs to the evening before until this hour. */
 export const DAY_ENDS_AT_HOUR = 4;
 

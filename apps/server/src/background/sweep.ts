@@ -1,0 +1,10 @@
+import type { Context } from '../context';
+
+/** Timed work: an idempotent pass over rows that are due, safe on any number of replicas. */
+export interface Sweep {
+  name: string;
+  /** Does one batch, and says whether it found anything. If so it runs again at once. */
+  run(ctx: Context): Promise<boolean>;
+  /** For housekeeping that need not look every second. */
+  everyMs?: number;
+}

@@ -1,0 +1,15 @@
+import type { Foundation } from './foundation';
+import { openIdentity } from './services/identity';
+import { openRealtime } from './services/realtime';
+
+/** Opens each service, with its provider if one is set and in its embedded form otherwise. */
+export async function openContext(foundation: Foundation) {
+  return {
+    ...foundation,
+    identity: await openIdentity(foundation),
+    realtime: await openRealtime(foundation),
+  };
+}
+
+/** Everything that a use case may reach, passed explicitly. */
+export type Context = Awaited<ReturnType<typeof openContext>>;

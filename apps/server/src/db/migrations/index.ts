@@ -1,0 +1,14 @@
+import plumbing from './001-plumbing';
+import people from './002-people';
+import tables from './003-tables';
+import afterTheMeal from './004-after-the-meal';
+import notifications from './005-notifications';
+
+/** Plain SQL that imports no application code. Once released, a migration never changes. */
+export const migrations: Record<string, string> = {
+  '001-plumbing': plumbing,
+  '002-people': people,
+  '003-tables': tables,
+  '004-after-the-meal': afterTheMeal,
+  '005-notifications': notifications,
+};

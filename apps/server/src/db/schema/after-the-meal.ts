@@ -1,0 +1,54 @@
+import type { ReportReason } from '@sdt/core';
+import type { Generated, Selectable } from 'kysely';
+import type { Json } from './plumbing';
+
+export type MarkKind = 'noShow' | 'lateLeave';
+
+/** A member's report, a flag or note from a rating, or the dispute of a no-show. */
+export type ReportKind = 'report' | 'unsafeFlag' | 'hostAbsentFlag' | 'ratingNote' | 'dispute';
+
+export interface Evidence {
+  profile?: { displayName: string; bio: string; homeBase: string };
+  table?: { title: string; description: string; startLocal: string; womenOnly: boolean };
+  message?: { body: string; sentAt: string };
+}
+
+export interface AfterTheMealSchema {
+  ratings: {
+    tableId: string;
+    raterId: string;
+    hostId: string;
+    hostScore: number;
+    noShowIds: string[];
+    unsafeIds: string[];
+    note: string;
+    /** False while a rater who was already marked absent still is. */
+    counts: boolean;
+    createdAt: Date;
+  };
+  marks: {
+    memberId: string;
+    tableId: string;
+    kind: MarkKind;
+    createdAt: Date;
+    /** By staff. A cleared mark never comes back. */
+    clearedAt: Date | null;
+  };
+  reports: {
+    id: Generated<string>;
+    kind: ReportKind;
+    reason: ReportReason;
+    reporterId: string;
+    targetId: string;
+    tableId: string | null;
+    messageId: string | null;
+    note: string;
+    evidence: Json<Evidence>;
+    photoId: string | null;
+    putsInReview: boolean;
+    createdAt: Date;
+    resolvedAt: Date | null;
+  };
+}
+
+export type RatingRow = Selectable<AfterTheMealSchema['ratings']>;

@@ -1,0 +1,14 @@
+import type { Kysely } from 'kysely';
+import type { AfterTheMealSchema } from './after-the-meal';
+import type { NotificationsSchema } from './notifications';
+import type { PeopleSchema } from './people';
+import type { PlumbingSchema } from './plumbing';
+import type { TablesSchema } from './tables';
+
+export type Schema = PlumbingSchema &
+  PeopleSchema &
+  TablesSchema &
+  AfterTheMealSchema &
+  NotificationsSchema;
+
+export type Db = Kysely<Schema>;

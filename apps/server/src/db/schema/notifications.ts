@@ -1,0 +1,28 @@
+import type { DevicePlatform, MessageValues, NotificationType } from '@sdt/core';
+import type { Generated } from 'kysely';
+import type { Json } from './plumbing';
+
+export interface NotificationsSchema {
+  notifications: {
+    id: Generated<string>;
+    seq: Generated<number>;
+    memberId: string;
+    type: NotificationType;
+    /** Which wording; one type can have several. */
+    notice: string;
+    tableId: string | null;
+    subjectId: string | null;
+    /** Who caused it. Their name is looked up late, so that blocks and deletion apply. */
+    actorId: string | null;
+    facts: Json<MessageValues>;
+    /** A member gets at most one notification with this key. */
+    onceKey: string | null;
+    createdAt: Date;
+    readAt: Date | null;
+    pushDueAt: Date | null;
+    pushExpiresAt: Date;
+    pushAttempts: Generated<number>;
+    pushedTo: Generated<string[]>;
+  };
+  devices: { token: string; memberId: string; platform: DevicePlatform; registeredAt: Date };
+}

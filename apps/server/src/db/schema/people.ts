@@ -1,0 +1,44 @@
+import type { Gender, Locale } from '@sdt/core';
+import type { Generated, Selectable } from 'kysely';
+
+export interface PeopleSchema {
+  members: {
+    id: string;
+    displayName: string;
+    gender: Gender;
+    bio: Generated<string>;
+    languages: Generated<string[]>;
+    homeBase: Generated<string>;
+    photoId: string | null;
+    locale: Generated<Locale>;
+    /** As on the member's latest token. */
+    email: string | null;
+    emailVerified: Generated<boolean>;
+    /** Keyed. It links a new account to a deleted one that was suspended or reported. */
+    emailHash: string | null;
+    currentCityId: string | null;
+    notifyJoinRequests: Generated<boolean>;
+    notifyHostUpdates: Generated<boolean>;
+    notifyNewInCity: Generated<boolean>;
+    /** When women-only tables open to her. Null for everyone else. */
+    womenOnlyFrom: Date | null;
+    inReview: Generated<boolean>;
+    isStaff: Generated<boolean>;
+    xp: Generated<number>;
+    tablesAttended: Generated<number>;
+    tablesHosted: Generated<number>;
+    ratingsCount: Generated<number>;
+    ratingsSum: Generated<number>;
+    noShowCount: Generated<number>;
+    lateLeaveCount: Generated<number>;
+    freeLeaveUsedAt: Date | null;
+    createdAt: Date;
+    suspendedAt: Date | null;
+    deletedAt: Date | null;
+    /** When the last traces of a deleted member go. */
+    forgetAt: Date | null;
+  };
+  blocks: { blockerId: string; blockedId: string; blockedName: string; createdAt: Date };
+}
+
+export type MemberRow = Selectable<PeopleSchema['members']>;

@@ -1,0 +1,121 @@
+import type {
+  ApprovalMode,
+  Arrival,
+  BillSplit,
+  DietaryTag,
+  Message,
+  PriceBand,
+  SeatStatus,
+} from '@sdt/core';
+import type { Generated, Selectable } from 'kysely';
+
+export type Milestone = 'dayBefore' | 'hoursBefore' | 'lastMinute' | 'start' | 'end' | 'close';
+
+export interface TablesSchema {
+  venues: {
+    id: string;
+    sourceId: string;
+    name: string;
+    address: string;
+    searchText: string;
+    lat: number;
+    lon: number;
+    cell: number;
+    cityId: string | null;
+    timeZone: string;
+    approximate: Generated<boolean>;
+    addedBy: string | null;
+    /** Tables open to all that used it. Women-only tables never count. */
+    publicUses: Generated<number>;
+    createdAt: Date;
+  };
+  themes: { id: string; name: string; coverId: string | null };
+  tables: {
+    id: string;
+    hostId: string;
+    venueId: string;
+    cityId: string | null;
+    title: string;
+    description: string;
+    themeId: string | null;
+    isOriginal: boolean;
+    womenOnly: boolean;
+    hideVenue: boolean;
+    startAt: Date;
+    endAt: Date;
+    startLocal: string;
+    timeZone: string;
+    durationMin: number;
+    seats: number;
+    seatsTaken: Generated<number>;
+    /** Free seats that are kept for people from the waitlist. */
+    seatsReserved: Generated<number>;
+    approvalMode: ApprovalMode;
+    priceBand: PriceBand | null;
+    billSplit: BillSplit | null;
+    language: string | null;
+    dietary: DietaryTag[];
+    meetingNote: string;
+    /** Where search finds it: the venue, or a grid point near it if the table is women-only. */
+    lat: number;
+    lon: number;
+    cell: number;
+    /** The id of the first table, shared by all its weekly repeats. */
+    seriesId: string;
+    /** True only on the latest table of a series. */
+    repeatWeekly: boolean;
+    inviteBack: boolean;
+    /** Rises with every edit: the calendar file's SEQUENCE. */
+    revision: Generated<number>;
+    /** Rises whenever someone loses the chat, which moves it to a new channel. */
+    chatEpoch: Generated<number>;
+    lastMessageSeq: Generated<number>;
+    editNotifiedAt: Date | null;
+    nextMilestone: Milestone | null;
+    milestoneAt: Date | null;
+    createdAt: Date;
+    cancelledAt: Date | null;
+  };
+  seats: {
+    tableId: string;
+    memberId: string;
+    status: SeatStatus;
+    held: string | null;
+    /** Order in the queue of requests, or in the waitlist. */
+    position: number;
+    requestedAt: Date | null;
+    confirmedAt: Date | null;
+    /** When a seat that had been confirmed was lost. */
+    endedAt: Date | null;
+    fromWaitlist: Generated<boolean>;
+    promotionUnseen: Generated<boolean>;
+    offerExpiresAt: Date | null;
+    /** The time, venue or host changed since confirmation, which makes leaving free. */
+    plansChanged: Generated<boolean>;
+    reconfirmed: Generated<boolean>;
+    handOverOffered: Generated<boolean>;
+    arrival: Arrival | null;
+    hostMark: 'attended' | 'noShow' | null;
+    /** What a completed table counts as on the member's profile. */
+    credit: 'attended' | 'hosted' | null;
+    xp: Generated<number>;
+    chatReadSeq: Generated<number>;
+    chatMuted: Generated<boolean>;
+    planToken: string | null;
+    homeSafeAt: Date | null;
+  };
+  messages: {
+    id: string;
+    tableId: string;
+    seq: number;
+    senderId: string;
+    kind: Message['kind'];
+    body: string;
+    sentAt: Date;
+  };
+}
+
+export type VenueRow = Selectable<TablesSchema['venues']>;
+export type TableRow = Selectable<TablesSchema['tables']>;
+export type SeatRow = Selectable<TablesSchema['seats']>;
+export type MessageRow = Selectable<TablesSchema['messages']>;

@@ -1,0 +1,24 @@
+import { translatorOf, type Locale, type MessageValues } from '@sdt/core';
+import { formatWallTime } from '../../../geo/format-wall-time';
+import type { Notice } from '../notices';
+import { en } from './en';
+
+const translate = translatorOf({ en });
+
+/** A notification's words, the same in the inbox and in its push. */
+export function wordNotification(
+  row: { notice: string; facts: MessageValues; actorName: string | null },
+  locale: Locale,
+): { title: string; body: string } {
+  const notice = row.notice as Notice;
+  const { startLocal } = row.facts;
+  const values = {
+    ...row.facts,
+    name: row.actorName || translate('someone', locale),
+    when: typeof startLocal === 'string' ? formatWallTime(startLocal, locale) : '',
+  };
+  return {
+    title: translate(`${notice}.title`, locale, values),
+    body: translate(`${notice}.body`, locale, values),
+  };
+}

@@ -1,0 +1,58 @@
+import cors from '@fastify/cors';
+import formBody from '@fastify/formbody';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import type { Feature } from '../feature';
+import { Refusal } from '../refusal';
+import { sendError } from './errors';
+import { openApiDocument } from './openapi';
+import { registerRoutes } from './register-routes';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+export async function buildApp(ctx: Context, features: Feature[]): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    // Fastify's own lines hold the URL, and with it a member's position.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    routerOptions: { maxParamLength: 4096 },
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    const ms = Math.round(reply.elapsedTime);
+    ctx.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
+    done();
+  });
+
+  // Tokens travel in a header and never in a cookie, so any origin may call.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await app.register(formBody);
+  acceptBodies(app);
+
+  const routes = features.flatMap((feature) => feature.routes ?? []);
+  registerRoutes(app, ctx, routes);
+  let openApi: object | undefined;
+  app.get(
+    '/openapi.json',
+    async () => (openApi ??= openApiDocument(routes.map((r) => r.endpoint))),
+  );
+  for (const feature of features) await feature.mount?.(app, ctx);
+  return app;
+}
+
+function acceptBodies(app: FastifyInstance): void {
+  // Many HTTP clients name JSON on every request, also on those with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
+  );
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes),
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  errorStatuses,
+  explain,
+  explainFields,
+  pickLocale,
+  SECOND,
+  type ErrorReply,
+} from '@sdt/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from '../refusal';
+
+const DISK_FULL = '53100';
+/** Lost connections, exhausted resources, shutdowns and a standby that is not yet promoted. */
+const DATABASE_AWAY = /^(08|53|57|25006|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+const CONNECTION_LOST =
+  /Connection terminated|not queryable|timeout exceeded when trying to connect/;
+
+function toRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  const {
+    code = '',
+    statusCode = 500,
+    message = '',
+  } = error as Partial<Error> & {
+    code?: string;
+    statusCode?: number;
+  };
+  if (statusCode === 413) return new Refusal('too_large');
+  if (statusCode === 404) return new Refusal('not_found');
+  if (statusCode < 500) {
+    return new Refusal(
+      'invalid',
+      code.startsWith('FST_ERR_CTP') ? { problem: 'unreadableBody' } : {},
+    );
+  }
+  if (code === DISK_FULL) return new Refusal('unavailable', { problem: 'diskFull' });
+  if (statusCode === 503 || DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
+    return new Refusal('unavailable', { retryAfterMs: SECOND });
+  }
+  return new Refusal('internal');
+}
+
+/** Answers any failure as `{ error }`, in the caller's language. */
+export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, problem, fields, retryAfterMs } = toRefusal(error);
+  const status = errorStatuses[code];
+  if (status >= 500 && !(error instanceof Refusal))
+    request.log.error({ err: error }, 'request failed');
+  if (retryAfterMs !== undefined) reply.header('retry-after', Math.ceil(retryAfterMs / SECOND));
+
+  const locale = pickLocale(request.headers['accept-language']);
+  const body: ErrorReply = {
+    error: {
+      code,
+      message: explain(problem, locale),
+      fields: fields && explainFields(fields, locale),
+    },
+  };
+  void reply.status(status).type('application/json').send(JSON.stringify(body));
+}

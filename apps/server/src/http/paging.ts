@@ -1,0 +1,28 @@
+import type { Page } from '@sdt/core';
+import type * as z from 'zod';
+import { invalid } from '../refusal';
+
+/** Reads the sort key that `toPage` put in a cursor. */
+export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
+  if (!cursor) return undefined;
+  try {
+    return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw invalid('cursor', 'badCursor');
+  }
+}
+
+/** Makes a page from up to `limit + 1` rows: the extra one shows that there are more. */
+export function toPage<Row, Item>(
+  rows: Row[],
+  limit: number,
+  keyOf: (row: Row) => unknown,
+  present: (row: Row) => Item,
+): Page<Item> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => present(row)),
+    nextCursor:
+      last === undefined ? null : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
+  };
+}

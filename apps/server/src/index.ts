@@ -1,0 +1,3 @@
+export type { Clock } from './clock';
+export type { Context } from './context';
+export { startServer, type RunningServer } from './server';

@@ -1,0 +1,33 @@
+import type { Context } from './context';
+import type { Db } from './db/schema';
+import type { RealtimeEvent } from './services/realtime';
+
+/** One transaction. No network call happens inside it. */
+export interface Work {
+  db: Db;
+  now: Date;
+  /** Published after the commit, and never if it fails. */
+  emit(event: RealtimeEvent): void;
+}
+
+/** Thrown by work that finds it took too few locks. It is rolled back and run again. */
+export class StartOver extends Error {}
+
+export async function transact<Result>(
+  ctx: Pick<Context, 'db' | 'clock' | 'realtime'>,
+  run: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  for (;;) {
+    const events: RealtimeEvent[] = [];
+    const emit = (event: RealtimeEvent) => void events.push(event);
+    try {
+      const result = await ctx.db
+        .transaction()
+        .execute((db) => run({ db, now: ctx.clock.now(), emit }));
+      ctx.realtime.publish(events);
+      return result;
+    } catch (error) {
+      if (!(error instanceof StartOver)) throw error;
+    }
+  }
+}

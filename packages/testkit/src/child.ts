@@ -1,0 +1,19 @@
+import { startServer } from '@sdt/server';
+import { TestClock } from './clock';
+
+export interface ChildCommand {
+  id: number;
+  travelTo?: number;
+}
+
+// The process that `spawnServer` starts. Its clock is moved over IPC, never over HTTP.
+const clock = new TestClock();
+if (process.env.TEST_CLOCK) clock.set(process.env.TEST_CLOCK);
+const server = await startServer({ env: process.env, clock });
+
+process.on('message', ({ id, travelTo }: ChildCommand) => {
+  if (travelTo !== undefined) clock.set(travelTo);
+  void server.drain().then(() => process.send?.({ id }));
+});
+process.on('disconnect', () => void server.close().then(() => process.exit()));
+process.send?.({ url: server.url });

@@ -1,0 +1,12 @@
+/** What factories need of a server, whether it runs in this process or in a child. */
+export interface ServerHandle {
+  url: string;
+  now(): Date;
+  /** Moves the server's clock, then does the work that has come due. */
+  travelTo(instant: Date | string | number): Promise<void>;
+  /** Resolves once all the background work that is due has been done. */
+  drain(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export const testEnv = { PORT: '0', RATE_LIMITS: 'off', LOG_LEVEL: 'error' };

@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['packages/*/{src,test}/**/*.test.ts', 'apps/server/{src,test}/**/*.test.ts'],
+    // Races need real PostgreSQL: the embedded database has one connection and hides them.
+    exclude: process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts'],
+    globalSetup: 'packages/testkit/src/template.ts',
+    // The server's modules and gazetteer load once a worker, not once a file.
+    isolate: false,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
