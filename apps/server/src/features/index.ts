@@ -1,5 +1,6 @@
 import type { Feature } from '../feature';
 import { rateLimiting } from '../http/rate-limits';
 import { deployment } from './deployment';
+import { sites } from './sites';
 
-export const features: Feature[] = [deployment, rateLimiting];
+export const features: Feature[] = [deployment, sites, rateLimiting];

@@ -1,0 +1,52 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { builtSites } from '../../built-sites';
+import type { Feature } from '../../feature';
+import { appPolicy, consolePolicy } from './policies';
+
+/** An unknown address under one of these is an error, not a screen of the app. */
+const SERVER_PATH = /^(v\d+|app|apps|emulator|photos|metrics|healthz|__)(\/|$)/;
+/** Metro puts a hash in a file's name. */
+const HASHED_BY_METRO = /[.-][0-9a-f]{32}[.@]/;
+/** Vite puts every hashed file in one folder. */
+const HASHED_BY_VITE = /^assets\//;
+
+interface Site {
+  root: string;
+  hashed: RegExp;
+  policy(): string;
+}
+
+/** Serves a file by its name, and the site's one page for any address that names no file. */
+const serve =
+  ({ root, hashed, policy }: Site) =>
+  (request: FastifyRequest<{ Params: { '*'?: string } }>, reply: FastifyReply) => {
+    const path = request.params['*'] ?? '';
+    if (SERVER_PATH.test(path) || /(^|\/)\.|[\\\0%]|\/\/|^\//.test(path))
+      return reply.callNotFound();
+    return reply
+      .header('content-security-policy', policy())
+      .header('cache-control', hashed.test(path) ? 'max-age=31536000, immutable' : 'no-cache')
+      .header('vary', 'accept-encoding')
+      .sendFile(path.includes('.') ? path : 'index.html', root);
+  };
+
+/** The app's web build at `/` and the staff console at `/console`. */
+export const sites: Feature = {
+  async mount(app, { origins }) {
+    await app.register(fastifyStatic, { serve: false, preCompressed: true, cacheControl: false });
+    const origin = () => new URL(origins.public).origin;
+
+    const staffConsole = serve({
+      root: builtSites.console,
+      hashed: HASHED_BY_VITE,
+      policy: () => consolePolicy(origin()),
+    });
+    app.get('/console', staffConsole);
+    app.get('/console/*', staffConsole);
+    app.get(
+      '/*',
+      serve({ root: builtSites.app, hashed: HASHED_BY_METRO, policy: () => appPolicy(origin()) }),
+    );
+  },
+};
