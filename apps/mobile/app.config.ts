@@ -10,9 +10,9 @@ if (EAS_BUILD_PROFILE !== 'development' && !API_URL?.startsWith('https://')) {
 /** Links to the server's own host open the app. */
 const linkHost = API_URL?.startsWith('https://') ? new URL(API_URL).hostname : undefined;
 
-const PAPER = '#FBF6EE';
-const NIGHT = '#1A1512';
-const TERRACOTTA = '#B5472A';
+const PAPER = '#FAF4E8';
+const NIGHT = '#191310';
+const TERRACOTTA = '#B2401C';
 
 const collected = (type: string) => ({
   NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
@@ -64,7 +64,7 @@ export default {
     googleServicesFile: GOOGLE_SERVICES_JSON,
     // The cache holds addresses and chats, which do not belong in a cloud backup.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PAPER },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: TERRACOTTA },
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
@@ -122,7 +122,7 @@ export default {
         image: './assets/splash-icon.png',
         imageWidth: 160,
         backgroundColor: PAPER,
-        dark: { backgroundColor: NIGHT },
+        dark: { image: './assets/splash-icon-dark.png', backgroundColor: NIGHT },
       },
     ],
   ],

@@ -18,14 +18,14 @@
       body {
         margin: 0;
         overflow: hidden;
-        background: #fbf6ee;
+        background: #faf4e8;
       }
       #root {
         display: flex;
       }
       @media (prefers-color-scheme: dark) {
         body {
-          background: #1a1512;
+          background: #191310;
         }
       }
     </style>

@@ -1,13 +1,14 @@
 import type { ApiError } from '@sdt/client';
 import { check, explainFields } from '@sdt/core';
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
-import type { Result } from 'neverthrow';
+import type { Result, ResultAsync } from 'neverthrow';
 import { useState } from 'react';
 import type * as z from 'zod';
 import { locale, t } from '../i18n';
 import { errorText } from '../i18n/errors';
 
 type Errors = Partial<Record<string, string>>;
+type Outcome = ResultAsync<unknown, ApiError> | Promise<Result<unknown, ApiError> | undefined>;
 type TextName<Values> = { [Name in keyof Values]: Values[Name] extends string ? Name : never };
 
 interface Options<Values, Output> {
@@ -16,13 +17,15 @@ interface Options<Values, Output> {
   defaults: Values;
   /** Where the form's values are not yet in the schema's shape. */
   toInput?: (values: Values) => unknown;
+  /** Our own words for a field that fails the schema, where the general ones would not help. */
+  wording?: Errors;
   /** Gets the clean value. Resolve to nothing if the member backed out. */
-  submit: (value: Output, values: Values) => PromiseLike<Result<unknown, ApiError> | undefined>;
+  submit: (value: Output, values: Values) => Outcome;
 }
 
 /** A form that checks itself on submit and then as it is corrected, with errors at their fields. */
 export function useSchemaForm<Values extends object, Output>(options: Options<Values, Output>) {
-  const { schema, toInput = (values) => values, submit } = options;
+  const { schema, toInput = (values) => values, wording = {}, submit } = options;
   const [defaultValues] = useState(options.defaults);
   const [refusal, setRefusal] = useState<ApiError | null>(null);
 
@@ -33,7 +36,9 @@ export function useSchemaForm<Values extends object, Output>(options: Options<Va
     validators: {
       onDynamic: ({ value }): Errors | undefined => {
         const checked = check(schema, toInput(value));
-        return checked.ok ? undefined : explainFields(checked.fields, locale);
+        if (checked.ok) return undefined;
+        const problems = Object.entries(explainFields(checked.fields, locale));
+        return Object.fromEntries(problems.map(([name, words]) => [name, wording[name] ?? words]));
       },
     },
     onSubmit: async ({ value }) => {
@@ -76,6 +81,12 @@ export function useSchemaForm<Values extends object, Output>(options: Options<Va
     },
   };
 }
+
+/** What a group of fields needs of the form that holds them. */
+export type SchemaForm<Values extends object> = Pick<
+  ReturnType<typeof useSchemaForm<Values, unknown>>,
+  'values' | 'errors' | 'text'
+> & { set: (name: keyof Values, value: Values[keyof Values]) => void };
 
 /** A refusal stands until what it was about is changed. */
 function without(refusal: ApiError, field: string): ApiError | null {

@@ -29,6 +29,10 @@ export const formatTime = wallFormat(clock);
 export const formatDate = wallFormat({ weekday: 'short', day: 'numeric', month: 'short' });
 /** "12 March" */
 export const formatDayOfMonth = wallFormat({ day: 'numeric', month: 'long' });
+/** "March 2027" */
+export const formatMonth = wallFormat({ month: 'long', year: 'numeric' });
+/** "F" */
+export const formatWeekdayInitial = wallFormat({ weekday: 'narrow' });
 /** "Friday" */
 export const formatWeekday = wallFormat({ weekday: 'long' });
 

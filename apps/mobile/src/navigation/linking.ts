@@ -4,6 +4,8 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { t } from '../i18n';
+import { launchPath } from '../platform/links';
+import type { Stores } from '../stores/root';
 import { paths, type MemberParams, type VisitorParams } from './routes';
 
 // Links from outside wait in LinksStore, so the navigators only keep the address bar in step.
@@ -26,6 +28,12 @@ export const visitorLinking: LinkingOptions<VisitorParams> = {
 export function actionFor(path: string) {
   const state = getStateFromPath(path, memberLinking.config);
   return state && getActionFromState(state, { initialRouteName: 'Tabs', screens: paths });
+}
+
+/** Keeps the screen that the app was opened at until there is a member to show it to. */
+export async function holdLaunchLink({ links }: Stores): Promise<void> {
+  const path = await launchPath();
+  if (path && path !== '/' && actionFor(path)) links.open(path);
 }
 
 export const documentTitle = {

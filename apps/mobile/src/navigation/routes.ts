@@ -27,7 +27,8 @@ export type MemberParams = {
   Rate: { id: string };
   Chat: { id: string };
   Inbox: undefined;
-  Person: { id: string };
+  /** With the table where they were met, a report about them names it. */
+  Person: { id: string; tableId?: string };
   Report: { targetUserId?: string; tableId?: string; messageId?: string };
   CitySearch: undefined;
   EditProfile: undefined;

@@ -6,7 +6,13 @@ import { createStores, type Stores } from './root';
 
 const StoresContext = createContext<Stores | null>(null);
 
-export function StoresProvider({ children }: { children: ReactNode }) {
+interface StoresProviderProps {
+  /** Called once, and not for the fresh stores that follow a sign-out. */
+  onLaunch: (stores: Stores) => unknown;
+  children: ReactNode;
+}
+
+export function StoresProvider({ onLaunch, children }: StoresProviderProps) {
   const [stores, setStores] = useState<Stores | null>(null);
   const [sessionsEnded, setSessionsEnded] = useState(0);
 
@@ -23,13 +29,14 @@ export function StoresProvider({ children }: { children: ReactNode }) {
       if (!mounted) return;
       const opened = createStores(cache, lifetime);
       lifetime.own(opened.session.ended.on(reset));
+      if (sessionsEnded === 0) onLaunch(opened);
       setStores(opened);
     });
     return () => {
       mounted = false;
       lifetime.end();
     };
-  }, [sessionsEnded]);
+  }, [onLaunch, sessionsEnded]);
 
   return stores && <StoresContext value={stores}>{children}</StoresContext>;
 }

@@ -1,5 +1,5 @@
 import type { FeedQuery, Page, TableCard } from '@sdt/core';
-import { action, computed, makeObservable, observableStruct } from 'mobx';
+import { action, actionBound, computed, makeObservable, observableStruct } from 'mobx';
 import { PagedList } from './base/paged-list';
 import type { LocationStore } from './location';
 import type { Services } from './services';
@@ -31,7 +31,7 @@ export class FeedStore {
       filters: observableStruct,
       list: computed,
       filter: action,
-      clearFilters: action,
+      clearFilters: actionBound,
     });
     const saved = services.cache.read<Saved>('feed');
     if (saved) this.addList(saved.key, restoreEntries(tables, saved.tables));

@@ -28,9 +28,10 @@ export function useTable(id: string): TableEntry {
 const SETTLE_MS = 400;
 
 /** Keeps a mounted card's seats live. */
-export function useLiveSeats(id: string): void {
+export function useLiveSeats(id: string | null): void {
   const { tables } = useStores();
   useEffect(() => {
+    if (!id) return;
     let stop = () => clearTimeout(timer);
     const timer = setTimeout(() => (stop = tables.watch(id)), SETTLE_MS);
     return () => stop();

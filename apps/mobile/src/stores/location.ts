@@ -29,7 +29,9 @@ export class LocationStore {
     );
     cache.keep('location', (): Saved => ({ status: this.status, position: this.position }));
 
-    const update = () => session.phase === 'member' && this.locate(this.status === 'unasked');
+    // The permission prompt itself sends the app to the background and back.
+    const update = () =>
+      session.phase === 'member' && !this.locating && this.locate(this.status === 'unasked');
     lifetime.own(
       reaction(() => session.phase, update, { fireImmediately: true }),
       connectivity.resumed.on(update),
@@ -55,22 +57,23 @@ export class LocationStore {
   }
 
   /** Returns to the member's own position, asking for permission if need be. */
-  async useMyPosition(): Promise<boolean> {
+  async goToMyPosition(): Promise<boolean> {
     await this.locate(true);
     if (this.position) runInAction(() => (this.browsed = null));
     return this.position !== null;
   }
 
   private async locate(ask: boolean): Promise<void> {
-    if (this.locating) return;
     this.locating = true;
     const fix = await findPosition({ ask });
+    const position = typeof fix === 'string' ? null : fix;
+    // The city is learnt first, so that Home changes place once and not twice.
+    if (position) await this.tellServer(position);
     runInAction(() => {
       this.status = typeof fix === 'string' ? fix : 'found';
-      this.position = typeof fix === 'string' ? null : fix;
+      this.position = position;
+      this.locating = false;
     });
-    if (this.position) await this.tellServer(this.position);
-    runInAction(() => (this.locating = false));
   }
 
   private async tellServer(place: Place): Promise<void> {

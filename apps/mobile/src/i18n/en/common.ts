@@ -12,6 +12,7 @@ export const common = {
   offlineDetail: 'Showing what was saved on this device.',
   unreachable: 'We can’t reach the server.',
   noConnection: 'We couldn’t connect. Check your connection and try again.',
+  loadAgain: 'Load again',
   couldNotLoad: 'We couldn’t load this',
   checkFields: 'Check the fields marked above.',
   discardTitle: 'Discard your changes?',
@@ -28,5 +29,6 @@ export const common = {
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   newMember: 'New',
   level: 'Level {{level}}',
+  tabWaiting: '{{title}}, {{count}} waiting',
   tabs: { home: 'Home', host: 'Host', myTables: 'My tables', profile: 'Profile' },
 };

@@ -5,6 +5,8 @@ import type { Identity } from './identity';
 
 /** Holds an action that needs a verified e-mail address until the member has one, or gives up. */
 export class VerificationGate {
+  /** Since the app was opened. */
+  linkSent = false;
   private waiting: ((verified: boolean) => void)[] = [];
 
   constructor(private identity: Identity) {
@@ -18,6 +20,11 @@ export class VerificationGate {
   async pass(): Promise<boolean> {
     // The link may have been opened already, with only the token out of date.
     return (await this.identity.checkVerified().unwrapOr(false)) || this.wait();
+  }
+
+  sendLink(): ResultAsync<unknown, ApiError> {
+    this.linkSent = true;
+    return this.identity.sendVerification();
   }
 
   check(): ResultAsync<boolean, ApiError> {

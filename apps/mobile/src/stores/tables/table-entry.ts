@@ -47,6 +47,10 @@ export class TableEntry {
     });
   }
 
+  get isUpcoming(): boolean {
+    return this.card?.status === 'open' || this.card?.status === 'full';
+  }
+
   load = merged(async () => {
     const asOf = tick();
     await this.api.getTable({ params: { id: this.id } }).match(

@@ -1,0 +1,77 @@
+import { space } from '@sdt/design';
+import { computed } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
+import { dayOfTable, formatDate, formatDay, formatDayOfMonth } from '../../i18n/format';
+import { useFresh, useStores, type TableEntry } from '../../stores';
+import type { PagedList } from '../../stores/base/paged-list';
+import { Row, TableCardSkeletons, Text } from '../../ui';
+import { LiveTableCard } from '../shared/LiveTableCard';
+import { PagedView } from '../shared/PagedView';
+import { HomeEmpty } from './HomeEmpty';
+import { HomeSections } from './HomeSections';
+
+interface Day {
+  day: string;
+  today: string;
+}
+
+type FeedRow = { id: string } & (Day | { entry: TableEntry });
+
+/** Each day's heading, followed by its tables. */
+function rowsOf(entries: TableEntry[]): FeedRow[] {
+  const days = new Map<string, FeedRow[]>();
+  for (const entry of entries) {
+    if (!entry.card || !entry.isUpcoming) continue;
+    const heading = dayOfTable(entry.card);
+    const rows = days.get(heading.day) ?? [{ id: heading.day, ...heading }];
+    rows.push({ id: entry.id, entry });
+    days.set(heading.day, rows);
+  }
+  return [...days.keys()].sort().flatMap((day) => days.get(day) ?? []);
+}
+
+const sameRows = (a: FeedRow[] | null, b: FeedRow[] | null) => keyOf(a) === keyOf(b);
+const keyOf = (rows: FeedRow[] | null) =>
+  rows?.map((row) => ('today' in row ? row.id + row.today : row.id)).join();
+
+export const Feed = observer(function Feed({ list }: { list: PagedList<TableEntry> }) {
+  const { connectivity } = useStores();
+  useFresh(list.refresh);
+  // A seat change leaves the rows as they were, so only its own card is drawn again.
+  const rows = useMemo(
+    () => computed(() => list.items && rowsOf(list.items), { equals: sameRows }),
+    [list],
+  );
+  return (
+    <PagedView
+      list={list}
+      rows={rows.get()}
+      rowHeight={140}
+      renderRow={renderRow}
+      header={<HomeSections />}
+      skeleton={<TableCardSkeletons />}
+      empty={<HomeEmpty />}
+      onRefresh={() => connectivity.resumed.emit()}
+    />
+  );
+});
+
+const renderRow = (row: FeedRow) =>
+  'entry' in row ? <LiveTableCard entry={row.entry} /> : <DayHeading {...row} />;
+
+function DayHeading({ day, today }: Day) {
+  const name = formatDay(day, today);
+  return (
+    <Row align="baseline" wrap style={{ paddingTop: space.sm }}>
+      <Text variant="title" heading={2}>
+        {name}
+      </Text>
+      {name !== formatDate(day) && (
+        <Text variant="small" color="muted">
+          {formatDayOfMonth(day)}
+        </Text>
+      )}
+    </Row>
+  );
+}

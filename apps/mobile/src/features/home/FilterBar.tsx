@@ -1,0 +1,48 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { useStores } from '../../stores';
+import { Chip, ChipRow } from '../../ui';
+import { FilterSheet } from './FilterSheet';
+
+const periods = ['today', 'week'] as const;
+const switches = ['hasSeats', 'womenOnly', 'originals'] as const;
+
+export const FilterBar = observer(function FilterBar() {
+  const { feed } = useStores();
+  const { filters } = feed;
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const { priceBand, billSplit, language, dietary } = filters;
+  const count = [priceBand, billSplit, language, ...(dietary ?? [])].filter(Boolean).length;
+
+  return (
+    <>
+      <ChipRow scroll label={t('home.filters.title')}>
+        <Chip
+          role="button"
+          icon="filters"
+          label={count > 0 ? t('home.filters.chosen', { count }) : t('home.filters.title')}
+          selected={count > 0}
+          onPress={() => setSheetOpen(true)}
+        />
+        {periods.map((when) => (
+          <Chip
+            key={when}
+            label={t(`home.filters.${when}`)}
+            selected={filters.when === when}
+            onPress={() => feed.filter({ when: filters.when === when ? undefined : when })}
+          />
+        ))}
+        {switches.map((name) => (
+          <Chip
+            key={name}
+            label={t(`home.filters.${name}`)}
+            selected={filters[name]}
+            onPress={() => feed.filter({ [name]: !filters[name] })}
+          />
+        ))}
+      </ChipRow>
+      {sheetOpen && <FilterSheet onClose={() => setSheetOpen(false)} />}
+    </>
+  );
+});

@@ -1,0 +1,30 @@
+import { space } from '@sdt/design';
+import { observer } from 'mobx-react-lite';
+import { t } from '../../i18n';
+import { useStores } from '../../stores';
+import { Banner, Button, Column } from '../../ui';
+import { FilterBar } from './FilterBar';
+
+/** All that comes before the list of tables, and scrolls away with it. */
+export const HomeSections = observer(function HomeSections() {
+  const { location } = useStores();
+  return (
+    <Column gap="lg" style={{ paddingBottom: space.md }}>
+      {location.browsed && location.position && (
+        <Banner
+          icon="trip"
+          message={t('home.browsing')}
+          action={
+            <Button
+              small
+              variant="quiet"
+              label={t('home.backToMe')}
+              onPress={location.goToMyPosition}
+            />
+          }
+        />
+      )}
+      <FilterBar />
+    </Column>
+  );
+});

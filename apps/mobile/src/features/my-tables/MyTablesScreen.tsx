@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { myTableLists, type MyTableList } from '@sdt/core';
+import { space } from '@sdt/design';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { t } from '../../i18n';
+import { useFresh, useStores, type TableEntry } from '../../stores';
+import { Button, EmptyState, GUTTER, Segmented, TableCardSkeletons } from '../../ui';
+import { AppScreen } from '../shared/AppScreen';
+import { PagedView } from '../shared/PagedView';
+import { MyTableCard } from './MyTableCard';
+
+const art = { upcoming: 'noUpcoming', pending: 'noPending', past: 'noPast' } as const;
+
+const renderRow = (entry: TableEntry) => <MyTableCard entry={entry} />;
+
+export const MyTablesScreen = observer(function MyTablesScreen() {
+  const navigation = useNavigation();
+  const { myTables } = useStores();
+  const [shown, setShown] = useState<MyTableList>('upcoming');
+  const list = myTables.lists[shown];
+  useFresh(list.refresh);
+
+  return (
+    <AppScreen inTabs scroll={false} title={t('common.tabs.myTables')}>
+      <View style={{ paddingHorizontal: GUTTER, paddingBottom: space.lg }}>
+        <Segmented
+          tabs
+          label={t('common.tabs.myTables')}
+          value={shown}
+          onChange={setShown}
+          options={myTableLists.map((value) => ({
+            value,
+            label: t(`myTables.${value}.name`),
+            count: myTables.waiting(value),
+          }))}
+        />
+      </View>
+      <PagedView
+        key={shown}
+        list={list}
+        rows={list.items?.filter((entry) => !entry.gone) ?? null}
+        rowHeight={160}
+        renderRow={renderRow}
+        skeleton={<TableCardSkeletons />}
+        empty={
+          <EmptyState
+            art={art[shown]}
+            title={t(`myTables.${shown}.empty`)}
+            message={t(`myTables.${shown}.emptyHelp`)}
+          >
+            <Button
+              variant="secondary"
+              label={t('myTables.findTable')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
+            />
+          </EmptyState>
+        }
+      />
+    </AppScreen>
+  );
+});

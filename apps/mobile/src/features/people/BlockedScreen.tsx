@@ -1,0 +1,63 @@
+import type { Person } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useFresh, useStores } from '../../stores';
+import { PagedList } from '../../stores/base/paged-list';
+import { Avatar, Button, EmptyState, ListRow, useConfirm } from '../../ui';
+import { AppScreen } from '../shared/AppScreen';
+import { PagedView } from '../shared/PagedView';
+import { useErrorToast } from '../shared/use-error-toast';
+
+export const BlockedScreen = observer(function BlockedScreen({
+  navigation,
+}: ScreenProps<'Blocked'>) {
+  const { api } = useStores();
+  const confirm = useConfirm();
+  const showError = useErrorToast();
+  const [list] = useState(() => new PagedList((query) => api.listBlocks({ query })));
+  useFresh(list.refresh);
+
+  async function unblock({ id, displayName: name }: Pick<Person, 'id' | 'displayName'>) {
+    const agreed = await confirm({
+      title: t('people.unblockTitle', { name }),
+      message: t('people.unblockCost'),
+      confirmLabel: t('people.unblock'),
+    });
+    if (agreed)
+      await api.unblock({ params: { userId: id } }).match(() => list.remove(id), showError);
+  }
+
+  return (
+    <AppScreen scroll={false} title={t('people.blockedUsers')} onBack={navigation.goBack}>
+      <PagedView
+        list={list}
+        rows={list.items}
+        rowHeight={56}
+        renderRow={(person) => (
+          <ListRow
+            title={person.displayName}
+            leading={<Avatar name={person.displayName} />}
+            action={
+              <Button
+                small
+                variant="secondary"
+                label={t('people.unblock')}
+                spokenLabel={t('people.unblockName', { name: person.displayName })}
+                onPress={() => unblock(person)}
+              />
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            art="nobodyBlocked"
+            title={t('people.nobodyBlocked')}
+            message={t('people.nobodyBlockedHelp')}
+          />
+        }
+      />
+    </AppScreen>
+  );
+});

@@ -1,0 +1,59 @@
+import { languageName, type Person } from '@sdt/core';
+import type { ReactNode } from 'react';
+import { t } from '../../i18n';
+import { formatNumber } from '../../i18n/format';
+import { Avatar, Badge, Card, Column, Divider, Icon, ReputationBar, Row, Text } from '../../ui';
+
+/** Who someone is, in their own words. */
+export function PersonIntro({ person, heading }: { person: Person; heading: 1 | 2 }) {
+  const facts = [
+    { icon: 'pin', text: person.homeBase },
+    { icon: 'language', text: person.languages.map(languageName).join(', ') },
+  ] as const;
+  return (
+    <Column gap="md">
+      <Row gap="lg">
+        <Avatar name={person.displayName} photoUrl={person.photoUrl} size={88} />
+        <Column grow gap="xs" align="flex-start">
+          <Text variant="title" heading={heading}>
+            {person.displayName}
+          </Text>
+          <Badge tone="accent" label={t('common.level', { level: person.level })} />
+        </Column>
+      </Row>
+      {person.bio ? <Text>{person.bio}</Text> : null}
+      {facts
+        .filter(({ text }) => text)
+        .map(({ icon, text }) => (
+          <Row key={icon}>
+            <Icon name={icon} size={18} color="muted" />
+            <Text variant="small" color="muted">
+              {text}
+            </Text>
+          </Row>
+        ))}
+    </Column>
+  );
+}
+
+/** Their record at tables, which goes with them from city to city. */
+export function PersonRecord({ person, children }: { person: Person; children?: ReactNode }) {
+  const counts = ['tablesAttended', 'tablesHosted', 'noShowCount'] as const;
+  return (
+    <Card>
+      <Row align="flex-start">
+        {counts.map((name) => (
+          <Column key={name} grow accessible align="center">
+            <Text variant="title">{formatNumber(person[name])}</Text>
+            <Text variant="small" color="muted" center>
+              {t(`people.${name}`)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+      <Divider />
+      <ReputationBar reputation={person.reputation} ratingsCount={person.ratingsCount} />
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import { limits, newReport, reportReasons, type ReportReason } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useSchemaForm } from '../../forms/use-schema-form';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useLeaveGuard } from '../../navigation/use-leave-guard';
+import { useStores } from '../../stores';
+import { Banner, Button, ChipGroup, EmptyState, FieldError, TextField } from '../../ui';
+import { AppScreen } from '../shared/AppScreen';
+import { FormFooter } from '../shared/FormFooter';
+import { useBlock } from './use-block';
+
+export const ReportScreen = observer(function ReportScreen({
+  navigation,
+  route,
+}: ScreenProps<'Report'>) {
+  const { api, connectivity } = useStores();
+  const { targetUserId, tableId, messageId } = route.params ?? {};
+  const [sent, setSent] = useState(false);
+  const block = useBlock();
+  const form = useSchemaForm({
+    schema: newReport,
+    defaults: { reason: null as ReportReason | null, note: '' },
+    toInput: (values) => ({ ...values, targetUserId, tableId, messageId }),
+    wording: { reason: t('people.reasonNeeded') },
+    submit: (body) => api.report({ body }).andTee(() => setSent(true)),
+  });
+  useLeaveGuard(!sent && form.values.note !== '');
+
+  const subject = messageId ? 'message' : targetUserId ? 'person' : 'table';
+  const header = { title: t(`people.reportTitle.${subject}`), onBack: navigation.goBack };
+  const wrongSubject = form.errors.targetUserId ?? form.errors.tableId ?? form.errors.messageId;
+
+  if (sent) {
+    return (
+      <AppScreen
+        {...header}
+        footer={<Button label={t('people.done')} onPress={navigation.goBack} />}
+      >
+        <EmptyState art="nobodyBlocked" title={t('people.thanks')} message={t('people.thanksHelp')}>
+          {targetUserId ? (
+            <Button
+              variant="secondary"
+              icon="block"
+              label={t('people.alsoBlock')}
+              onPress={() => block(targetUserId)}
+            />
+          ) : null}
+        </EmptyState>
+      </AppScreen>
+    );
+  }
+  return (
+    <AppScreen
+      {...header}
+      footer={<FormFooter form={form} label={t('people.send')} disabled={connectivity.offline} />}
+    >
+      <ChipGroup
+        label={t('people.reason')}
+        options={reportReasons.map((value) => ({ value, label: t(`people.reasons.${value}`) }))}
+        value={form.values.reason}
+        onChange={(reason) => form.set('reason', reason)}
+        error={form.errors.reason}
+      />
+      <TextField
+        multiline
+        label={t('people.note')}
+        hint={t('people.noteHint')}
+        limit={limits.note.max}
+        {...form.text('note')}
+      />
+      {wrongSubject ? <FieldError message={wrongSubject} /> : null}
+      <Banner icon="shield" message={t('people.emergency')} />
+    </AppScreen>
+  );
+});

@@ -1,0 +1,45 @@
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { openUrl } from '../../platform/links';
+import { ListCard, ListRow, Section } from '../../ui';
+import { AppScreen } from '../shared/AppScreen';
+import { ContactButton } from '../sign-in/ContactButton';
+import { legalPages, openLegalPage } from './legal';
+
+const credits = [
+  { name: 'OpenStreetMap', what: 'venues', url: 'https://www.openstreetmap.org/copyright' },
+  { name: 'GeoNames', what: 'cities', url: 'https://www.geonames.org/about.html' },
+  { name: 'Fraunces', what: 'serif', url: 'https://github.com/undercasetype/Fraunces' },
+  { name: 'Figtree', what: 'sans', url: 'https://github.com/erikdkennedy/figtree' },
+  { name: 'Lucide', what: 'icons', url: 'https://lucide.dev/license' },
+] as const;
+
+export function AboutScreen({ navigation }: ScreenProps<'About'>) {
+  return (
+    <AppScreen title={t('profile.about')} onBack={navigation.goBack}>
+      <ListCard>
+        {legalPages.map((page) => (
+          <ListRow
+            key={page}
+            icon="external"
+            title={t(`profile.legal.${page}`)}
+            onPress={() => openLegalPage(page)}
+          />
+        ))}
+      </ListCard>
+      <ContactButton />
+      <Section title={t('profile.credits.title')}>
+        <ListCard>
+          {credits.map(({ name, what, url }) => (
+            <ListRow
+              key={name}
+              title={name}
+              subtitle={t(`profile.credits.${what}`)}
+              onPress={() => openUrl(url)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </AppScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { saveFile } from '../../platform/save-file';
+import { useStores } from '../../stores';
+import { ListCard, ListRow, useConfirm, useToast } from '../../ui';
+import { useErrorToast } from '../shared/use-error-toast';
+
+/** What even a suspended member may do. */
+export function AccountActions() {
+  const { api, session } = useStores();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const showError = useErrorToast();
+  const [busy, setBusy] = useState(false);
+  const alone = (task: () => Promise<unknown>) => ({
+    disabled: busy,
+    onPress: () => {
+      setBusy(true);
+      void task().finally(() => setBusy(false));
+    },
+  });
+
+  const exportData = () =>
+    api
+      .exportMe()
+      .match(
+        (data) =>
+          saveFile(
+            'social-dining-table.json',
+            'application/json',
+            JSON.stringify(data, null, 2),
+          ).catch(() => toast(t('profile.exportFailed'), 'error')),
+        showError,
+      );
+
+  async function deleteAccount() {
+    const agreed = await confirm({
+      title: t('profile.deleteTitle'),
+      message: t('profile.deleteCost'),
+      confirmLabel: t('profile.deleteYes'),
+      destructive: true,
+    });
+    if (agreed) await session.deleteAccount().orTee(showError);
+  }
+
+  return (
+    <ListCard>
+      <ListRow icon="download" title={t('profile.export')} {...alone(exportData)} />
+      <ListRow icon="signOut" title={t('signIn.signOut')} {...alone(session.signOut)} />
+      <ListRow danger icon="delete" title={t('profile.delete')} {...alone(deleteAccount)} />
+    </ListCard>
+  );
+}

@@ -1,0 +1,66 @@
+import { profileFields, type Gender } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { useSchemaForm } from '../../forms/use-schema-form';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useLeaveGuard } from '../../navigation/use-leave-guard';
+import { useMe, useStores } from '../../stores';
+import { useConfirm, useToast } from '../../ui';
+import { AppScreen } from '../shared/AppScreen';
+import { FormFooter } from '../shared/FormFooter';
+import { useErrorToast } from '../shared/use-error-toast';
+import { PhotoField } from './PhotoField';
+import { ProfileFields, type ProfileValues } from './ProfileFields';
+
+function genderWarning(from: Gender, to: Gender) {
+  if (from === to || (from !== 'woman' && to !== 'woman')) return null;
+  const leaving = from === 'woman';
+  return {
+    title: t('profile.changeGender'),
+    message: t(leaving ? 'profile.leavingWomenOnly' : 'profile.joiningWomenOnly'),
+    confirmLabel: t('profile.changeGenderYes'),
+    destructive: leaving,
+  };
+}
+
+export const EditProfileScreen = observer(function EditProfileScreen({
+  navigation,
+}: ScreenProps<'EditProfile'>) {
+  const { api, connectivity, session } = useStores();
+  const me = useMe();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const showError = useErrorToast();
+  const { displayName, gender, bio, languages, homeBase } = me;
+  const defaults: ProfileValues = { displayName, gender, bio, languages, homeBase };
+
+  const form = useSchemaForm({
+    schema: profileFields,
+    defaults,
+    submit: async (changes) => {
+      const warning = genderWarning(me.gender, changes.gender);
+      if (warning && !(await confirm(warning))) return;
+      return session.update(changes).andTee(() => {
+        toast(t('profile.saved'));
+        leave();
+      });
+    },
+  });
+  const leave: () => void = useLeaveGuard(form.dirty);
+
+  return (
+    <AppScreen
+      title={t('profile.edit')}
+      onBack={navigation.goBack}
+      footer={<FormFooter form={form} label={t('common.save')} disabled={connectivity.offline} />}
+    >
+      <PhotoField
+        name={me.displayName}
+        url={me.photoUrl}
+        onPick={(upload) => api.setPhoto({ upload }).match(session.setMe, showError)}
+        onRemove={() => api.removePhoto().match(session.setMe, showError)}
+      />
+      <ProfileFields form={form} />
+    </AppScreen>
+  );
+});

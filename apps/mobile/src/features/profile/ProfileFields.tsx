@@ -1,0 +1,55 @@
+import { genders, limits, type Gender } from '@sdt/core';
+import type { SchemaForm } from '../../forms/use-schema-form';
+import { t } from '../../i18n';
+import { ChipGroup, TextField } from '../../ui';
+import { LanguagesField } from './LanguagesField';
+
+export interface ProfileValues {
+  displayName: string;
+  gender: Gender | null;
+  bio: string;
+  languages: string[];
+  homeBase: string;
+}
+
+/** What set-up and Edit profile both ask. */
+export function ProfileFields({ form }: { form: SchemaForm<ProfileValues> }) {
+  return (
+    <>
+      <TextField
+        label={t('profile.displayName')}
+        hint={t('profile.displayNameHint')}
+        limit={limits.displayName.max}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        {...form.text('displayName')}
+      />
+      <ChipGroup
+        label={t('profile.gender')}
+        hint={t('profile.genderHint')}
+        options={genders.map((value) => ({ value, label: t(`profile.genders.${value}`) }))}
+        value={form.values.gender}
+        onChange={(gender) => form.set('gender', gender)}
+        error={form.errors.gender}
+      />
+      <TextField
+        multiline
+        label={t('profile.bio')}
+        placeholder={t('profile.bioExample')}
+        limit={limits.bio.max}
+        {...form.text('bio')}
+      />
+      <LanguagesField
+        value={form.values.languages}
+        onChange={(languages) => form.set('languages', languages)}
+        error={form.errors.languages}
+      />
+      <TextField
+        label={t('profile.homeBase')}
+        placeholder={t('profile.homeBaseExample')}
+        limit={limits.homeBase.max}
+        {...form.text('homeBase')}
+      />
+    </>
+  );
+}

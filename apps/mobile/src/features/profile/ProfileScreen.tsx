@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAX_LEVEL, XP_PER_LEVEL, type Me } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { t } from '../../i18n';
+import { formatDate, formatTime, onDeviceClock } from '../../i18n/format';
+import { copyText } from '../../platform/clipboard';
+import { useFresh, useMe, useStores } from '../../stores';
+import {
+  Banner,
+  Button,
+  Column,
+  Divider,
+  IconButton,
+  ListCard,
+  ListRow,
+  Meter,
+  Section,
+  Text,
+  useToast,
+} from '../../ui';
+import { PersonIntro, PersonRecord } from '../people/PersonSummary';
+import { AppScreen } from '../shared/AppScreen';
+import { AccountActions } from './AccountActions';
+import { NotificationToggles } from './NotificationToggles';
+
+export const ProfileScreen = observer(function ProfileScreen() {
+  const navigation = useNavigation();
+  const { session } = useStores();
+  const me = useMe();
+  const toast = useToast();
+  useFresh(session.refresh);
+  const opensAt = me.womenOnlyOpensAt && onDeviceClock(me.womenOnlyOpensAt);
+  const copyId = () => copyText(me.id).then(() => toast(t('profile.copied')));
+
+  return (
+    <AppScreen inTabs title={t('common.tabs.profile')} onRefresh={session.refresh}>
+      <Column gap="lg">
+        <PersonIntro person={me} heading={2} />
+        <Button
+          small
+          variant="secondary"
+          icon="edit"
+          label={t('profile.edit')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </Column>
+      {opensAt ? (
+        <Banner
+          tone="plum"
+          icon="women"
+          message={t('profile.womenOnlyOpens', {
+            day: formatDate(opensAt),
+            time: formatTime(opensAt),
+          })}
+        />
+      ) : null}
+      <PersonRecord person={me}>
+        {me.lateLeaveCount > 0 && (
+          <Text variant="small" color="muted">
+            {t('profile.lateLeaves', { count: me.lateLeaveCount })}
+          </Text>
+        )}
+        <Divider />
+        <LevelProgress me={me} />
+      </PersonRecord>
+      <Section title={t('profile.notifications')}>
+        <NotificationToggles />
+      </Section>
+      <Section title={t('profile.account')}>
+        <ListCard>
+          <ListRow
+            icon="block"
+            title={t('people.blockedUsers')}
+            onPress={() => navigation.navigate('Blocked')}
+          />
+          <ListRow
+            icon="info"
+            title={t('profile.about')}
+            onPress={() => navigation.navigate('About')}
+          />
+          <ListRow
+            icon="person"
+            title={t('profile.memberId')}
+            subtitle={me.id}
+            action={<IconButton icon="copy" label={t('profile.copyId')} onPress={copyId} />}
+          />
+        </ListCard>
+        <AccountActions />
+      </Section>
+    </AppScreen>
+  );
+});
+
+function LevelProgress({ me: { level, xp } }: { me: Me }) {
+  const atTop = level === MAX_LEVEL;
+  const missing = level * XP_PER_LEVEL - xp;
+  return (
+    <Column gap="sm" accessible>
+      <Text variant="label">{t('profile.xp', { xp })}</Text>
+      <Meter color="gold" share={atTop ? 1 : 1 - missing / XP_PER_LEVEL} />
+      <Text variant="small" color="muted">
+        {atTop ? t('profile.topLevel') : t('profile.toNextLevel', { missing, level: level + 1 })}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,25 @@
+import { observer } from 'mobx-react-lite';
+import { t } from '../../i18n';
+import { useStores } from '../../stores';
+import { Banner, Button, Screen, type ScreenProps } from '../../ui';
+
+/** A Screen that also says when the app is offline, or cannot reach the server. */
+export const AppScreen = observer(function AppScreen(props: ScreenProps) {
+  const { offline, unreachable, retry } = useStores().connectivity;
+  const banner = (offline || unreachable || props.banner) && (
+    <>
+      {offline && (
+        <Banner icon="offline" title={t('common.offline')} message={t('common.offlineDetail')} />
+      )}
+      {unreachable && (
+        <Banner
+          icon="offline"
+          message={t('common.unreachable')}
+          action={<Button small variant="quiet" label={t('common.retry')} onPress={retry} />}
+        />
+      )}
+      {props.banner}
+    </>
+  );
+  return <Screen {...props} banner={banner} />;
+});

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useLiveSeats, type TableEntry } from '../../stores';
+import { TableCard } from '../../ui';
+
+interface LiveTableCardProps {
+  entry: TableEntry;
+  showDay?: boolean;
+  footer?: ReactNode;
+}
+
+/** A card that opens its table, and redraws alone when a seat there changes. */
+export const LiveTableCard = observer(function LiveTableCard(props: LiveTableCardProps) {
+  const { entry, ...look } = props;
+  const navigation = useNavigation();
+  useLiveSeats(entry.isUpcoming ? entry.id : null);
+  const open = () => navigation.navigate('Table', { id: entry.id });
+  return entry.card && <TableCard table={entry.card} onPress={open} {...look} />;
+});

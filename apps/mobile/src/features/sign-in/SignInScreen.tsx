@@ -1,0 +1,80 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { space } from '@sdt/design';
+import { observer } from 'mobx-react-lite';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { useSchemaForm } from '../../forms/use-schema-form';
+import { t } from '../../i18n';
+import type { VisitorParams } from '../../navigation/routes';
+import { AppleButton, hasAppleSignIn } from '../../platform/apple';
+import { useStores } from '../../stores';
+import { Button, Column, FieldError, Logo, Text } from '../../ui';
+import { AppScreen } from '../shared/AppScreen';
+import { useErrorToast } from '../shared/use-error-toast';
+import { credentials, EmailField, PasswordField } from './credentials';
+
+export const SignInScreen = observer(function SignInScreen({
+  navigation,
+}: NativeStackScreenProps<VisitorParams, 'SignIn'>) {
+  const { config, identity } = useStores();
+  const showError = useErrorToast();
+  const password = useRef<TextInput>(null);
+  const form = useSchemaForm({
+    schema: credentials,
+    defaults: { email: '', password: '' },
+    wording: { email: t('signIn.errors.badEmail'), password: t('signIn.errors.noPassword') },
+    submit: identity.signIn,
+  });
+  // Embedded sign-in cannot check Apple's tokens.
+  const offersApple = hasAppleSignIn && config.current?.firebase.embedded === false;
+
+  return (
+    <AppScreen>
+      <Column grow gap="md" align="center" justify="center" style={welcome}>
+        <Logo size={104} />
+        <Text variant="label" color="accent">
+          {t('common.appName')}
+        </Text>
+        <Text variant="display" heading={1} center>
+          {t('signIn.headline')}
+        </Text>
+        <Text color="muted" center>
+          {t('signIn.pitch')}
+        </Text>
+      </Column>
+      <Column gap="lg">
+        <EmailField
+          {...form.text('email')}
+          enterKeyHint="next"
+          onSubmitEditing={() => password.current?.focus()}
+        />
+        <PasswordField
+          {...form.text('password')}
+          ref={password}
+          autoComplete="current-password"
+          onSubmitEditing={form.submit}
+        />
+        {form.failure ? <FieldError message={form.failure} /> : null}
+      </Column>
+      <Column gap="sm">
+        <Button label={t('signIn.signIn')} busy={form.submitting} onPress={form.submit} />
+        {offersApple && (
+          <AppleButton onPress={() => void identity.signInWithApple().orTee(showError)} />
+        )}
+        <Button
+          variant="secondary"
+          label={t('signIn.createAccount')}
+          onPress={() => navigation.navigate('CreateAccount')}
+        />
+        <Button
+          small
+          variant="quiet"
+          label={t('signIn.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
+      </Column>
+    </AppScreen>
+  );
+});
+
+const welcome = { flexBasis: 'auto', flexShrink: 0, paddingTop: space.lg } as const;

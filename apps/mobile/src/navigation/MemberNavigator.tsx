@@ -1,0 +1,52 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type ComponentType } from 'react';
+import { VerifyEmailSheet } from '../features/sign-in/VerifyEmailSheet';
+import { useStores } from '../stores';
+import { actionFor, documentTitle, memberLinking } from './linking';
+import type { MemberParams } from './routes';
+import { screens } from './screens';
+import { Tabs } from './Tabs';
+import { useNavigationTheme } from './theme';
+
+const Stack = createNativeStackNavigator<MemberParams>();
+
+export const MemberNavigator = observer(function MemberNavigator() {
+  const { links } = useStores();
+  const theme = useNavigationTheme();
+  const navigation = useNavigationContainerRef<MemberParams>();
+  const [ready, setReady] = useState(false);
+
+  const { pending } = links;
+  useEffect(() => {
+    if (!ready || !pending) return;
+    links.opened();
+    const action = actionFor(pending);
+    if (action) navigation.dispatch(action);
+  }, [links, navigation, pending, ready]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={memberLinking}
+      documentTitle={documentTitle}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.entries(screens).map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof MemberParams}
+            component={screen as ComponentType}
+            // Another table's screen is another screen, and inherits nothing typed into this one.
+            getId={({ params }) => (params && 'id' in params ? params.id : undefined)}
+          />
+        ))}
+      </Stack.Navigator>
+      <VerifyEmailSheet />
+    </NavigationContainer>
+  );
+});

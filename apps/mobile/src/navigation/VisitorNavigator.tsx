@@ -1,0 +1,23 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CreateAccountScreen } from '../features/sign-in/CreateAccountScreen';
+import { ForgotPasswordScreen } from '../features/sign-in/ForgotPasswordScreen';
+import { SignInScreen } from '../features/sign-in/SignInScreen';
+import { documentTitle, visitorLinking } from './linking';
+import type { VisitorParams } from './routes';
+import { useNavigationTheme } from './theme';
+
+const Stack = createNativeStackNavigator<VisitorParams>();
+
+export function VisitorNavigator() {
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer theme={theme} linking={visitorLinking} documentTitle={documentTitle}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
