@@ -9,4 +9,4 @@ export interface ServerHandle {
   close(): Promise<void>;
 }
 
-export const testEnv = { PORT: '0', RATE_LIMITS: 'off', LOG_LEVEL: 'error' };
+export const testEnv = { PORT: '0', RATE_LIMITS: 'off', PASSWORD_COST: '4', LOG_LEVEL: 'error' };

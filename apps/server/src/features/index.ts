@@ -1,6 +1,7 @@
+import { embeddedSignIn } from '../embedded/sign-in';
 import type { Feature } from '../feature';
 import { rateLimiting } from '../http/rate-limits';
 import { deployment } from './deployment';
 import { sites } from './sites';
 
-export const features: Feature[] = [deployment, sites, rateLimiting];
+export const features: Feature[] = [deployment, sites, rateLimiting, embeddedSignIn];

@@ -3,6 +3,7 @@ import people from './002-people';
 import tables from './003-tables';
 import afterTheMeal from './004-after-the-meal';
 import notifications from './005-notifications';
+import signIn from './006-sign-in';
 
 /** Plain SQL that imports no application code. Once released, a migration never changes. */
 export const migrations: Record<string, string> = {
@@ -11,4 +12,5 @@ export const migrations: Record<string, string> = {
   '003-tables': tables,
   '004-after-the-meal': afterTheMeal,
   '005-notifications': notifications,
+  '006-sign-in': signIn,
 };

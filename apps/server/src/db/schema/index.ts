@@ -3,9 +3,11 @@ import type { AfterTheMealSchema } from './after-the-meal';
 import type { NotificationsSchema } from './notifications';
 import type { PeopleSchema } from './people';
 import type { PlumbingSchema } from './plumbing';
+import type { SignInSchema } from './sign-in';
 import type { TablesSchema } from './tables';
 
 export type Schema = PlumbingSchema &
+  SignInSchema &
   PeopleSchema &
   TablesSchema &
   AfterTheMealSchema &

@@ -1,26 +1,29 @@
-import type { Config } from '@sdt/core';
+import { findAccountByEmail, removeAccount } from '../../embedded/sign-in/accounts';
+import { openEmbeddedSignIn } from '../../embedded/sign-in/open';
 import type { Foundation } from '../../foundation';
+import type { Identity } from './types';
+import { createVerifier } from './verifier';
 
-export interface Account {
-  id: string;
-  email: string | null;
-  emailVerified: boolean;
-}
+export type { Account } from './types';
 
-export interface Identity {
-  clientConfig: Config['firebase'];
-  sendsMail: boolean;
-  /** Null for any token that is not valid now. */
-  verify(token: string): Promise<Account | null>;
-  /** Succeeds for an account that is already gone. */
-  deleteAccount(id: string): Promise<void>;
-}
-
-export async function openIdentity({ origins }: Foundation): Promise<Identity> {
+export async function openIdentity(foundation: Foundation): Promise<Identity> {
+  const { db, clock, origins } = foundation;
+  const embedded = await openEmbeddedSignIn(foundation);
   return {
-    clientConfig: { apiKey: '', projectId: '', authDomain: origins.public, embedded: true },
+    get clientConfig() {
+      const { projectId } = embedded.tokens.issuer;
+      const authDomain = new URL(origins.public).host;
+      return { apiKey: 'embedded', projectId, authDomain, embedded: true };
+    },
     sendsMail: false,
-    verify: async () => null,
-    deleteAccount: async () => undefined,
+    embedded,
+    verify: createVerifier(embedded.tokens.issuer, clock),
+    async findByEmail(email) {
+      const found = await findAccountByEmail(db, email);
+      return found
+        ? { id: found.id, email: found.email, emailVerified: found.emailVerified }
+        : null;
+    },
+    deleteAccount: (id) => removeAccount(db, id),
   };
 }

@@ -1,0 +1,44 @@
+import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import type { SignInAccount } from '../../db/schema/sign-in';
+import { SignInError } from './errors';
+
+/** Firebase's own limits, so that the app has one rule to explain. */
+export const PASSWORD_LENGTH = { min: 6, max: 4096 };
+
+type StoredPassword = Pick<SignInAccount, 'passwordHash' | 'passwordSalt' | 'passwordCost'>;
+
+/** At the default cost of 14 these are OWASP's figures for 16 MiB a hash. */
+export const scryptParameters = (cost: number) => ({ N: 2 ** cost, r: 8, p: 5, keyLength: 64 });
+
+// The password is hashed as typed, with no normalising, because Firebase would not repeat that.
+function derive(password: string, salt: Buffer, cost: number): Promise<Buffer> {
+  const { keyLength, ...options } = scryptParameters(cost);
+  return new Promise((resolve, reject) => {
+    scrypt(password, salt, keyLength, { ...options, maxmem: 2 ** 28 }, (error, key) =>
+      error ? reject(error) : resolve(key),
+    );
+  });
+}
+
+export async function hashPassword(password: string, cost: number): Promise<StoredPassword> {
+  const salt = randomBytes(16);
+  const hash = await derive(password, salt, cost);
+  return {
+    passwordHash: hash.toString('base64'),
+    passwordSalt: salt.toString('base64'),
+    passwordCost: cost,
+  };
+}
+
+export async function isPassword(password: string, stored: StoredPassword): Promise<boolean> {
+  const salt = Buffer.from(stored.passwordSalt, 'base64');
+  const hash = await derive(password, salt, stored.passwordCost);
+  return timingSafeEqual(hash, Buffer.from(stored.passwordHash, 'base64'));
+}
+
+export function checkNewPassword(password: string): void {
+  const { min, max } = PASSWORD_LENGTH;
+  if (password.length < min || password.length > max) {
+    throw new SignInError('WEAK_PASSWORD', `Password should be ${min} to ${max} characters`);
+  }
+}

@@ -1,0 +1,92 @@
+import { SECOND } from '@sdt/core';
+import type { FastifyInstance } from 'fastify';
+import * as z from 'zod';
+import type { SignInAccount } from '../../db/schema/sign-in';
+import { sendSignInError, SignInError } from './errors';
+import type { EmbeddedSignIn } from './open';
+import { accountOfIdToken, accountOfRefreshToken, signIn, signUp } from './sessions';
+import { ID_TOKEN_LIFE } from './tokens';
+
+const text = z.string().default('');
+
+/** Every field that any call reads. Others, such as `localId` and `returnOobLink`, are dropped. */
+const bodySchema = z.object({
+  email: text,
+  password: text,
+  idToken: text,
+  grant_type: text,
+  refresh_token: text,
+});
+
+type Input = z.output<typeof bodySchema> & { ip: string };
+type Call = (ctx: EmbeddedSignIn, input: Input) => Promise<object>;
+
+const expiresIn = String(ID_TOKEN_LIFE / SECOND);
+
+const sessionOf = async ({ tokens }: EmbeddedSignIn, account: SignInAccount) => ({
+  localId: account.id,
+  email: account.email,
+  idToken: await tokens.idToken(account),
+  refreshToken: await tokens.code('refresh', account),
+  expiresIn,
+});
+
+const accountCalls: Record<string, Call> = {
+  signUp: async (ctx, input) => ({
+    kind: 'identitytoolkit#SignupNewUserResponse',
+    ...(await sessionOf(ctx, await signUp(ctx, input))),
+  }),
+
+  signInWithPassword: async (ctx, input) => ({
+    kind: 'identitytoolkit#VerifyPasswordResponse',
+    registered: true,
+    ...(await sessionOf(ctx, await signIn(ctx, input))),
+  }),
+
+  async lookup(ctx, { idToken }) {
+    const { id, email, emailVerified, createdAt } = await accountOfIdToken(ctx, idToken);
+    const user = {
+      localId: id,
+      email,
+      emailVerified,
+      createdAt: String(createdAt.getTime()),
+      providerUserInfo: [{ providerId: 'password', rawId: email, federatedId: email, email }],
+    };
+    return { users: [user] };
+  },
+
+  // It would leave the profile behind, and let a suspended member start afresh.
+  delete: () =>
+    Promise.reject(new SignInError('OPERATION_NOT_ALLOWED', 'Delete with DELETE /v1/me')),
+};
+
+const refresh: Call = async (ctx, { grant_type, refresh_token }) => {
+  if (grant_type !== 'refresh_token') throw new SignInError('INVALID_GRANT_TYPE');
+  const account = await accountOfRefreshToken(ctx, refresh_token);
+  const idToken = await ctx.tokens.idToken(account);
+  return {
+    access_token: idToken,
+    id_token: idToken,
+    refresh_token,
+    expires_in: expiresIn,
+    token_type: 'Bearer',
+    user_id: account.id,
+  };
+};
+
+/** Serves the calls of the Firebase JS SDK at the paths that `connectAuthEmulator` gives them. */
+export function mountProtocol(app: FastifyInstance, ctx: EmbeddedSignIn): void {
+  const serve = (url: string, call: Call) =>
+    app.post(url, { errorHandler: sendSignInError }, (request, reply) => {
+      reply.header('cache-control', 'no-store');
+      return call(ctx, { ...bodySchema.parse(request.body ?? {}), ip: request.ip });
+    });
+
+  for (const [name, call] of Object.entries(accountCalls)) {
+    serve(`/identitytoolkit.googleapis.com/v1/accounts::${name}`, call);
+  }
+  serve('/securetoken.googleapis.com/v1/token', refresh);
+  serve('/identitytoolkit.googleapis.com/*', () =>
+    Promise.reject(new SignInError('OPERATION_NOT_ALLOWED')),
+  );
+}

@@ -1,0 +1,26 @@
+import type { Config } from '@sdt/core';
+import type { EmbeddedSignIn } from '../../embedded/sign-in/open';
+
+export interface Account {
+  id: string;
+  email: string | null;
+  emailVerified: boolean;
+}
+
+/** An account as an ID token describes it. */
+export interface TokenAccount extends Account {
+  /** Only in embedded tokens, which a password reset revokes. */
+  generation?: number;
+}
+
+export interface Identity {
+  clientConfig: Config['firebase'];
+  sendsMail: boolean;
+  /** Null with Firebase. */
+  embedded: EmbeddedSignIn | null;
+  /** Null for any token that is not valid now. `authenticate` also checks for revocation. */
+  verify(token: string): Promise<TokenAccount | null>;
+  findByEmail(email: string): Promise<Account | null>;
+  /** Succeeds for an account that is already gone. */
+  deleteAccount(id: string): Promise<void>;
+}
