@@ -1,7 +1,8 @@
 import { embeddedSignIn } from '../embedded/sign-in';
 import type { Feature } from '../feature';
 import { rateLimiting } from '../http/rate-limits';
+import { pageFonts } from '../pages/fonts';
 import { deployment } from './deployment';
 import { sites } from './sites';
 
-export const features: Feature[] = [deployment, sites, rateLimiting, embeddedSignIn];
+export const features: Feature[] = [deployment, sites, rateLimiting, embeddedSignIn, pageFonts];
