@@ -1,7 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
+import { AttendanceScreen } from '../features/attendance/AttendanceScreen';
 import { CitySearchScreen } from '../features/home/CitySearchScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { EditTableScreen } from '../features/host/EditTableScreen';
+import { HostAgainScreen } from '../features/host/HostAgainScreen';
+import { HostScreen } from '../features/host/HostScreen';
+import { HandOverScreen } from '../features/manage/HandOverScreen';
+import { ManageScreen } from '../features/manage/ManageScreen';
 import { MyTablesScreen } from '../features/my-tables/MyTablesScreen';
 import { BlockedScreen } from '../features/people/BlockedScreen';
 import { PersonScreen } from '../features/people/PersonScreen';
@@ -9,6 +15,8 @@ import { ReportScreen } from '../features/people/ReportScreen';
 import { AboutScreen } from '../features/profile/AboutScreen';
 import { EditProfileScreen } from '../features/profile/EditProfileScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { RateScreen } from '../features/rate/RateScreen';
+import { TableScreen } from '../features/table/TableScreen';
 import type { MemberParams, ScreenProps, TabParams } from './routes';
 
 /** In the order of the tab bar. */
@@ -16,15 +24,23 @@ export const tabs: {
   [Name in keyof TabParams]?: ComponentType<BottomTabScreenProps<TabParams, Name>>;
 } = {
   Home: HomeScreen,
+  Host: HostScreen,
   MyTables: MyTablesScreen,
   Profile: ProfileScreen,
 };
 
 export const screens: { [Name in keyof MemberParams]?: ComponentType<ScreenProps<Name>> } = {
   About: AboutScreen,
+  Attendance: AttendanceScreen,
   Blocked: BlockedScreen,
   CitySearch: CitySearchScreen,
   EditProfile: EditProfileScreen,
+  EditTable: EditTableScreen,
+  HandOver: HandOverScreen,
+  HostAgain: HostAgainScreen,
+  Manage: ManageScreen,
   Person: PersonScreen,
+  Rate: RateScreen,
   Report: ReportScreen,
+  Table: TableScreen,
 };

@@ -25,12 +25,17 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
 }
 
 /** How many things wait. Nothing is drawn for none. */
-export function CountBadge({ count }: { count: number }) {
+export function CountBadge({ count, inverse }: { count: number; inverse?: boolean }) {
   const { colors } = useTheme();
   if (count === 0) return null;
   return (
-    <View style={[styles.count, { backgroundColor: colors.accent }]}>
-      <Text variant="caption" color="onStrong" maxFontSizeMultiplier={1.3} center>
+    <View style={[styles.count, { backgroundColor: inverse ? colors.onStrong : colors.accent }]}>
+      <Text
+        variant="caption"
+        color={inverse ? 'accent' : 'onStrong'}
+        maxFontSizeMultiplier={1.3}
+        center
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </View>

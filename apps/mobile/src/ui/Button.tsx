@@ -67,9 +67,11 @@ interface ButtonProps extends PressProps {
   grow?: boolean;
   /** For screen readers, where the label alone is ambiguous: "Accept Ana". */
   spokenLabel?: string;
+  /** Things that wait behind it. Say so in `spokenLabel`. */
+  count?: number;
 }
 
-export function Button({ icon, small, grow, spokenLabel, ...props }: ButtonProps) {
+export function Button({ icon, small, grow, spokenLabel, count = 0, ...props }: ButtonProps) {
   const { color, spinner, paint, touch } = useButton(props);
   return (
     <Touchable
@@ -81,6 +83,7 @@ export function Button({ icon, small, grow, spokenLabel, ...props }: ButtonProps
       <Text variant={small ? 'label' : 'strong'} color={color} center>
         {props.label}
       </Text>
+      <CountBadge count={count} inverse={color === 'onStrong'} />
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
-import type { ColorName } from '@sdt/design';
+import { radius, TOUCH_TARGET, type ColorName } from '@sdt/design';
 import { View } from 'react-native';
 import { icons, type IconName } from './icons';
-import { useTheme } from './theme';
+import { makeStyles, useTheme } from './theme';
 
 interface IconProps {
   name: IconName;
@@ -20,3 +20,25 @@ export function Icon({ name, size = 20, color = 'ink', filled }: IconProps) {
     </View>
   );
 }
+
+/** An icon on a tile as large as an avatar, to lead a row. */
+export function IconTile({ name }: { name: IconName }) {
+  return (
+    <View style={useStyles().tile}>
+      <Icon name={name} color="accent" />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tile: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -71,7 +71,7 @@ export function TableCard({ table, onPress, showDay, footer }: TableCardProps) {
           <>
             <Divider />
             <Text variant="small" color="muted">
-              {tags.join(' · ')}
+              {tags.map((tag) => tag.label).join(' · ')}
             </Text>
           </>
         )}

@@ -3,6 +3,7 @@ export * from './Avatar';
 export * from './Badge';
 export * from './Banner';
 export * from './Button';
+export * from './Calendar';
 export * from './Card';
 export * from './Chip';
 export { useConfirm } from './dialog';

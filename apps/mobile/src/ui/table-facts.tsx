@@ -4,10 +4,12 @@ import { t } from '../i18n';
 import { formatReputation } from '../i18n/format';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
+import type { IconName } from './icons';
 import { Row } from './layout';
 import { Text } from './Text';
 
-const isUpcoming = (table: TableCard) => table.status === 'open' || table.status === 'full';
+export const isStillToCome = (table: TableCard) =>
+  table.status === 'open' || table.status === 'full';
 
 export function toneOfTable(table: TableCard): Tone {
   if (table.status === 'cancelled') return 'neutral';
@@ -18,7 +20,7 @@ export function toneOfTable(table: TableCard): Tone {
 /** The chairs to draw as taken, and the number on the cloth with its meaning. */
 export function seatingOf(table: TableCard) {
   const { seats, seatsLeft, seatsTaken } = table;
-  if (!isUpcoming(table)) {
+  if (!isStillToCome(table)) {
     return { taken: seatsTaken, figure: seatsTaken, text: t('ui.seated', { count: seatsTaken }) };
   }
   const text = seatsLeft === 0 ? t('ui.full') : t('ui.seatsLeft', { count: seatsLeft });
@@ -26,12 +28,14 @@ export function seatingOf(table: TableCard) {
 }
 
 /** Price, bill, language and diets, in words. */
-export const tagsOf = (table: TableCard): string[] => [
-  ...(table.priceBand ? [t(`ui.priceBand.${table.priceBand}`)] : []),
-  ...(table.billSplit ? [t(`ui.billSplit.${table.billSplit}`)] : []),
-  ...(table.language ? [languageName(table.language)] : []),
-  ...table.dietary.map((tag) => t(`ui.dietary.${tag}`)),
-];
+export function tagsOf({ priceBand, billSplit, language, dietary }: TableCard) {
+  const tags: { icon: IconName; label: string }[] = [];
+  if (priceBand) tags.push({ icon: 'price', label: t(`ui.priceBand.${priceBand}`) });
+  if (billSplit) tags.push({ icon: 'bill', label: t(`ui.billSplit.${billSplit}`) });
+  if (language) tags.push({ icon: 'language', label: languageName(language) });
+  for (const diet of dietary) tags.push({ icon: 'diet', label: t(`ui.dietary.${diet}`) });
+  return tags;
+}
 
 /** What kind of table it is, and whether it is still to come. */
 export function TableBadges({ table }: { table: TableCard }) {

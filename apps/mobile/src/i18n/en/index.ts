@@ -1,17 +1,27 @@
+import { attendance, rate } from './after-meal';
 import { common } from './common';
 import { home } from './home';
+import { host, venues } from './host';
+import { manage } from './manage';
 import { myTables } from './my-tables';
 import { people } from './people';
 import { profile } from './profile';
 import { signIn } from './sign-in';
+import { table } from './table';
 import { ui } from './ui';
 
 export const en = {
+  attendance,
   common,
   home,
+  host,
+  manage,
   myTables,
   people,
   profile,
+  rate,
   signIn,
+  table,
   ui,
+  venues,
 };

@@ -1,6 +1,8 @@
 export const ui = {
   increase: '{{label}}: more',
   decrease: '{{label}}: less',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   noConnection: 'No connection',
   notFound: 'Nothing here',
   notFoundHelp: 'It may have been removed, or the link may be wrong.',
@@ -14,7 +16,7 @@ export const ui = {
   seatsLeft_other: '{{count}} seats left',
   seated: '{{count}} at the table',
   full: 'Full',
-  status: { started: 'Now', completed: 'Ended', cancelled: 'Cancelled' },
+  status: { started: 'Now', cancelled: 'Cancelled' },
   seat: {
     hosting: 'Hosting',
     hosted: 'Hosted',

@@ -1,0 +1,55 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useLeaveGuard } from '../../navigation/use-leave-guard';
+import { useConfirm, useToast } from '../../ui';
+import { WithTable, type TableProps } from '../table/WithTable';
+import { changesOf, draftOf } from './draft';
+import { TableForm } from './TableForm';
+import { useTableForm } from './use-table-form';
+
+export function EditTableScreen({ route }: ScreenProps<'EditTable'>) {
+  return (
+    <WithTable
+      id={route.params.id}
+      title={t('host.edit.title')}
+      refusal={({ viewer }) => !viewer.canEdit && t('host.edit.closed')}
+    >
+      {(props) => <EditTable {...props} />}
+    </WithTable>
+  );
+}
+
+const EditTable = observer(function EditTable({ table, entry }: TableProps) {
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [before] = useState(() => draftOf(table));
+  const agreesToMove = () =>
+    confirm({
+      title: t('host.edit.moveTitle'),
+      message: t('host.edit.moveBody'),
+      confirmLabel: t('host.edit.move'),
+    });
+
+  const form = useTableForm(before, async (fields) => {
+    const body = changesOf(fields, before);
+    const moves = body.startLocal ?? body.durationMin ?? body.venueId;
+    if (moves && table.seatsTaken > 1 && !(await agreesToMove())) return undefined;
+    return entry
+      .act((api, params) => api.editTable({ params, body }))
+      .andTee(() => {
+        leave();
+        toast(t('host.edit.saved'));
+      });
+  });
+  const leave = useLeaveGuard(form.dirty);
+  return (
+    <TableForm
+      form={form}
+      title={t('host.edit.title')}
+      submitLabel={t('host.edit.save')}
+      seatsTaken={table.seatsTaken}
+    />
+  );
+});

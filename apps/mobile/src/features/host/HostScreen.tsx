@@ -1,0 +1,53 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { wallTime } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import type { TabParams } from '../../navigation/routes';
+import { newId } from '../../platform/ids';
+import { useStores } from '../../stores';
+import { useToast } from '../../ui';
+import { blankDraft, type Draft } from './draft';
+import { TableForm } from './TableForm';
+import { useTableForm } from './use-table-form';
+
+/** The tab keeps what was typed until the table exists, and then starts afresh. */
+export function HostScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Host'>) {
+  const { title = '', startLocal } = route.params ?? {};
+  const [id, setId] = useState(() => newId());
+  const initial = { ...blankDraft, title, startLocal: wallTime.safeParse(startLocal).data ?? null };
+  const startAfresh = () => {
+    navigation.replaceParams(undefined);
+    setId(newId());
+  };
+  return (
+    <NewTable
+      key={[id, title, startLocal].join()}
+      id={id}
+      initial={initial}
+      onHosted={startAfresh}
+    />
+  );
+}
+
+interface NewTableProps {
+  /** Made here, so that trying again after a lost answer makes no second table. */
+  id: string;
+  initial: Draft;
+  onHosted: () => void;
+}
+
+const NewTable = observer(function NewTable({ id, initial, onHosted }: NewTableProps) {
+  const navigation = useNavigation();
+  const { tables } = useStores();
+  const toast = useToast();
+  const form = useTableForm(initial, (fields) =>
+    tables.host({ ...fields, id }).andTee(() => {
+      onHosted();
+      navigation.navigate('Table', { id });
+      toast(t('host.hosted'));
+    }),
+  );
+  return <TableForm inTabs form={form} title={t('host.title')} submitLabel={t('host.submit')} />;
+});

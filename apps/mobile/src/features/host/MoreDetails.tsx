@@ -1,0 +1,139 @@
+import {
+  billSplits,
+  dietaryTags,
+  languageKey,
+  languageName,
+  limits,
+  priceBands,
+  spokenLanguages,
+} from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { useMe } from '../../stores';
+import {
+  ChipGroup,
+  Column,
+  Icon,
+  ListCard,
+  Row,
+  Text,
+  TextField,
+  Toggle,
+  Touchable,
+} from '../../ui';
+import type { TableFormState } from './use-table-form';
+
+const FOLDED = [
+  'description',
+  'priceBand',
+  'billSplit',
+  'language',
+  'dietary',
+  'meetingNote',
+  'repeatWeekly',
+] as const;
+
+/** All that a table can do without. It unfolds by itself when something in it is wrong. */
+export function MoreDetails({ form }: { form: TableFormState }) {
+  const [unfolded, setUnfolded] = useState(false);
+  if (!unfolded && FOLDED.some((name) => form.errors[name])) setUnfolded(true);
+  return (
+    <Column gap="lg">
+      <Touchable aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)}>
+        <Row>
+          <Column grow>
+            <Text variant="heading">{t('host.more')}</Text>
+            <Text variant="small" color="muted">
+              {t('host.moreHint')}
+            </Text>
+          </Column>
+          <Icon name={unfolded ? 'collapse' : 'expand'} size={22} />
+        </Row>
+      </Touchable>
+      {unfolded && <Details form={form} />}
+    </Column>
+  );
+}
+
+const Details = observer(function Details({ form }: { form: TableFormState }) {
+  const me = useMe();
+  const { values, errors, set } = form;
+  // The table's language and the host's own come first, and the order then stays put.
+  const [languages] = useState(() => [
+    ...new Set([
+      ...(values.language ? [values.language] : []),
+      ...me.languages.map(languageKey),
+      ...spokenLanguages.map(({ code }) => code),
+    ]),
+  ]);
+
+  return (
+    <>
+      <TextField
+        multiline
+        label={t('host.description')}
+        placeholder={t('host.descriptionPlaceholder')}
+        limit={limits.description.max}
+        {...form.text('description')}
+      />
+      <ChipGroup
+        mode="optional"
+        label={t('host.priceBand')}
+        options={priceBands.map((value) => ({ value, label: t(`ui.priceBand.${value}`) }))}
+        value={values.priceBand}
+        error={errors.priceBand}
+        onChange={(band) => set('priceBand', band)}
+      />
+      <ChipGroup
+        mode="optional"
+        label={t('host.billSplit')}
+        options={billSplits.map((value) => ({ value, label: t(`ui.billSplit.${value}`) }))}
+        value={values.billSplit}
+        error={errors.billSplit}
+        onChange={(split) => set('billSplit', split)}
+      />
+      <ChipGroup
+        scroll
+        mode="optional"
+        label={t('host.language')}
+        options={languages.map((value) => ({ value, label: languageName(value) }))}
+        value={values.language}
+        error={errors.language}
+        onChange={(language) => set('language', language)}
+      />
+      <ChipGroup
+        mode="many"
+        label={t('host.dietary')}
+        options={dietaryTags.map((value) => ({ value, label: t(`ui.dietary.${value}`) }))}
+        value={values.dietary}
+        error={errors.dietary}
+        onChange={(tags) => set('dietary', tags)}
+      />
+      <TextField
+        multiline
+        label={t('host.meetingNote')}
+        placeholder={t('host.meetingNotePlaceholder')}
+        hint={t('host.meetingNoteHint')}
+        limit={limits.meetingNote.max}
+        {...form.text('meetingNote')}
+      />
+      <ListCard>
+        <Toggle
+          label={t('host.repeatWeekly')}
+          hint={t('host.repeatWeeklyHint')}
+          value={values.repeatWeekly}
+          error={errors.repeatWeekly}
+          onChange={(on) => set('repeatWeekly', on)}
+        />
+        {values.repeatWeekly && (
+          <Toggle
+            label={t('host.inviteBack')}
+            value={values.inviteBack}
+            onChange={(on) => set('inviteBack', on)}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+});

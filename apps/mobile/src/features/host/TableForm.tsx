@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { limits } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+import { t } from '../../i18n';
+import { useStores } from '../../stores';
+import { Column, TextField } from '../../ui';
+import { AppScreen } from '../shared/AppScreen';
+import { FormFooter } from '../shared/FormFooter';
+import { VenueField } from '../venues/VenueField';
+import { MoreDetails } from './MoreDetails';
+import type { TableFormState } from './use-table-form';
+import { WhenFields } from './WhenFields';
+import { WhoFields } from './WhoFields';
+
+interface TableFormProps {
+  /** From `useTableForm(initial, submit)`. */
+  form: TableFormState;
+  title: string;
+  submitLabel: string;
+  /** Seats cannot go below this. */
+  seatsTaken?: number;
+  inTabs?: boolean;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+/** The whole screen for hosting or editing. Only the title and the venue have no default. */
+export const TableForm = observer(function TableForm(props: TableFormProps) {
+  const { form, title, submitLabel, seatsTaken = 1, inTabs, children } = props;
+  const navigation = useNavigation();
+  const { offline } = useStores().connectivity;
+  const { errors, values } = form;
+  const scroller = useRef<ScrollView>(null);
+
+  const faultAtTop = Boolean(errors.title ?? errors.venueId);
+  useEffect(() => {
+    if (faultAtTop) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [faultAtTop]);
+
+  return (
+    <AppScreen
+      title={title}
+      inTabs={inTabs}
+      onBack={inTabs ? undefined : () => navigation.goBack()}
+      scrollRef={scroller}
+      footer={<FormFooter form={form} label={submitLabel} disabled={offline} />}
+    >
+      {children}
+      <Column gap="lg">
+        <TextField
+          label={t('host.name')}
+          placeholder={t('host.namePlaceholder')}
+          limit={limits.title.max}
+          returnKeyType="done"
+          {...form.text('title')}
+        />
+        <VenueField
+          value={values.venue}
+          error={errors.venueId}
+          onChange={(venue) => form.set('venue', venue)}
+        />
+      </Column>
+      <WhenFields form={form} />
+      <WhoFields form={form} seatsTaken={seatsTaken} />
+      <MoreDetails form={form} />
+    </AppScreen>
+  );
+});

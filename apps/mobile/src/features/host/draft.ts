@@ -1,0 +1,85 @@
+import {
+  addToWallTime,
+  DAY,
+  defaultStart,
+  wallTimeAt,
+  type Table,
+  type TableFields,
+  type Venue,
+  type WallTime,
+} from '@sdt/core';
+
+/** The Host form's values. */
+export interface Draft extends Required<Omit<TableFields, 'venueId' | 'startLocal'>> {
+  venue: Venue | null;
+  /** Null until the host chooses, so that the default follows the clock and the venue. */
+  startLocal: WallTime | null;
+}
+
+export const blankDraft: Draft = {
+  title: '',
+  description: '',
+  venue: null,
+  startLocal: null,
+  durationMin: 120,
+  seats: 6,
+  womenOnly: false,
+  hideVenue: false,
+  approvalMode: 'manual',
+  priceBand: null,
+  billSplit: null,
+  language: null,
+  dietary: [],
+  meetingNote: '',
+  repeatWeekly: false,
+  inviteBack: false,
+};
+
+export const draftOf = (table: Table): Draft => ({
+  title: table.title,
+  description: table.description ?? '',
+  venue: table.venue,
+  startLocal: table.startLocal,
+  durationMin: table.durationMin,
+  seats: table.seats,
+  womenOnly: table.womenOnly,
+  hideVenue: table.hideVenue,
+  approvalMode: table.approvalMode,
+  priceBand: table.priceBand,
+  billSplit: table.billSplit,
+  language: table.language,
+  dietary: table.dietary,
+  meetingNote: table.meetingNote ?? '',
+  repeatWeekly: table.repeatWeekly,
+  inviteBack: false,
+});
+
+/** The same table on the same weekday, in the first later week that is still to come. */
+export function nextWeekOf(table: Table): Draft {
+  const week = 7 * DAY;
+  const weeks = Math.max(1, Math.ceil((Date.now() - Date.parse(table.startAt)) / week));
+  const startLocal = addToWallTime(table.startLocal, weeks * week);
+  return { ...draftOf(table), startLocal, repeatWeekly: false };
+}
+
+/** The time on the venue's wall now. Until a venue is chosen, the city's stands in. */
+export const nowAtVenue = (draft: Draft, cityOffsetMin: number): WallTime =>
+  wallTimeAt(Date.now(), draft.venue?.utcOffsetMin ?? cityOffsetMin);
+
+export function fieldsOf(draft: Draft, cityOffsetMin: number) {
+  const { venue, startLocal, ...fields } = draft;
+  return {
+    ...fields,
+    venueId: venue?.id,
+    startLocal: startLocal ?? defaultStart(nowAtVenue(draft, cityOffsetMin)),
+  };
+}
+
+/** What an edit changed. The rest is not sent, so it is neither checked again nor overwritten. */
+export function changesOf(fields: TableFields, before: Draft): Partial<TableFields> {
+  const old: Record<string, unknown> = { ...before, venueId: before.venue?.id };
+  const changed = Object.entries(fields).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(old[name]),
+  );
+  return Object.fromEntries(changed);
+}

@@ -1,0 +1,34 @@
+import type { ApiError } from '@sdt/client';
+import { defaultStart, tableFields, type TableFields } from '@sdt/core';
+import type { Result } from 'neverthrow';
+import { useSchemaForm } from '../../forms/use-schema-form';
+import { t } from '../../i18n';
+import { useStores } from '../../stores';
+import { fieldsOf, nowAtVenue, type Draft } from './draft';
+
+/** Resolves to nothing if the host backed out. */
+export type SubmitTable = (
+  fields: TableFields,
+) => PromiseLike<Result<unknown, ApiError> | undefined>;
+
+/** The state of a TableForm. Call it in an observer: it follows the city on show. */
+export function useTableForm(initial: Draft, submit: SubmitTable) {
+  const deviceOffsetMin = -new Date().getTimezoneOffset();
+  const cityOffsetMin = useStores().location.city?.utcOffsetMin ?? deviceOffsetMin;
+  const form = useSchemaForm({
+    schema: tableFields,
+    defaults: initial,
+    toInput: (draft) => fieldsOf(draft, cityOffsetMin),
+    wording: { venueId: t('venues.missing') },
+    submit,
+  });
+  const now = nowAtVenue(form.values, cityOffsetMin);
+  return {
+    ...form,
+    now,
+    start: form.values.startLocal ?? defaultStart(now),
+    isOnAnotherClock: (form.values.venue?.utcOffsetMin ?? cityOffsetMin) !== deviceOffsetMin,
+  };
+}
+
+export type TableFormState = ReturnType<typeof useTableForm>;

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { errorText } from '../../i18n/errors';
+import { Banner, Button, FieldError, Sheet, Text, Toggle, useToast } from '../../ui';
+import type { TableProps } from '../table/WithTable';
+
+/** Names what cancelling costs, and first suggests that a guest hosts instead. */
+export function CancelSheet({ table, entry, onClose }: TableProps & { onClose: () => void }) {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [keepRepeating, setKeepRepeating] = useState(table.repeatWeekly);
+  const [failure, setFailure] = useState<string | null>(null);
+  const { canHandOver } = table.viewer;
+  const count = table.seatsTaken - 1;
+
+  const cancel = async () => {
+    const result = await entry.act((api, params) =>
+      api.cancelTable({ params, body: { keepRepeating } }),
+    );
+    if (result.isErr()) return setFailure(errorText(result.error));
+    onClose();
+    toast(t('manage.cancel.done'));
+  };
+  const handOver = () => {
+    onClose();
+    navigation.navigate('HandOver', { id: table.id });
+  };
+
+  return (
+    <Sheet
+      title={t('manage.cancel.title')}
+      onClose={onClose}
+      footer={
+        <>
+          {canHandOver && <Button label={t('manage.cancel.handOver')} onPress={handOver} />}
+          <Button
+            variant={canHandOver ? 'quietDanger' : 'danger'}
+            label={t('manage.cancel.row')}
+            onPress={cancel}
+          />
+          {!canHandOver && (
+            <Button variant="plain" label={t('manage.cancel.keep')} onPress={onClose} />
+          )}
+        </>
+      }
+    >
+      <Text>{count > 0 ? t('manage.cancel.guests', { count }) : t('manage.cancel.alone')}</Text>
+      {canHandOver && (
+        <Banner tone="gold" icon="handOver" message={t('manage.cancel.suggestion')} />
+      )}
+      {table.repeatWeekly && (
+        <Toggle
+          label={t('manage.cancel.keepRepeating')}
+          value={keepRepeating}
+          onChange={setKeepRepeating}
+        />
+      )}
+      {failure ? <FieldError message={failure} /> : null}
+    </Sheet>
+  );
+}

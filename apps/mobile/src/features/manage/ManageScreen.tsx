@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { PARTICIPATING, PENDING } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { formatStart } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  Button,
+  Column,
+  ListCard,
+  ListRow,
+  RoundTable,
+  Row,
+  seatingOf,
+  TableBadges,
+  Text,
+  toneOfTable,
+} from '../../ui';
+import { PushedScreen } from '../shared/PushedScreen';
+import { WithTable, type TableProps } from '../table/WithTable';
+import { CancelSheet } from './CancelSheet';
+import { GuestList, Waitlist } from './GuestList';
+import { Requests } from './Requests';
+import { SeatsPlaceholder } from './SeatsPlaceholder';
+import { useSeats } from './use-seats';
+
+export function ManageScreen({ route }: ScreenProps<'Manage'>) {
+  return (
+    <WithTable
+      id={route.params.id}
+      title={t('manage.title')}
+      refusal={({ viewer }) => viewer.action !== 'manage' && t('manage.hostOnly')}
+    >
+      {(props) => <Manage {...props} />}
+    </WithTable>
+  );
+}
+
+const Manage = observer(function Manage({ table, entry }: TableProps) {
+  const { id, viewer } = table;
+  const navigation = useNavigation();
+  const pending = useSeats(entry, PENDING);
+  const guests = useSeats(entry, PARTICIPATING);
+  const [cancelling, setCancelling] = useState(false);
+  const refresh = () => Promise.all([entry.load(), pending.refresh(), guests.refresh()]);
+  const { text: seatsText, taken, figure } = seatingOf(table);
+
+  return (
+    <PushedScreen
+      title={t('manage.title')}
+      onRefresh={refresh}
+      footer={
+        viewer.canMarkAttendance && (
+          <Button
+            label={t('attendance.title')}
+            onPress={() => navigation.navigate('Attendance', { id })}
+          />
+        )
+      }
+    >
+      <Row gap="lg">
+        <Column grow gap="xs" align="flex-start">
+          <Text variant="title">{table.title}</Text>
+          <Text color="muted">{`${formatStart(table)} · ${seatsText}`}</Text>
+          <Row wrap>
+            <TableBadges table={table} />
+          </Row>
+        </Column>
+        <RoundTable seats={table.seats} taken={taken} figure={figure} tone={toneOfTable(table)} />
+      </Row>
+      {pending.items && guests.items ? (
+        <>
+          {viewer.canEdit && <Requests table={table} entry={entry} list={pending} />}
+          <GuestList table={table} entry={entry} seats={guests.items} />
+          {viewer.canEdit && <Waitlist tableId={id} seats={pending.items} />}
+        </>
+      ) : (
+        <SeatsPlaceholder lists={[pending, guests]} />
+      )}
+      <ListCard>
+        {viewer.canEdit && (
+          <ListRow
+            icon="edit"
+            title={t('manage.edit')}
+            onPress={() => navigation.navigate('EditTable', { id })}
+          />
+        )}
+        {viewer.canHandOver && (
+          <ListRow
+            icon="handOver"
+            title={t('manage.handOver.title')}
+            subtitle={t('manage.handOver.row')}
+            onPress={() => navigation.navigate('HandOver', { id })}
+          />
+        )}
+        {!table.isOriginal && (
+          <ListRow
+            icon="repeat"
+            title={t('table.hostAgain')}
+            onPress={() => navigation.navigate('HostAgain', { id })}
+          />
+        )}
+        {viewer.canEdit && (
+          <ListRow
+            danger
+            icon="close"
+            title={t('manage.cancel.row')}
+            onPress={() => setCancelling(true)}
+          />
+        )}
+      </ListCard>
+      {cancelling && (
+        <CancelSheet table={table} entry={entry} onClose={() => setCancelling(false)} />
+      )}
+    </PushedScreen>
+  );
+});

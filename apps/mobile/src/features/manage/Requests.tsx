@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { languageName, type Person } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { t } from '../../i18n';
+import { Button, Card, CountBadge, Row, Section, Text, Touchable, useConfirm } from '../../ui';
+import { PersonSummary } from '../table/People';
+import { useAct } from '../table/use-table-actions';
+import type { TableProps } from '../table/WithTable';
+import { decide } from './decide';
+import type { SeatList } from './use-seats';
+
+export const Requests = observer(function Requests({
+  list,
+  ...props
+}: TableProps & { list: SeatList }) {
+  const { seatsLeft, viewer } = props.table;
+  const requests = (list.items ?? []).filter((seat) => seat.status === 'requested');
+  return (
+    <Section title={t('manage.requests')} aside={<CountBadge count={viewer.pendingRequests} />}>
+      {requests.length === 0 && <Text color="muted">{t('manage.noRequests')}</Text>}
+      {requests.length > 0 && seatsLeft === 0 && <Text color="muted">{t('manage.noSeat')}</Text>}
+      {requests.map(({ user }) => (
+        <RequestCard key={user.id} person={user} list={list} {...props} />
+      ))}
+      {requests.length < viewer.pendingRequests && (
+        <Button small variant="quiet" label={t('manage.moreRequests')} onPress={list.loadMore} />
+      )}
+    </Section>
+  );
+});
+
+function RequestCard({
+  table,
+  entry,
+  list,
+  person,
+}: TableProps & { list: SeatList; person: Person }) {
+  const { id, displayName: name, bio, homeBase, languages } = person;
+  const navigation = useNavigation();
+  const act = useAct(entry);
+  const confirm = useConfirm();
+  const background = [homeBase, languages.map(languageName).join(', ')].filter(Boolean).join(' · ');
+
+  const accept = async () => {
+    if (await act(decide(id, 'confirmed'), t('manage.accepted', { name }))) list.remove(id);
+  };
+  const decline = async () => {
+    const agreed = await confirm({
+      title: t('manage.declineTitle', { name }),
+      message: t('manage.declineBody'),
+      confirmLabel: t('manage.decline'),
+      destructive: true,
+    });
+    if (agreed && (await act(decide(id, 'declined')))) list.remove(id);
+  };
+
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.navigate('Person', { id, tableId: table.id })}>
+        <PersonSummary person={person} />
+      </Touchable>
+      {bio ? <Text numberOfLines={4}>{bio}</Text> : null}
+      {background ? (
+        <Text variant="small" color="muted">
+          {background}
+        </Text>
+      ) : null}
+      <Row wrap>
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={t('manage.decline')}
+          spokenLabel={t('manage.declineName', { name })}
+          onPress={decline}
+        />
+        <Button
+          small
+          grow
+          label={t('manage.accept')}
+          spokenLabel={t('manage.acceptName', { name })}
+          disabled={table.seatsLeft === 0}
+          onPress={accept}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Table, Venue } from '@sdt/core';
+import { radius } from '@sdt/design';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { openInMaps } from '../../platform/maps';
+import { Banner, Button, Column, Section, Text, useTheme } from '../../ui';
+
+/** The address is always under the title, so a map that fails is simply left out. */
+function VenueMap({ url, name }: { url: string; name: string }) {
+  const { colors } = useTheme();
+  const [failed, setFailed] = useState(false);
+  if (failed) return null;
+  return (
+    <Column gap="xs">
+      <Image
+        accessible
+        accessibilityLabel={t('table.mapOf', { venue: name })}
+        source={{ uri: url }}
+        onError={() => setFailed(true)}
+        style={{ aspectRatio: 2, borderRadius: radius.lg, backgroundColor: colors.sunken }}
+      />
+      <Text variant="caption" color="muted">
+        {t('table.mapCredit')}
+      </Text>
+    </Column>
+  );
+}
+
+export function GettingThere({ table, venue }: { table: Table; venue: Venue }) {
+  const { mapUrl, meetingNote } = table;
+  return (
+    <Section title={t('table.gettingThere')}>
+      {meetingNote ? (
+        <Banner icon="people" title={t('table.meetingNote')} message={meetingNote} />
+      ) : null}
+      {mapUrl ? <VenueMap key={mapUrl} url={mapUrl} name={venue.name} /> : null}
+      <Button
+        variant="secondary"
+        icon="directions"
+        label={t('table.openInMaps')}
+        onPress={() => openInMaps(venue)}
+      />
+      {venue.approximate && (
+        <Text variant="small" color="muted">
+          {t('table.approximate')}
+        </Text>
+      )}
+    </Section>
+  );
+}

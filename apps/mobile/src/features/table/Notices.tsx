@@ -1,0 +1,115 @@
+import type { Arrival } from '@sdt/core';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { Banner, Button } from '../../ui';
+import { DisputeSheet } from './DisputeSheet';
+import { useAct, useLeave } from './use-table-actions';
+import type { TableProps } from './WithTable';
+
+/** Whatever awaits the viewer's answer at this moment. Most of the time that is nothing. */
+export function Notices({ table, entry }: TableProps) {
+  const { viewer, guests } = table;
+  const act = useAct(entry);
+  const leave = useLeave(entry);
+  const [disputing, setDisputing] = useState(false);
+  const announce = (arrival: Arrival) => () =>
+    act((api, params) => api.announceArrival({ params, body: { arrival } }));
+
+  return (
+    <>
+      {guests.some((guest) => guest.blockedByViewer) && viewer.canLeave && (
+        <Banner
+          tone="danger"
+          icon="block"
+          title={t('table.blockedHere.title')}
+          message={t('table.blockedHere.body')}
+        >
+          <Button small variant="secondary" label={t('table.leave.row')} onPress={leave} />
+        </Banner>
+      )}
+      {viewer.handOverOffered && (
+        <Banner
+          tone="gold"
+          icon="handOver"
+          title={t('table.takeOver.title')}
+          message={t('table.takeOver.body', { name: table.host?.displayName ?? '' })}
+        >
+          <Button
+            small
+            grow
+            variant="secondary"
+            label={t('table.takeOver.no')}
+            onPress={() => act((api, params) => api.declineHandOver({ params }))}
+          />
+          <Button
+            small
+            grow
+            label={t('table.takeOver.yes')}
+            onPress={() =>
+              act((api, params) => api.acceptHandOver({ params }), t('table.takeOver.done'))
+            }
+          />
+        </Banner>
+      )}
+      {viewer.reconfirmation === 'due' && (
+        <Banner
+          tone="accent"
+          icon="clock"
+          title={t('table.reconfirm.title')}
+          message={t('table.reconfirm.body')}
+        >
+          <Button small grow variant="secondary" label={t('table.reconfirm.no')} onPress={leave} />
+          <Button
+            small
+            grow
+            label={t('table.reconfirm.yes')}
+            onPress={() =>
+              act((api, params) => api.reconfirmSeat({ params }), t('table.reconfirm.done'))
+            }
+          />
+        </Banner>
+      )}
+      {viewer.canAnnounceArrival && viewer.arrival === 'here' && (
+        <Banner tone="success" icon="check" message={t('table.arrival.told.here')} />
+      )}
+      {viewer.canAnnounceArrival && viewer.arrival !== 'here' && (
+        <Banner
+          tone="success"
+          icon="directions"
+          title={t('table.arrival.title')}
+          message={t(viewer.arrival ? 'table.arrival.told.late' : 'table.arrival.body')}
+        >
+          {!viewer.arrival && (
+            <Button
+              small
+              grow
+              variant="secondary"
+              label={t('table.arrival.late')}
+              onPress={announce('late')}
+            />
+          )}
+          <Button
+            small
+            grow
+            variant="secondary"
+            label={t('table.arrival.here')}
+            onPress={announce('here')}
+          />
+        </Banner>
+      )}
+      {viewer.canDispute && (
+        <Banner tone="danger" title={t('table.dispute.title')} message={t('table.dispute.body')}>
+          <Button
+            small
+            variant="secondary"
+            label={t('table.dispute.open')}
+            onPress={() => setDisputing(true)}
+          />
+        </Banner>
+      )}
+      {viewer.canDispute && (
+        <DisputeSheet entry={entry} visible={disputing} onClose={() => setDisputing(false)} />
+      )}
+    </>
+  );
+}

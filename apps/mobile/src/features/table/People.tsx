@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Guest, Person, Table } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { t } from '../../i18n';
+import { useMe } from '../../stores';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Column,
+  Icon,
+  isStillToCome,
+  ListCard,
+  ListRow,
+  RoundTable,
+  Row,
+  seatingOf,
+  Section,
+  Standing,
+  Text,
+  toneOfTable,
+} from '../../ui';
+
+/** Everyone at the table, and the chairs still free. */
+export function Seating({ table }: { table: Table }) {
+  const { host, guests, seats } = table;
+  const { text, ...seating } = seatingOf(table);
+  const diners = [
+    ...(host ? [{ name: host.displayName, photoUrl: host.photoUrl }] : []),
+    ...guests.map(({ initial, photoUrl }) => ({ name: initial, photoUrl })),
+  ];
+  return (
+    <Column align="center" gap="md">
+      <RoundTable
+        size="detail"
+        seats={seats}
+        diners={diners}
+        tone={toneOfTable(table)}
+        caption={t(isStillToCome(table) ? 'table.left' : 'table.seated')}
+        {...seating}
+      />
+      <Row wrap justify="center" gap="xs" aria-live="polite">
+        <Text color="muted">{`${t('table.tableFor', { count: seats })} ·`}</Text>
+        <Text variant="strong">{text}</Text>
+      </Row>
+    </Column>
+  );
+}
+
+/** Guests get no scores, so what they turned up to is shown as well. */
+export function trackRecordOf(person: Person): string {
+  const { tablesHosted: hosted, tablesAttended: attended, noShowCount: count } = person;
+  const record = t('table.hostTrack', { hosted, attended });
+  return count > 0 ? `${record} · ${t('table.noShows', { count })}` : record;
+}
+
+/** A face, a name and how they have done so far. */
+export function PersonSummary({ person, role }: { person: Person; role?: string }) {
+  return (
+    <Row gap="md" grow>
+      <Avatar name={person.displayName} photoUrl={person.photoUrl} size={56} />
+      <Column grow>
+        <Row wrap>
+          <Text variant="heading">{person.displayName}</Text>
+          {role ? <Badge label={role} /> : null}
+        </Row>
+        <Standing level={person.level} reputation={person.reputation} />
+        <Text variant="small" color="muted">
+          {trackRecordOf(person)}
+        </Text>
+      </Column>
+      <Icon name="forward" size={18} color="outline" />
+    </Row>
+  );
+}
+
+export function HostCard({ host, tableId }: { host: Person; tableId: string }) {
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Person', { id: host.id, tableId })}>
+      <Row>
+        <PersonSummary person={host} role={t('table.host')} />
+      </Row>
+    </Card>
+  );
+}
+
+export const isNamed = (guest: Guest): guest is Guest & { id: string; displayName: string } =>
+  guest.id !== null && guest.displayName !== null;
+
+export function ArrivalBadge({ arrival }: Pick<Guest, 'arrival'>) {
+  if (!arrival) return null;
+  return (
+    <Badge
+      tone={arrival === 'here' ? 'success' : 'gold'}
+      label={t(`table.arrival.badge.${arrival}`)}
+    />
+  );
+}
+
+/** Names reach only those who have a seat. Everyone else has the faces at the round table. */
+export const Guests = observer(function Guests({ table }: { table: Table }) {
+  const navigation = useNavigation();
+  const me = useMe();
+  const named = table.guests.filter(isNamed);
+  if (named.length === 0) return null;
+  return (
+    <Section title={t('table.guests')}>
+      <ListCard>
+        {named.map(({ id, displayName, photoUrl, arrival, blockedByViewer }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={displayName} photoUrl={photoUrl} size={40} />}
+            title={displayName}
+            subtitle={id === me.id ? t('table.you') : undefined}
+            trailing={
+              blockedByViewer ? (
+                <Badge tone="danger" label={t('table.blocked')} />
+              ) : (
+                <ArrivalBadge arrival={arrival} />
+              )
+            }
+            onPress={
+              id === me.id
+                ? undefined
+                : () => navigation.navigate('Person', { id, tableId: table.id })
+            }
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+});

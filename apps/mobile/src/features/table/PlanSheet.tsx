@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { errorText } from '../../i18n/errors';
+import { shareText } from '../../platform/share';
+import { Banner, Button, Card, FieldError, Sheet, Text } from '../../ui';
+import type { TableRequest } from './use-table-actions';
+import type { TableProps } from './WithTable';
+
+/** A private link that tells one trusted person where the member is, and that they got home. */
+export function PlanSheet({ table, entry, onClose }: TableProps & { onClose: () => void }) {
+  const { plan } = table.viewer;
+  // A toast would be hidden behind the sheet.
+  const [failure, setFailure] = useState<string | null>(null);
+  const [copied, setCopied] = useState(false);
+  const canSayHome = plan && !plan.homeSafeAt && ['started', 'completed'].includes(table.status);
+
+  const run = (request: TableRequest) => async () => {
+    const result = await entry.act(request);
+    setFailure(result.isErr() ? errorText(result.error) : null);
+    setCopied(false);
+  };
+
+  const buttons = plan ? (
+    <>
+      {canSayHome && (
+        <Button
+          icon="home"
+          label={t('table.plan.homeSafe')}
+          onPress={run((api, params) => api.sayHomeSafe({ params }))}
+        />
+      )}
+      <Button
+        variant={canSayHome ? 'secondary' : 'primary'}
+        icon={copied ? 'check' : 'share'}
+        label={t(copied ? 'table.linkCopied' : 'table.plan.send')}
+        onPress={async () => setCopied(await shareText(t('table.plan.message', { url: plan.url })))}
+      />
+      <Button
+        small
+        variant="quietDanger"
+        label={t('table.plan.revoke')}
+        onPress={run((api, params) => api.revokePlan({ params }))}
+      />
+    </>
+  ) : (
+    <Button
+      label={t('table.plan.create')}
+      onPress={run((api, params) => api.sharePlan({ params }))}
+    />
+  );
+
+  return (
+    <Sheet title={t('table.plan.title')} onClose={onClose} footer={buttons}>
+      <Text>{t('table.plan.about')}</Text>
+      <Text variant="small" color="muted">
+        {t('table.plan.unwatched')}
+      </Text>
+      {plan && (
+        <Card>
+          <Text variant="small" selectable>
+            {plan.url}
+          </Text>
+        </Card>
+      )}
+      {plan?.homeSafeAt ? (
+        <Banner tone="success" icon="check" message={t('table.plan.isHome')} />
+      ) : null}
+      {failure ? <FieldError message={failure} /> : null}
+    </Sheet>
+  );
+}

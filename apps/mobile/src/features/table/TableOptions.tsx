@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { isSeated } from '@sdt/core';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { errorText } from '../../i18n/errors';
+import { saveFile } from '../../platform/save-file';
+import { useStores } from '../../stores';
+import { ListCard, ListRow, useToast } from '../../ui';
+import { PlanSheet } from './PlanSheet';
+import { useLeave } from './use-table-actions';
+import type { TableProps } from './WithTable';
+
+/** What can be done besides the main action, kept at the foot of the screen. */
+export function TableOptions({ table, entry }: TableProps) {
+  const { id, viewer, status } = table;
+  const navigation = useNavigation();
+  const { api } = useStores();
+  const toast = useToast();
+  const leave = useLeave(entry);
+  const [planning, setPlanning] = useState(false);
+  const hosting = viewer.action === 'manage';
+
+  const addToCalendar = () =>
+    api.getCalendarFile({ params: { id } }).match(
+      (file) => saveFile('table.ics', 'text/calendar', file),
+      (error) => toast(errorText(error), 'error'),
+    );
+
+  return (
+    <>
+      <ListCard>
+        {(hosting || isSeated(viewer.seatStatus)) && status !== 'completed' && (
+          <ListRow
+            icon="calendarAdd"
+            title={t(status === 'cancelled' ? 'table.updateCalendar' : 'table.addToCalendar')}
+            onPress={addToCalendar}
+          />
+        )}
+        {(viewer.canSharePlan || viewer.plan) && (
+          <ListRow
+            icon="shield"
+            title={t('table.plan.title')}
+            subtitle={t(viewer.plan ? 'table.plan.on' : 'table.plan.row')}
+            onPress={() => setPlanning(true)}
+          />
+        )}
+        {hosting && !viewer.canEdit && !table.isOriginal && (
+          <ListRow
+            icon="repeat"
+            title={t('table.hostAgain')}
+            onPress={() => navigation.navigate('HostAgain', { id })}
+          />
+        )}
+        {!hosting && (
+          <ListRow
+            icon="flag"
+            title={t('table.report')}
+            onPress={() => navigation.navigate('Report', { tableId: id })}
+          />
+        )}
+        {viewer.canLeave && viewer.action === 'joined' && (
+          <ListRow danger icon="signOut" title={t('table.leave.row')} onPress={leave} />
+        )}
+      </ListCard>
+      {planning && <PlanSheet table={table} entry={entry} onClose={() => setPlanning(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { observer } from 'mobx-react-lite';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useTable } from '../../stores';
+import { IconButton, Section, Text } from '../../ui';
+import { PushedScreen } from '../shared/PushedScreen';
+import { ActionBar } from './ActionBar';
+import { GettingThere } from './GettingThere';
+import { KnowBeforeYouGo } from './KnowBeforeYouGo';
+import { Notices } from './Notices';
+import { Guests, HostCard, Seating } from './People';
+import { TableHeading } from './TableHeading';
+import { TableOptions } from './TableOptions';
+import { useShare } from './use-table-actions';
+import { TablePlaceholder } from './WithTable';
+
+export const TableScreen = observer(function TableScreen({ route }: ScreenProps<'Table'>) {
+  const entry = useTable(route.params.id);
+  const share = useShare();
+  const { card, detail: table } = entry;
+
+  if (!card) {
+    return (
+      <PushedScreen title={t('table.title')}>
+        <TablePlaceholder entry={entry} />
+      </PushedScreen>
+    );
+  }
+
+  const shareButton = table?.inviteUrl && (
+    <IconButton
+      icon="share"
+      label={t('table.share')}
+      onPress={() =>
+        share(t('table.shareText', { title: table.title, url: table.inviteUrl ?? '' }))
+      }
+    />
+  );
+
+  // A card is enough for the top of the screen and its button, so those never wait.
+  return (
+    <PushedScreen
+      actions={shareButton}
+      onRefresh={entry.load}
+      footer={<ActionBar entry={entry} card={card} />}
+    >
+      <TableHeading card={card} table={table} />
+      {table ? (
+        <>
+          <Notices table={table} entry={entry} />
+          <Seating table={table} />
+          {table.host && <HostCard host={table.host} tableId={table.id} />}
+          {table.description ? (
+            <Section title={t('table.about')}>
+              <Text selectable>{table.description}</Text>
+            </Section>
+          ) : null}
+          <KnowBeforeYouGo table={table} />
+          <Guests table={table} />
+          {table.venue && <GettingThere table={table} venue={table.venue} />}
+          <TableOptions table={table} entry={entry} />
+        </>
+      ) : (
+        <TablePlaceholder entry={entry} />
+      )}
+    </PushedScreen>
+  );
+});

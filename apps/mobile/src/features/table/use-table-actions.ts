@@ -1,0 +1,45 @@
+import type { Table } from '@sdt/core';
+import { t } from '../../i18n';
+import { errorText } from '../../i18n/errors';
+import { shareText } from '../../platform/share';
+import type { TableEntry } from '../../stores';
+import { useConfirm, useToast } from '../../ui';
+
+export type TableRequest = Parameters<TableEntry['act']>[0];
+
+/** Runs a request at this table and says how it went. Resolves true if it worked. */
+export function useAct(entry: TableEntry) {
+  const toast = useToast();
+  return async (request: TableRequest, doneMessage?: string): Promise<boolean> => {
+    const result = await entry.act(request);
+    if (result.isErr()) toast(errorText(result.error), 'error');
+    else if (doneMessage) toast(doneMessage);
+    return result.isOk();
+  };
+}
+
+const isLate = (table: Table | null) =>
+  table?.viewer.lateLeaveAfter != null && Date.now() > Date.parse(table.viewer.lateLeaveAfter);
+
+/** Gives up a seat, after saying what that costs. */
+export function useLeave(entry: TableEntry) {
+  const act = useAct(entry);
+  const confirm = useConfirm();
+  return async () => {
+    const agreed = await confirm({
+      title: t('table.leave.title'),
+      message: t(isLate(entry.detail) ? 'table.leave.late' : 'table.leave.free'),
+      confirmLabel: t('table.leave.confirm'),
+      cancelLabel: t('table.leave.stay'),
+      destructive: true,
+    });
+    if (agreed) await act((api, params) => api.leaveSeat({ params }), t('table.leave.done'));
+  };
+}
+
+export function useShare() {
+  const toast = useToast();
+  return async (text: string) => {
+    if (await shareText(text)) toast(t('table.linkCopied'));
+  };
+}

@@ -1,0 +1,81 @@
+import { failsWith, isBlank, limits, newVenue, parsePosition, type Venue } from '@sdt/core';
+import { useState } from 'react';
+import * as z from 'zod';
+import { useSchemaForm } from '../../forms/use-schema-form';
+import { t } from '../../i18n';
+import { findPosition } from '../../platform/position';
+import { useStores } from '../../stores';
+import { Button, Column, FieldError, Text, TextField } from '../../ui';
+import { FormFooter } from '../shared/FormFooter';
+
+/** With no position a venue sits at its city's centre. Far from any city it must have one. */
+const schema = newVenue
+  .extend({ position: z.string() })
+  .transform(({ position, ...venue }, context) => {
+    if (isBlank(position) && venue.cityId) return venue;
+    const read = parsePosition(position);
+    if (read.ok) return { name: venue.name, address: venue.address, ...read.point };
+    context.addIssue({ code: 'custom', path: ['position'], ...failsWith(read.problem) });
+    return z.NEVER;
+  });
+
+interface AddVenueProps {
+  /** What was searched for in vain. */
+  name: string;
+  cityId?: string;
+  onAdded: (venue: Venue) => void;
+  onBack: () => void;
+}
+
+export function AddVenue({ name, cityId, onAdded, onBack }: AddVenueProps) {
+  const { api } = useStores();
+  const [noFix, setNoFix] = useState<'denied' | 'unavailable' | null>(null);
+  const form = useSchemaForm({
+    schema,
+    defaults: { name, address: '', position: '' },
+    toInput: (values) => ({ ...values, cityId }),
+    submit: (body) => api.addVenue({ body }).andTee(onAdded),
+  });
+  const read = parsePosition(form.values.position);
+
+  // The phone is asked only on this word, so that nobody publishes their home by accident.
+  const pinHere = async () => {
+    const fix = await findPosition({ ask: true, exact: true });
+    setNoFix(typeof fix === 'string' ? fix : null);
+    if (typeof fix !== 'string')
+      form.set('position', `${fix.lat.toFixed(3)}, ${fix.lon.toFixed(3)}`);
+  };
+
+  return (
+    <>
+      <Text color="muted">{t('venues.add.about')}</Text>
+      <TextField label={t('venues.add.name')} limit={limits.venueName.max} {...form.text('name')} />
+      <TextField
+        label={t('venues.add.address')}
+        limit={limits.venueAddress.max}
+        {...form.text('address')}
+      />
+      <Column gap="sm" align="stretch">
+        <TextField
+          autoCapitalize="none"
+          autoCorrect={false}
+          label={t('venues.add.position')}
+          hint={read.ok ? t('venues.add.pinned', { ...read.point }) : t('venues.add.positionHint')}
+          {...form.text('position')}
+        />
+        <Button
+          small
+          variant="secondary"
+          icon="locate"
+          label={t('venues.add.here')}
+          onPress={pinHere}
+        />
+        {noFix && <FieldError message={t(`venues.add.${noFix}`)} />}
+      </Column>
+      <Column gap="xs">
+        <FormFooter form={form} label={t('venues.add.submit')} />
+        <Button small variant="quiet" label={t('venues.add.back')} onPress={onBack} />
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Place, Venue } from '@sdt/core';
+import { t } from '../../i18n';
+import {
+  Banner,
+  Button,
+  Column,
+  IconButton,
+  ListCard,
+  ListRow,
+  Loading,
+  Row,
+  Skeleton,
+  Text,
+  TextField,
+} from '../../ui';
+import { useVenueSearch } from './use-venue-search';
+
+interface VenueSearchProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  place: Place;
+  /** The name of `place`, if it has one. */
+  area?: string;
+  onChoose: (venue: Venue) => void;
+  onAdd: () => void;
+  onChangeCity: () => void;
+}
+
+export function VenueSearch(props: VenueSearchProps) {
+  const { text, onChangeText, place, area, onChoose, onAdd, onChangeCity } = props;
+  const { venues, failed, searching, typed, submit } = useVenueSearch(text, place);
+  return (
+    <>
+      <Column>
+        <TextField
+          hideLabel
+          autoFocus
+          autoCorrect={false}
+          returnKeyType="search"
+          label={t('venues.search')}
+          placeholder={t('venues.searchPlaceholder')}
+          value={text}
+          onChangeText={onChangeText}
+          onSubmitEditing={submit}
+          trailing={
+            <IconButton
+              icon="search"
+              label={t('venues.searchAll')}
+              busy={searching && typed}
+              onPress={submit}
+            />
+          }
+        />
+        <Row justify="space-between">
+          <Text variant="small" color="muted">
+            {area ? t('venues.near', { city: area }) : t('venues.nearYou')}
+          </Text>
+          <Button small variant="quiet" label={t('venues.changeCity')} onPress={onChangeCity} />
+        </Row>
+      </Column>
+      {failed && (
+        <Banner
+          tone="danger"
+          message={t('venues.unavailable')}
+          action={<Button small variant="plain" label={t('common.retry')} onPress={submit} />}
+        />
+      )}
+      {!venues && (
+        <Loading>
+          <Skeleton height={136} />
+        </Loading>
+      )}
+      {venues?.length === 0 && !failed && !searching && (
+        <Text color="muted">{t(typed ? 'venues.noMatch' : 'venues.nothingYet')}</Text>
+      )}
+      <ListCard>
+        {venues?.map((venue) => (
+          <ListRow
+            key={venue.id}
+            icon="pin"
+            title={venue.name}
+            subtitle={venue.address}
+            onPress={() => onChoose(venue)}
+          />
+        ))}
+        <ListRow
+          icon="add"
+          title={t('venues.add.row')}
+          subtitle={t('venues.add.rowHint')}
+          onPress={onAdd}
+        />
+      </ListCard>
+      <Text variant="small" color="muted" center>
+        {t('venues.credit')}
+      </Text>
+    </>
+  );
+}

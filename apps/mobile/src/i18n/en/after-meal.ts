@@ -1,0 +1,38 @@
+export const attendance = {
+  title: 'Mark attendance',
+  closed: 'The host can mark attendance from the start until 48 hours after the end.',
+  question: 'Who came?',
+  about:
+    'You can correct this until 48 hours after the end. Anyone left unmarked counts as having come.',
+  nobody: 'No guests to mark',
+  came: 'Came',
+  noShow: 'No-show',
+  everyone: 'Everyone came',
+  said: { here: 'Said “I’m here”', late: 'Said “Running late”' },
+  noShowCost: 'A no-show lowers their reputation. They are told, and can dispute it.',
+  save: 'Save attendance',
+  saved: 'Attendance saved',
+};
+
+export const rate = {
+  title: 'Rate',
+  closed: 'Guests can rate a table once, in the seven days after it ends.',
+  question: 'How was {{name}} as a host?',
+  questionNoName: 'How was your host?',
+  score: 'Your rating',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  meaning: { of1: 'Poor', of2: 'Not great', of3: 'Fine', of4: 'Good', of5: 'Wonderful' },
+  chooseScore: 'Choose from one to five stars.',
+  private: 'Hosts see only their average.',
+  flagTitle: 'Did something go wrong?',
+  flagRow: 'Flag a no-show or unsafe behaviour',
+  flagsFor: 'Flags for {{name}}',
+  noShow: 'No-show',
+  unsafe: 'Unsafe behaviour',
+  unsafeHint: 'Our staff look at every unsafe flag. The person isn’t told who sent it.',
+  note: 'Note (optional)',
+  noteHint: 'Only our staff read this, never the host.',
+  send: 'Send rating',
+  sent: 'Thanks for rating',
+};

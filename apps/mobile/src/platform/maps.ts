@@ -1,0 +1,15 @@
+import type { Venue } from '@sdt/core';
+import { Platform } from 'react-native';
+import { openUrl } from './links';
+
+/** An approximate venue sits at the city centre, so the map searches for its text instead. */
+export function openInMaps({ name, address, lat, lon, approximate }: Venue): void {
+  const text = encodeURIComponent(`${name}, ${address}`);
+  const pin = `${lat},${lon}`;
+  const apple = approximate ? `q=${text}` : `ll=${pin}&q=${encodeURIComponent(name)}`;
+  openUrl(
+    Platform.OS === 'ios'
+      ? `https://maps.apple.com/?${apple}`
+      : `https://www.google.com/maps/search/?api=1&query=${approximate ? text : pin}`,
+  );
+}

@@ -1,0 +1,103 @@
+import { addDays } from '@sdt/core';
+import { radius, TOUCH_TARGET } from '@sdt/design';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { t } from '../i18n';
+import { formatDate, formatMonth, formatWeekdayInitial } from '../i18n/format';
+import { IconButton } from './Button';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { Touchable } from './Touchable';
+
+/** Dates are written `2027-03-12`. */
+interface CalendarProps {
+  value: string | null;
+  onChange: (date: string) => void;
+  min: string;
+  max: string;
+}
+
+const firstOfMonth = (date: string) => `${date.slice(0, 8)}01`;
+
+/** Six weeks from the Monday on or before the first, so that every month is as tall. */
+function weeksAround(first: string): string[] {
+  const sinceMonday = (new Date(first).getUTCDay() + 6) % 7;
+  return Array.from({ length: 42 }, (_, index) => addDays(first, index - sinceMonday));
+}
+
+export function Calendar({ value, onChange, min, max }: CalendarProps) {
+  const styles = useStyles();
+  const [month, setMonth] = useState(firstOfMonth(value ?? min));
+  const days = weeksAround(month);
+  const next = firstOfMonth(addDays(month, 31));
+
+  return (
+    <Column gap="sm">
+      <Row justify="space-between">
+        <IconButton
+          icon="back"
+          label={t('ui.previousMonth')}
+          disabled={month <= min}
+          onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
+        />
+        <Text variant="strong" aria-live="polite">
+          {formatMonth(month)}
+        </Text>
+        <IconButton
+          icon="forward"
+          label={t('ui.nextMonth')}
+          disabled={next > max}
+          onPress={() => setMonth(next)}
+        />
+      </Row>
+      <View aria-hidden style={styles.grid}>
+        {days.slice(0, 7).map((day) => (
+          <Text key={day} variant="caption" color="muted" center style={styles.cell}>
+            {formatWeekdayInitial(day)}
+          </Text>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={formatMonth(month)} style={styles.grid}>
+        {days.map((day) => {
+          if (firstOfMonth(day) !== month)
+            return <View key={day} style={[styles.cell, styles.day]} />;
+          const [chosen, closed] = [day === value, day < min || day > max];
+          return (
+            <Touchable
+              key={day}
+              role="radio"
+              aria-label={formatDate(day)}
+              aria-checked={chosen}
+              disabled={closed}
+              onPress={() => onChange(day)}
+              style={[styles.cell, styles.day, chosen && styles.chosen, closed && styles.closed]}
+            >
+              <Text
+                variant="strong"
+                color={chosen ? 'onStrong' : 'ink'}
+                maxFontSizeMultiplier={1.6}
+              >
+                {Number(day.slice(8))}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Column>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Just under a seventh, so that rounding never wraps the Sunday.
+  cell: { width: '14.28%' },
+  day: {
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  chosen: { backgroundColor: colors.ink },
+  closed: { opacity: 0.3 },
+}));
