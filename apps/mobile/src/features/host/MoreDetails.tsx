@@ -6,6 +6,7 @@ import {
   limits,
   priceBands,
   spokenLanguages,
+  type DietaryTag,
 } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
@@ -102,7 +103,7 @@ const Details = observer(function Details({ form }: { form: TableFormState }) {
         error={errors.language}
         onChange={(language) => set('language', language)}
       />
-      <ChipGroup
+      <ChipGroup<DietaryTag>
         mode="many"
         label={t('host.dietary')}
         options={dietaryTags.map((value) => ({ value, label: t(`ui.dietary.${value}`) }))}

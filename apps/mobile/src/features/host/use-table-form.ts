@@ -1,18 +1,14 @@
-import type { ApiError } from '@sdt/client';
 import { defaultStart, tableFields, type TableFields } from '@sdt/core';
-import type { Result } from 'neverthrow';
+
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { t } from '../../i18n';
 import { useStores } from '../../stores';
 import { fieldsOf, nowAtVenue, type Draft } from './draft';
 
-/** Resolves to nothing if the host backed out. */
-export type SubmitTable = (
-  fields: TableFields,
-) => PromiseLike<Result<unknown, ApiError> | undefined>;
+type Submit = Parameters<typeof useSchemaForm<Draft, TableFields>>[0]['submit'];
 
 /** The state of a TableForm. Call it in an observer: it follows the city on show. */
-export function useTableForm(initial: Draft, submit: SubmitTable) {
+export function useTableForm(initial: Draft, submit: Submit) {
   const deviceOffsetMin = -new Date().getTimezoneOffset();
   const cityOffsetMin = useStores().location.city?.utcOffsetMin ?? deviceOffsetMin;
   const form = useSchemaForm({

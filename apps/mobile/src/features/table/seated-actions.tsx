@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { t } from '../../i18n';
+import { useStores, type TableEntry } from '../../stores';
+import { Button, Row } from '../../ui';
+import { Hint, type BarProps } from './action-parts';
+import { useLeave } from './use-table-actions';
+
+const ChatButton = observer(function ChatButton({
+  entry,
+  main,
+}: {
+  entry: TableEntry;
+  main: boolean;
+}) {
+  const navigation = useNavigation();
+  const viewer = entry.detail?.viewer;
+  if (!viewer?.canChat) return null;
+  const count = viewer.unreadMessages;
+  return (
+    <Button
+      grow
+      icon="chat"
+      variant={main ? 'primary' : 'secondary'}
+      label={t('table.chat')}
+      spokenLabel={count > 0 ? t('table.chatUnread', { count }) : undefined}
+      count={count}
+      onPress={() => navigation.navigate('Chat', { id: entry.id })}
+    />
+  );
+});
+
+export const Manage = observer(function Manage({ entry }: BarProps) {
+  const navigation = useNavigation();
+  const count = entry.detail?.viewer.pendingRequests ?? 0;
+  return (
+    <>
+      {count > 0 && <Hint>{t('table.action.requestsHint', { count })}</Hint>}
+      <Row wrap>
+        <ChatButton entry={entry} main={false} />
+        <Button
+          grow
+          label={t('table.action.manage')}
+          onPress={() => navigation.navigate('Manage', { id: entry.id })}
+        />
+      </Row>
+    </>
+  );
+});
+
+/** For someone who has or had a seat, and for someone who cannot ask for one. */
+export const Guest = observer(function Guest({ entry, card }: BarProps) {
+  const navigation = useNavigation();
+  const { offline } = useStores().connectivity;
+  const leave = useLeave(entry);
+  const { canRate = false, canLeave, canChat } = entry.detail?.viewer ?? {};
+  const joined = card.viewer.action === 'joined' && !canRate;
+  const { status } = card;
+  return (
+    <>
+      {!joined && (
+        <Hint>
+          {t(`table.closed.${status === 'open' || status === 'full' ? 'unavailable' : status}`)}
+        </Hint>
+      )}
+      {(joined || canChat || canRate) && (
+        <Row wrap>
+          {joined && (
+            <Button
+              grow
+              variant="secondary"
+              icon="check"
+              label={t('table.action.joined')}
+              disabled={offline || !canLeave}
+              onPress={leave}
+            />
+          )}
+          <ChatButton entry={entry} main={!canRate} />
+          {canRate && (
+            <Button
+              grow
+              icon="star"
+              label={t('table.action.rate')}
+              onPress={() => navigation.navigate('Rate', { id: entry.id })}
+            />
+          )}
+        </Row>
+      )}
+    </>
+  );
+});
