@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import { after, HOUR, SECOND } from '@sdt/core';
+import type { Context } from '../../context';
+import { Refusal } from '../../refusal';
+import type { Work } from '../../work';
+import { render } from './render';
+import { fileKey, widthFor, type Shape } from './shapes';
+
+/** Absolute, and good without a token. Add `?size=96`, `192` or `640` for a smaller copy. */
+export const photoUrl = (ctx: Pick<Context, 'origins'>, id: string | null): string | null =>
+  id && `${ctx.origins.public}/photos/${id}`;
+
+const storeIsAway = (ctx: Context) => (err: unknown) => {
+  ctx.log.error({ err }, 'photo storage failed');
+  throw new Refusal('unavailable', { retryAfterMs: 5 * SECOND });
+};
+
+/** Stores an upload and gives its id. Call it outside any transaction. */
+export async function savePhoto(ctx: Context, bytes: Buffer, shape: Shape): Promise<string> {
+  const files = await render(bytes, shape);
+  const id = randomBytes(16).toString('hex');
+  // Born retired, so that the files of an upload that fails half-way are swept up.
+  const retiredAt = after(ctx.clock.now(), HOUR);
+  await ctx.db.insertInto('photos').values({ id, shape, retiredAt }).execute();
+  await Promise.all(
+    [...files].map(([width, file]) => ctx.photoStore.write(fileKey(id, width), file)),
+  ).catch(storeIsAway(ctx));
+  await ctx.db.updateTable('photos').set({ retiredAt: null }).where('id', '=', id).execute();
+  return id;
+}
+
+/** Its URL stops working at the commit. Its files go soon after, unless a report holds them. */
+export async function retirePhoto(work: Pick<Work, 'db' | 'now'>, id: string): Promise<void> {
+  await work.db.updateTable('photos').set({ retiredAt: work.now }).where('id', '=', id).execute();
+}
+
+/** A JPEG of a photo that is in use, at least `size` wide if it has one so large. */
+export async function readPhoto(ctx: Context, id: string, size?: number) {
+  const photo = await photoById(ctx, id).where('retiredAt', 'is', null).executeTakeFirst();
+  return photo && readFile(ctx, fileKey(id, widthFor(photo.shape, size)));
+}
+
+/** For staff only: the JPEG that a report refers to, also after its owner has removed it. */
+export async function readEvidencePhoto(ctx: Context, id: string) {
+  const photo = await photoById(ctx, id).executeTakeFirst();
+  return photo && readFile(ctx, fileKey(id, widthFor(photo.shape)));
+}
+
+const photoById = (ctx: Context, id: string) =>
+  ctx.db.selectFrom('photos').select('shape').where('id', '=', id);
+
+const readFile = (ctx: Context, key: string) => ctx.photoStore.read(key).catch(storeIsAway(ctx));

@@ -1,0 +1,74 @@
+import { SECOND } from '@sdt/core';
+import pLimit from 'p-limit';
+import type { Metadata } from 'sharp';
+import { invalid, Refusal } from '../../refusal';
+import { shapes, type Shape } from './shapes';
+
+const MAX_SIDE = 16_384;
+/** For files that are decoded a few rows at a time. Above any phone's usual photo. */
+const MAX_STREAMED_BYTES = 330e6;
+/** For files that must be held whole. A 12-megapixel photo fits in any format. */
+const MAX_HELD_BYTES = 52e6;
+const MAX_WAITING = 50;
+
+/** One at a time, so that uploads cannot add up past the process's memory. */
+const inTurn = pLimit(1);
+
+let loading: ReturnType<typeof loadSharp> | undefined;
+
+/** Loaded with the first upload, since it is large and most processes seldom need it. */
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  sharp.concurrency(1);
+  // Only these decoders ever see an upload: no SVG, TIFF or other format that can do more.
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({
+    operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}Buffer`),
+  });
+  return sharp;
+}
+
+function isTooLarge({ format, width, height, channels, depth, isProgressive }: Metadata): boolean {
+  const streams = (format === 'jpeg' || format === 'png') && !isProgressive;
+  const bytes = width * height * channels * (depth === 'ushort' ? 2 : 1);
+  return (
+    Math.max(width, height) > MAX_SIDE || bytes > (streams ? MAX_STREAMED_BYTES : MAX_HELD_BYTES)
+  );
+}
+
+function refuseUnreadable(): never {
+  throw invalid('photo', 'photoUnreadable');
+}
+
+/** A JPEG in each of the shape's widths: upright, cropped, in sRGB and with no metadata. */
+export async function render(upload: Buffer, shape: Shape): Promise<Map<number, Buffer>> {
+  if (upload.length === 0) refuseUnreadable();
+  const sharp = await (loading ??= loadSharp());
+  const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  if (isTooLarge(await image.metadata().catch(refuseUnreadable))) {
+    throw invalid('photo', 'photoTooManyPixels');
+  }
+  if (inTurn.pendingCount >= MAX_WAITING) {
+    throw new Refusal('unavailable', { retryAfterMs: 5 * SECOND });
+  }
+
+  const { aspect, widths } = shapes[shape];
+  const sizeAt = (width: number) => ({ width, height: Math.round(width / aspect) });
+  return inTurn(async () => {
+    // Going through bare pixels leaves nothing of the upload but the picture.
+    const { data, info } = await image
+      .resize(sizeAt(Math.max(...widths)))
+      .flatten({ background: 'white' })
+      .timeout({ seconds: 20 })
+      .raw()
+      .toBuffer({ resolveWithObject: true })
+      .catch(refuseUnreadable);
+    const files = new Map<number, Buffer>();
+    for (const width of widths) {
+      const resized = sharp(data, { raw: { ...info, premultiplied: false } }).resize(sizeAt(width));
+      files.set(width, await resized.jpeg({ quality: 82 }).toBuffer());
+    }
+    return files;
+  });
+}

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { api, DAY, roundPoint } from '@sdt/core';
+import { sql } from 'kysely';
+import { route } from '../../http/route';
+import { presentVenue } from './present';
+import { resolvePlace } from './resolve-place';
+import { venueRow } from './venue-row';
+
+/**
+ * A venue is only ever matched with its own member's earlier ones. Handing out someone else's
+ * would show where a women-only table meets.
+ */
+export const addVenue = route(
+  api.addVenue,
+  async (ctx, { account, body }) => {
+    const id = randomUUID();
+    const row = venueRow(ctx, {
+      id,
+      sourceId: `added:${id}`,
+      name: body.name,
+      address: body.address,
+      ...roundPoint(resolvePlace(ctx, body).point, 6),
+      approximate: body.lat === undefined,
+    });
+    const venue = await ctx.db
+      .insertInto('venues')
+      .values({ ...row, addedBy: account.id })
+      .onConflict((conflict) =>
+        conflict
+          .expression(sql`added_by, md5(search_text), lat, lon, approximate`)
+          .where('addedBy', 'is not', null)
+          // Changes nothing, but makes the earlier row the one that is returned.
+          .doUpdateSet({ addedBy: account.id }),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return presentVenue(venue, ctx.clock.now());
+  },
+  { name: 'venues', max: 100, perMs: DAY },
+);

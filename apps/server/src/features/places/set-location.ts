@@ -1,0 +1,16 @@
+import { api } from '@sdt/core';
+import { route } from '../../http/route';
+import { presentCity } from './present';
+import { resolvePlace } from './resolve-place';
+
+/** Only the city is kept, never the coordinates. */
+export const setLocation = route(api.setLocation, async (ctx, { account, body }) => {
+  const { city } = resolvePlace(ctx, body);
+  await ctx.db
+    .updateTable('members')
+    .set({ currentCityId: city?.id ?? null })
+    .where('id', '=', account.id)
+    .where('deletedAt', 'is', null)
+    .execute();
+  return { city: city ? presentCity(city, ctx.clock.now()) : null };
+});

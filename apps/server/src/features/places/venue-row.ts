@@ -1,0 +1,22 @@
+import type { Point } from '@sdt/core';
+import type { Context } from '../../context';
+import { cellOf } from '../../geo/cells';
+import { fold } from '../../geo/fold';
+
+export interface VenueFacts extends Point {
+  id: string;
+  sourceId: string;
+  name: string;
+  address: string;
+  approximate: boolean;
+}
+
+/** Adds what follows from a venue's own text and coordinates. */
+export const venueRow = ({ gazetteer, clock }: Context, venue: VenueFacts) => ({
+  ...venue,
+  searchText: fold(`${venue.name} ${venue.address}`),
+  cell: cellOf(venue),
+  cityId: gazetteer.at(venue)?.id ?? null,
+  timeZone: gazetteer.timeZoneAt(venue),
+  createdAt: clock.now(),
+});

@@ -1,0 +1,28 @@
+/** Letters that Unicode does not take apart, and what people type for them. */
+const PLAIN: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ł: 'l',
+  ı: 'i',
+  ħ: 'h',
+  ς: 'σ',
+};
+const UNDECOMPOSABLE = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+
+/** Other scripts' marks are vowels, not accents, so they stay. */
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'`‘’ʻʼ\p{Cf}]/gu;
+
+/** A name as it is compared: lower case, without accents, its words parted by single spaces. */
+export const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS_AND_APOSTROPHES, '')
+    .replace(UNDECOMPOSABLE, (letter) => PLAIN[letter] ?? letter)
+    .replace(/[\p{P}\p{Z}\p{Cc}]+/gu, ' ')
+    .trim();

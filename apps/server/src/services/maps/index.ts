@@ -1,0 +1,48 @@
+import { createHmac } from 'node:crypto';
+import { roundPoint, type Point } from '@sdt/core';
+import * as z from 'zod';
+import type { Foundation } from '../../foundation';
+import { httpUrl, readProvider } from '../../settings/read';
+
+const ZOOM = 15;
+const SIZE = '600x300@2x';
+const MARKER_COLOUR = 'red';
+
+const variables = {
+  MAPTILER_TOKEN: z
+    .string()
+    .regex(/^[^_]+_([0-9a-f]{2})+$/i, 'must be a credentials token, of the form key_secret'),
+  MAPTILER_MAP_ID: z
+    .string()
+    .regex(/^[\w-]+$/, 'must be the id of a map')
+    .default('streets-v2'),
+  MAPTILER_URL: httpUrl.default('https://api.maptiler.com'),
+};
+
+/** A signed URL is good for that one picture, and holds nothing that could sign another. */
+function sign(url: string, token: string): string {
+  const [key = '', secret = ''] = token.split('_');
+  const keyed = `${url}&key=${encodeURIComponent(key)}`;
+  const signature = createHmac('sha256', Buffer.from(secret, 'hex'))
+    .update(keyed)
+    .digest('base64')
+    .replaceAll('+', '-')
+    .replaceAll('/', '_');
+  return `${keyed}&signature=${signature}`;
+}
+
+/** MapTiler's static maps. Apps fetch them directly, since its terms forbid a proxy. */
+export function openMaps({ env }: Pick<Foundation, 'env'>) {
+  const given = readProvider(env, 'MapTiler', variables);
+  return {
+    urlFor(point: Point): string | null {
+      if (!given) return null;
+      const { lat, lon } = roundPoint(point, 5);
+      const map = `${given.MAPTILER_URL}/maps/${given.MAPTILER_MAP_ID}`;
+      return sign(
+        `${map}/static/${lon},${lat},${ZOOM}/${SIZE}.png?markers=${lon},${lat},${MARKER_COLOUR}`,
+        given.MAPTILER_TOKEN,
+      );
+    },
+  };
+}
