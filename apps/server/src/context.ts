@@ -1,5 +1,8 @@
 import type { Foundation } from './foundation';
+import { openGazetteer } from './services/gazetteer';
 import { openIdentity } from './services/identity';
+import { openMaps } from './services/maps';
+import { openPhotoStore } from './services/photos';
 import { openRealtime } from './services/realtime';
 
 /** Opens each service, with its provider if one is set and in its embedded form otherwise. */
@@ -7,6 +10,9 @@ export async function openContext(foundation: Foundation) {
   return {
     ...foundation,
     identity: await openIdentity(foundation),
+    gazetteer: openGazetteer(),
+    maps: openMaps(foundation),
+    photoStore: openPhotoStore(foundation),
     realtime: await openRealtime(foundation),
   };
 }

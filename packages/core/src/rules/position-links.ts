@@ -52,7 +52,9 @@ function pinOf(link: string): PositionResult | undefined {
     ...PIN_PARAMETERS.map((name) => parameter(link, name)),
   ];
   // Google lists places that were looked at before, and the chosen one last.
-  return pairIn([...decode(link).matchAll(GOOGLE_PIN)].pop()) ?? searches.map(searchedFor).find(Boolean);
+  return (
+    pairIn([...decode(link).matchAll(GOOGLE_PIN)].pop()) ?? searches.map(searchedFor).find(Boolean)
+  );
 }
 
 /** A link's pin if it has one, else the centre of its map. */

@@ -4,6 +4,7 @@ import tables from './003-tables';
 import afterTheMeal from './004-after-the-meal';
 import notifications from './005-notifications';
 import signIn from './006-sign-in';
+import places from './008-places';
 
 /** Plain SQL that imports no application code. Once released, a migration never changes. */
 export const migrations: Record<string, string> = {
@@ -13,4 +14,5 @@ export const migrations: Record<string, string> = {
   '004-after-the-meal': afterTheMeal,
   '005-notifications': notifications,
   '006-sign-in': signIn,
+  '008-places': places,
 };

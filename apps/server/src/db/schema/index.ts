@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { AfterTheMealSchema } from './after-the-meal';
 import type { NotificationsSchema } from './notifications';
 import type { PeopleSchema } from './people';
+import type { PlacesSchema } from './places';
 import type { PlumbingSchema } from './plumbing';
 import type { SignInSchema } from './sign-in';
 import type { TablesSchema } from './tables';
@@ -10,6 +11,7 @@ export type Schema = PlumbingSchema &
   SignInSchema &
   PeopleSchema &
   TablesSchema &
+  PlacesSchema &
   AfterTheMealSchema &
   NotificationsSchema;
 

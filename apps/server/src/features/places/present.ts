@@ -1,5 +1,4 @@
 import type { City, Venue } from '@sdt/core';
-import type { VenueRow } from '../../db/schema/tables';
 import { utcOffsetMin } from '../../geo/zones';
 import type { CityEntry } from '../../services/gazetteer';
 
@@ -8,7 +7,7 @@ export const presentCity = (entry: CityEntry, now: Date): City => ({
   utcOffsetMin: utcOffsetMin(entry.timeZone, now),
 });
 
-export const presentVenue = (row: Omit<Venue, 'utcOffsetMin'> | VenueRow, now: Date): Venue => ({
+export const presentVenue = (row: Omit<Venue, 'utcOffsetMin'>, now: Date): Venue => ({
   id: row.id,
   name: row.name,
   address: row.address,
