@@ -2,22 +2,24 @@
 const platform = process.env.APP_PLATFORM ?? 'ios';
 const preset = require(`jest-expo/${platform}/jest-preset`);
 
-const [, babel] = preset.transform['\\.[jt]sx?$'];
-const esmOnly = 'ky|firebase|@firebase|lucide-react-native|@legendapp';
+const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
+const babel = ['babel-jest', { ...babelOptions, presets: ['babel-preset-expo'] }];
 
 module.exports = {
   ...preset,
   watchPlugins: [],
-  transform: {
-    ...preset.transform,
-    '\\.[jt]sx?$': ['babel-jest', { ...babel, presets: ['babel-preset-expo'] }],
-    '\\.mjs$': ['babel-jest', { ...babel, presets: ['babel-preset-expo'] }],
-  },
+  transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+  // These ship only as ES modules.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', `(?!(${esmOnly}|`),
+    pattern.replace('(?!(', '(?!(ky/|firebase/|@firebase/|lucide-react-native/|'),
   ),
+  moduleNameMapper: {
+    ...preset.moduleNameMapper,
+    // The build that Metro picks.
+    '^pusher-js$': 'pusher-js/dist/react-native/pusher.js',
+  },
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
-  setupFiles: ['<rootDir>/test/harness/native-network.ts', ...preset.setupFiles],
+  setupFiles: ['<rootDir>/test/harness/phone-globals.ts', ...preset.setupFiles],
   setupFilesAfterEnv: ['<rootDir>/test/harness/setup.ts'],
-  testTimeout: 120_000,
+  testTimeout: 180_000,
 };

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+
+/** The phone that the app runs on. The stand-ins for native modules read from it. */
+export const device = {
+  apiUrl: '',
+  /** Null when the member denies permission. */
+  position: null,
+  launchUrl: null,
+  keychain: new Map(),
+  /** What the app handed to the share sheet, by file name. */
+  files: new Map(),
+  connected: true,
+  networkListeners: new Set(),
+  /** Which requests get their connection dropped, given their first bytes. */
+  drops: () => false,
+};
+
+const sockets = new Set();
+
+/** A loopback relay between the app and the server, which tests can cut. */
+export async function connectDevice(serverUrl: string) {
+  const relay = createServer((phone) => {
+    sockets.add(phone);
+    phone.on('error', () => {}).on('close', () => sockets.delete(phone));
+    phone.once('data', (start) => {
+      if (!device.connected || device.drops(start.toString())) return phone.destroy();
+      const server = connect(Number(new URL(serverUrl).port), '127.0.0.1');
+      server.on('error', () => phone.destroy()).write(start);
+      phone.on('close', () => server.destroy());
+      phone.pipe(server).pipe(phone);
+    });
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  device.apiUrl = `http://127.0.0.1:${relay.address().port}`;
+  return () => {
+    cutConnections();
+    relay.close();
+  };
+}
+
+export function cutConnections() {
+  for (const socket of sockets) socket.destroy();
+}
+
+export function setAirplaneMode(on: boolean) {
+  device.connected = !on;
+  if (on) cutConnections();
+  for (const listener of device.networkListeners) listener(networkState());
+}
+
+export const networkState = () => ({
+  isConnected: device.connected,
+  type: device.connected ? 'wifi' : 'none',
+});

@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { spawnServer } from '@sdt/testkit/spawn';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { connectDevice, cutConnections, device } from './device';
+
+export * from '@sdt/testkit/members';
+export * from '@sdt/testkit/places';
+export * from '@sdt/testkit/results';
+export * from '@sdt/testkit/tables';
+export { screen, waitFor, within } from '@testing-library/react-native';
+export { device, setAirplaneMode } from './device';
+
+/** One real server for the file, and a freshly installed app for each test. */
+export function setUpServer(options = () => ({})) {
+  const server = {};
+  let disconnect;
+  beforeAll(async () => {
+    Object.assign(server, await spawnServer(await options()));
+    disconnect = await connectDevice(server.url);
+  });
+  beforeEach(wipeDevice);
+  afterAll(async () => {
+    disconnect?.();
+    await server.close?.();
+  });
+  return server;
+}
+
+async function wipeDevice() {
+  cutConnections();
+  await AsyncStorage.clear();
+  Object.assign(device, { position: null, launchUrl: null, connected: true, drops: () => false });
+  device.keychain.clear();
+  device.files.clear();
+}
+
+/** A cold start. `at` is where the phone is, and `link` a path that opened the app. */
+export function launch({ at = device.position, link = null } = {}) {
+  device.position = at;
+  device.launchUrl = link && `socialdiningtable:/${link}`;
+  render(<App />);
+}
+
+export const quit = () => screen.unmountAsync();
+
+/** Opens the app and signs in through its form. */
+export async function signInAs(account, options) {
+  launch(options);
+  await type('E-mail', account.email);
+  await type('Password', account.password);
+  await press('Sign in');
+  await gone('Forgot password');
+}
+
+/** Hands the phone, wiped, to another member. */
+export async function switchTo(account, options) {
+  await quit();
+  await wipeDevice();
+  await signInAs(account, options);
+}
+
+const CONTROL = /^(button|checkbox|radio|switch|tab|link)$/;
+
+/** The enabled control of that name. With a dialog open, the dialog's comes last. */
+export const control = async (name) =>
+  (await screen.findAllByRole(CONTROL, { name, disabled: false })).at(-1);
+
+export const press = async (name) => fireEvent.press(await control(name));
+
+export async function type(label, text) {
+  const isInput = (element) => element.type === 'TextInput';
+  const input = await waitFor(() => {
+    const found = screen.getAllByLabelText(label).findLast(isInput);
+    if (!found) throw new Error(`No text field is labelled ${label}`);
+    return found;
+  });
+  fireEvent.changeText(input, text);
+}
+
+export const see = async (text) => (await screen.findAllByText(text))[0];
+
+export const gone = (text) =>
+  waitFor(() => {
+    if (screen.queryAllByText(text).length > 0) throw new Error(`${text} is still shown`);
+  });

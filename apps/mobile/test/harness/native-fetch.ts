@@ -1,0 +1,52 @@
+import { request } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
+const { SharedObject, modules } = globalThis.expo;
+
+class NativeResponse extends SharedObject {
+  get status() {
+    return this.reply.statusCode;
+  }
+  get statusText() {
+    return this.reply.statusMessage;
+  }
+  get _rawHeaders() {
+    return Object.entries(this.reply.headers);
+  }
+  async startStreaming() {
+    return new Uint8Array(this.bytes);
+  }
+  cancelStreaming() {}
+  async arrayBuffer() {
+    return new Uint8Array(this.bytes).buffer;
+  }
+  async text() {
+    return this.bytes.toString();
+  }
+}
+
+class NativeRequest extends SharedObject {
+  constructor(response) {
+    super();
+    this.response = response;
+  }
+  async start(url, { method, headers }, body) {
+    const length = body && { 'content-length': body.length };
+    const reply = await new Promise((resolve, reject) => {
+      const options = {
+        method,
+        agent: false,
+        headers: { ...Object.fromEntries(headers), ...length },
+      };
+      this.outgoing = request(url, options, resolve).on('error', reject);
+      this.outgoing.end(body && Buffer.from(body));
+    });
+    Object.assign(this.response, { reply, bytes: await buffer(reply) });
+  }
+  cancel() {
+    this.outgoing?.destroy();
+  }
+}
+
+// Only the native half of Expo's fetch is replaced. All of its JavaScript runs as on a phone.
+modules.ExpoFetchModule = { NativeRequest, NativeResponse };

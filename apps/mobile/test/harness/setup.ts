@@ -1,0 +1,82 @@
+import './native-fetch';
+import { configure } from '@testing-library/react-native';
+import { AppState, Linking, ScrollView, View } from 'react-native';
+import WebSocket from 'ws';
+import '../../src/platform/polyfills';
+import * as mockDevice from './device';
+
+configure({ asyncUtilTimeout: 30_000 });
+globalThis.WebSocket = WebSocket;
+
+// The server changes the screen whenever it likes, so updates cannot all be wrapped in act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+// Nothing lays views out here, and a virtualised list shows no rows until it has been.
+for (const [Component, height] of [
+  [ScrollView, 844],
+  [View, 120],
+]) {
+  Component.prototype.componentDidMount = function () {
+    const layout = { x: 0, y: 0, width: 390, height };
+    this.props.onLayout?.({ nativeEvent: { layout }, persist() {} });
+  };
+}
+
+AppState.currentState = 'active';
+Linking.getInitialURL = async () => mockDevice.device.launchUrl;
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () => ({
+  configure() {},
+  fetch: async () => mockDevice.networkState(),
+  addEventListener(listener) {
+    mockDevice.device.networkListeners.add(listener);
+    listener(mockDevice.networkState());
+    return () => mockDevice.device.networkListeners.delete(listener);
+  },
+}));
+jest.mock('expo-constants', () => ({
+  get expoConfig() {
+    return { extra: { apiUrl: mockDevice.device.apiUrl } };
+  },
+}));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (name, text) => createHash(name).update(text).digest('hex'),
+  };
+});
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB', measurementSystem: 'metric' }],
+  getCalendars: () => [{ uses24hourClock: true }],
+}));
+jest.mock('expo-location', () => {
+  const permission = async () => ({ granted: mockDevice.device.position !== null });
+  const position = async () => {
+    const { lat, lon } = mockDevice.device.position;
+    return { coords: { latitude: lat, longitude: lon } };
+  };
+  return {
+    Accuracy: {},
+    requestForegroundPermissionsAsync: permission,
+    getForegroundPermissionsAsync: permission,
+    getLastKnownPositionAsync: position,
+    getCurrentPositionAsync: position,
+  };
+});
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockDevice.device.keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockDevice.device.keychain.set(key, value),
+  deleteItemAsync: async (key) => void mockDevice.device.keychain.delete(key),
+}));
+jest.mock('../../src/platform/save-file', () => ({
+  saveFile: async (name, _type, text) => void mockDevice.device.files.set(name, text),
+}));
