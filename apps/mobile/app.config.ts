@@ -65,6 +65,7 @@ export default {
     // The cache holds addresses and chats, which do not belong in a cloud backup.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: TERRACOTTA },
+    permissions: ['android.permission.POST_NOTIFICATIONS'],
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',

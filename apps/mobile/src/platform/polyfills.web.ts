@@ -1,2 +1,4 @@
-// Browsers have all that the app needs.
-export {};
+import { config } from 'zod';
+
+// Browsers need no polyfills. The page's security policy forbids eval, which Zod would try.
+config({ jitless: true });
