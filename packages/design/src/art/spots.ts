@@ -1,5 +1,5 @@
 import type { Scheme } from '../colors';
-import { around, at, box, disc, line, oval, paint, ring, shape, svg } from './draw';
+import { around, at, box, disc, line, paint, ring, shape, svg } from './draw';
 import { cup, fork, knife, plate, smile, sparkle, sprig, steam } from './tableware';
 
 /** What changes with the scheme: the backdrop, and thin strokes that must show against it. */
