@@ -1,5 +1,17 @@
-import type { Config, Events } from '@sdt/core';
+import { Agent as HttpAgent } from 'node:http';
+import { Agent as HttpsAgent } from 'node:https';
+import { SECOND, type Config, type Events } from '@sdt/core';
+import Pusher from 'pusher';
+import * as z from 'zod';
+import { openSocketServer, type SocketServer } from '../../embedded/sockets/server';
 import type { Foundation } from '../../foundation';
+import { httpUrl, readProvider, type Env } from '../../settings/read';
+import { createPublisher } from './publisher';
+
+const TIMEOUT = 5 * SECOND;
+const PUSHER_BATCH = 10;
+/** Our own server has no such limit, and fewer requests cost less. */
+const EMBEDDED_BATCH = 200;
 
 export type RealtimeEvent = {
   [Name in keyof Events]: { channels: string[]; name: Name; data: Events[Name] };
@@ -10,12 +22,59 @@ export interface Realtime {
   /** Sends in the background, in order. A failure is logged and never reaches the caller. */
   publish(events: RealtimeEvent[]): void;
   authorize(socketId: string, channel: string): { auth: string };
+  /** Resolves once all that was published has been sent, or sending has failed again. */
+  flush(): Promise<void>;
+  /** Null when Pusher Channels is set. */
+  socketServer: SocketServer | null;
 }
 
-export async function openRealtime({ log }: Foundation): Promise<Realtime> {
+/** The client for Pusher Channels, or null if that is not set. */
+export function connectToPusher(env: Env) {
+  const given = readProvider(env, 'Pusher Channels', {
+    PUSHER_APP_ID: z.string().regex(/^\d+$/, 'must be the number shown as app_id'),
+    PUSHER_KEY: z.string(),
+    PUSHER_SECRET: z.string(),
+    PUSHER_CLUSTER: z
+      .string()
+      .toLowerCase()
+      .regex(/^[a-z\d-]+$/, 'must be a cluster name such as eu'),
+    PUSHER_API_URL: httpUrl.optional(),
+  });
+  if (!given) return null;
+  const { PUSHER_KEY: key, PUSHER_CLUSTER: cluster } = given;
+  const url = new URL(given.PUSHER_API_URL ?? `https://api-${cluster}.pusher.com`);
+  const useTLS = url.protocol === 'https:';
+  const client = new Pusher({
+    appId: given.PUSHER_APP_ID,
+    key,
+    secret: given.PUSHER_SECRET,
+    host: url.hostname,
+    port: url.port,
+    useTLS,
+    timeout: TIMEOUT,
+    agent: new (useTLS ? HttpsAgent : HttpAgent)({ keepAlive: true }) as HttpsAgent,
+  });
+  return { client, clientConfig: { key, cluster, embedded: false }, socketServer: null };
+}
+
+async function connectToEmbedded(foundation: Foundation) {
+  const socketServer = await openSocketServer(foundation);
+  const { credentials, agent } = socketServer;
   return {
-    clientConfig: { key: '', cluster: '', embedded: true },
-    publish: (events) => log.debug({ count: events.length }, 'events'),
-    authorize: () => ({ auth: '' }),
+    client: new Pusher({ ...credentials, host: 'localhost', agent: agent as HttpsAgent }),
+    clientConfig: { key: credentials.key, cluster: 'embedded', embedded: true },
+    socketServer,
+  };
+}
+
+export async function openRealtime(foundation: Foundation): Promise<Realtime> {
+  const { client, clientConfig, socketServer } =
+    connectToPusher(foundation.env) ?? (await connectToEmbedded(foundation));
+  const batchSize = socketServer ? EMBEDDED_BATCH : PUSHER_BATCH;
+  return {
+    ...createPublisher(client, batchSize, foundation),
+    clientConfig,
+    socketServer,
+    authorize: (socketId, channel) => client.authorizeChannel(socketId, channel),
   };
 }

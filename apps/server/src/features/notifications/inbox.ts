@@ -1,0 +1,83 @@
+import { api, before, DAY, HOUR } from '@sdt/core';
+import * as z from 'zod';
+import type { Sweep } from '../../background/sweep';
+import { anyOf } from '../../db/sql';
+import { readCursor, toPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { transact } from '../../work';
+import { countBadges } from './badges';
+import { nudge } from './notify';
+import { actorName, isVisible } from './visible';
+import { wordNotification } from './wording';
+
+/** How long a read notification stays, once what it tells of is over. */
+const KEPT_FOR = 60 * DAY;
+
+export const listNotifications = route(api.listNotifications, async (ctx, { viewer, query }) => {
+  const olderThan = readCursor(query.cursor, z.int().nonnegative()) ?? Number.MAX_SAFE_INTEGER;
+  const rows = await ctx.db
+    .selectFrom('notifications as n')
+    .innerJoin('members as m', 'm.id', 'n.memberId')
+    .select(['n.id', 'n.seq', 'n.type', 'n.notice', 'n.facts', 'n.tableId', 'n.subjectId'])
+    .select(['n.createdAt', 'n.readAt', 'm.locale', actorName.as('actorName')])
+    .where('n.memberId', '=', viewer.id)
+    .where('n.seq', '<', olderThan)
+    .where(isVisible)
+    .orderBy('n.seq', 'desc')
+    .limit(query.limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    query.limit,
+    (row) => row.seq,
+    (row) => ({
+      id: row.id,
+      type: row.type,
+      tableId: row.tableId,
+      subjectId: row.subjectId,
+      ...wordNotification(row, row.locale),
+      createdAt: row.createdAt.toISOString(),
+      readAt: row.readAt?.toISOString() ?? null,
+    }),
+  );
+});
+
+export const getBadges = route(api.getBadges, ({ db, clock }, { viewer }) =>
+  countBadges({ db, now: clock.now() }, viewer.id),
+);
+
+export const readNotifications = route(api.readNotifications, (ctx, { viewer, body }) =>
+  transact(ctx, async (work) => {
+    let update = work.db
+      .updateTable('notifications')
+      .set({ readAt: work.now })
+      .where('memberId', '=', viewer.id)
+      .where('readAt', 'is', null);
+    if (body.ids) update = update.where('id', '=', anyOf(body.ids));
+    if (body.tableId) update = update.where('tableId', '=', body.tableId);
+    const { numUpdatedRows } = await update.executeTakeFirstOrThrow();
+    // The member's other devices clear their badges too.
+    if (numUpdatedRows > 0) nudge(work, [viewer.id], null);
+    return countBadges(work, viewer.id);
+  }),
+);
+
+export const forgetOldNotifications: Sweep = {
+  name: 'forget-notifications',
+  everyMs: HOUR,
+  async run({ db, clock }) {
+    const old = db
+      .selectFrom('notifications')
+      .select('id')
+      .where('readAt', 'is not', null)
+      .where('pushExpiresAt', '<', before(clock.now(), KEPT_FOR))
+      .limit(1000)
+      .forUpdate()
+      .skipLocked();
+    const { numDeletedRows } = await db
+      .deleteFrom('notifications')
+      .where('id', 'in', old)
+      .executeTakeFirstOrThrow();
+    return numDeletedRows > 0;
+  },
+};

@@ -1,0 +1,10 @@
+import type { Feature } from '../../feature';
+import { registerDevice, unregisterDevice } from './devices';
+import { forgetOldNotifications, getBadges, listNotifications, readNotifications } from './inbox';
+import { sendPushes } from './outbox';
+
+export const notifications: Feature = {
+  routes: [listNotifications, getBadges, readNotifications, registerDevice, unregisterDevice],
+  sweeps: [sendPushes, forgetOldNotifications],
+  mount: (app, ctx) => void app.addHook('onClose', async () => ctx.push.close()),
+};

@@ -1,0 +1,52 @@
+import type Pusher from 'pusher';
+import type { Foundation } from '../../foundation';
+import { Lane } from './lane';
+
+const CHANNELS_PER_TRIGGER = 100;
+/** An event for more channels than this is a broadcast. */
+const FEW_CHANNELS = 10;
+
+interface Event {
+  channels: string[];
+  name: string;
+  data: unknown;
+}
+
+/** Turns events into as few of Pusher's requests as its limits allow. */
+export function createPublisher(
+  client: Pick<Pusher, 'trigger' | 'triggerBatch'>,
+  batchSize: number,
+  foundation: Pick<Foundation, 'clock' | 'log'>,
+) {
+  const direct = new Lane<Pusher.BatchEvent>(foundation, {
+    batchSize,
+    capacity: 10_000,
+    send: (batch) => client.triggerBatch(batch),
+  });
+  // Telling a whole city to look at its inbox must not hold up anyone's chat.
+  const broadcasts = new Lane<Event>(foundation, {
+    batchSize: 1,
+    capacity: 2_000,
+    send: (batch) => Promise.all(batch.map((e) => client.trigger(e.channels, e.name, e.data))),
+  });
+
+  function enqueue({ channels, name, data }: Event): void {
+    if (channels.length > FEW_CHANNELS) {
+      for (let from = 0; from < channels.length; from += CHANNELS_PER_TRIGGER) {
+        broadcasts.add({ channels: channels.slice(from, from + CHANNELS_PER_TRIGGER), name, data });
+      }
+      return;
+    }
+    for (const channel of channels) {
+      // Only a table's latest seat count matters.
+      direct.add({ channel, name, data }, name === 'seats.changed' ? channel : undefined);
+    }
+  }
+
+  return {
+    publish: (events: Event[]) => events.forEach(enqueue),
+    async flush(): Promise<void> {
+      await Promise.all([direct.flush(), broadcasts.flush()]);
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { createServer } from 'node:http2';
+import { serveWithOutages, type StandInReply, type StandInRequest } from './outages';
+import { pushLedger, readJwt } from './pushes';
+
+const ids = {
+  APNS_TEAM_ID: 'SAMPLETEAM',
+  APNS_KEY_ID: 'SAMPLEKEY1',
+  APNS_BUNDLE_ID: 'com.example.sample',
+};
+
+const statuses = {
+  BadCollapseId: 400,
+  BadDeviceToken: 400,
+  InvalidPushType: 400,
+  TopicDisallowed: 400,
+  ExpiredProviderToken: 403,
+  InvalidProviderToken: 403,
+  Unregistered: 410,
+  PayloadTooLarge: 413,
+  TooManyRequests: 429,
+  InternalServerError: 500,
+  ServiceUnavailable: 503,
+};
+type Reason = keyof typeof statuses;
+
+interface Payload {
+  aps: { alert: { title: string; body: string } };
+}
+
+/** APNs's provider API, over HTTP/2 without TLS. Start a server with its `env`. */
+export async function startApns() {
+  const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const { received, failures, controls } = pushLedger<Reason>();
+
+  function faultIn({ headers, body }: StandInRequest, token: string): Reason | undefined {
+    const jwt = readJwt(headers.authorization?.replace('bearer ', '') ?? '', publicKey);
+    if (jwt?.iss !== ids.APNS_TEAM_ID || jwt.kid !== ids.APNS_KEY_ID || !jwt.iat) {
+      return 'InvalidProviderToken';
+    }
+    if (headers['apns-topic'] !== ids.APNS_BUNDLE_ID) return 'TopicDisallowed';
+    if (headers['apns-push-type'] !== 'alert') return 'InvalidPushType';
+    if (String(headers['apns-collapse-id']).length > 64) return 'BadCollapseId';
+    if (Buffer.byteLength(body) > 4096) return 'PayloadTooLarge';
+    return /^0*$/.test(token) ? 'BadDeviceToken' : failures.get(token)?.error;
+  }
+
+  function send(request: StandInRequest): StandInReply {
+    const token = decodeURIComponent(request.url.pathname.replace('/3/device/', ''));
+    const retryAfter = failures.get(token)?.retryAfter;
+    const headers = { 'apns-id': randomUUID(), ...(retryAfter && { 'retry-after': retryAfter }) };
+    const reason = faultIn(request, token);
+    if (reason) return { status: statuses[reason], headers, json: { reason } };
+
+    const { aps, ...data } = JSON.parse(request.body) as Payload;
+    const collapseId = String(request.headers['apns-collapse-id']);
+    received.add({ token, ...aps.alert, data, collapseId, options: request.headers });
+    return { status: 200, headers };
+  }
+
+  const server = await serveWithOutages(createServer(), send);
+  const APNS_PRIVATE_KEY = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+  return { ...server, ...controls, env: { ...ids, APNS_PRIVATE_KEY, APNS_API_URL: server.url } };
+}

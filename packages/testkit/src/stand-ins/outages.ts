@@ -1,0 +1,73 @@
+import { once } from 'node:events';
+import type { IncomingHttpHeaders } from 'node:http';
+import type { AddressInfo, Server, Socket } from 'node:net';
+import type { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
+
+export type Outage = 'refusing' | 'hanging' | 'rubbish';
+
+export interface StandInRequest {
+  url: URL;
+  headers: IncomingHttpHeaders;
+  body: string;
+}
+
+export interface StandInReply {
+  status: number;
+  headers?: Record<string, string>;
+  json?: unknown;
+}
+
+interface Response {
+  writeHead(status: number, headers?: Record<string, string>): unknown;
+  end(body: string): unknown;
+}
+
+/** Serves `answer` on a free loopback port, over HTTP/1 or HTTP/2, and can be made to fail. */
+export async function serveWithOutages(
+  server: Server,
+  answer: (request: StandInRequest) => StandInReply,
+) {
+  let outage: Outage | null = null;
+  let requests = 0;
+  const sockets = new Set<Socket>();
+  const hangUp = () => sockets.forEach((socket) => socket.destroy());
+
+  server.on('connection', (socket) => {
+    sockets.add(socket.on('close', () => sockets.delete(socket)));
+    if (outage === 'refusing') socket.destroy();
+  });
+  type Request = Readable & { url: string; headers: IncomingHttpHeaders };
+  server.on('request', async (request: Request, response: Response) => {
+    const body = await text(request).catch(() => null);
+    requests += 1;
+    if (body === null || outage === 'hanging') return;
+    if (outage) {
+      response.writeHead(requests % 2 ? 200 : 502, { 'content-type': 'text/html' });
+      response.end('<html><h1>Please sign in to this network');
+      return;
+    }
+    const url = new URL(request.url, 'http://localhost');
+    const { status, headers, json } = answer({ url, headers: request.headers, body });
+    response.writeHead(status, { 'content-type': 'application/json', ...headers });
+    response.end(json === undefined ? '' : JSON.stringify(json));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    goDown(how: Outage): void {
+      outage = how;
+      if (how === 'refusing') hangUp();
+    },
+    /** Requests that were left hanging fail, and new ones are answered. */
+    recover(): void {
+      if (outage === 'hanging') hangUp();
+      outage = null;
+    },
+    async close(): Promise<void> {
+      hangUp();
+      await once(server.close(), 'close');
+    },
+  };
+}
