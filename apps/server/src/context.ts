@@ -3,6 +3,7 @@ import { openGazetteer } from './services/gazetteer';
 import { openIdentity } from './services/identity';
 import { openMaps } from './services/maps';
 import { openPhotoStore } from './services/photos';
+import { openPush } from './services/push';
 import { openRealtime } from './services/realtime';
 
 /** Opens each service, with its provider if one is set and in its embedded form otherwise. */
@@ -13,6 +14,7 @@ export async function openContext(foundation: Foundation) {
     gazetteer: openGazetteer(),
     maps: openMaps(foundation),
     photoStore: openPhotoStore(foundation),
+    push: await openPush(foundation),
     realtime: await openRealtime(foundation),
   };
 }

@@ -2,4 +2,5 @@ export * from './api';
 export * from './events';
 export * from './locales';
 export * from './problems';
+export * from './push';
 export * from './rules';

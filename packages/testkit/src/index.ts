@@ -4,5 +4,6 @@ export * from './members';
 export * from './places';
 export * from './results';
 export * from './server';
+export * from './sockets';
 export * from './spawn';
 export * from './tables';

@@ -3,8 +3,10 @@ import type { Feature } from '../feature';
 import { rateLimiting } from '../http/rate-limits';
 import { pageFonts } from '../pages/fonts';
 import { deployment } from './deployment';
+import { notifications } from './notifications';
 import { photos } from './photos';
 import { places } from './places';
+import { realtime } from './realtime';
 import { sites } from './sites';
 
 export const features: Feature[] = [
@@ -15,4 +17,6 @@ export const features: Feature[] = [
   rateLimiting,
   embeddedSignIn,
   pageFonts,
+  notifications,
+  realtime,
 ];

@@ -9,7 +9,7 @@ export const FIRST_REMINDER = 24 * HOUR;
 export const LAST_REMINDER = 4 * HOUR;
 export const ATTENDANCE_WINDOW = 48 * HOUR;
 const ARRIVAL_WINDOW = 3 * HOUR;
-const CHAT_WINDOW = 24 * HOUR;
+export const CHAT_WINDOW = 24 * HOUR;
 const RATING_WINDOW = 7 * DAY;
 export const REPORT_WINDOW = 30 * DAY;
 

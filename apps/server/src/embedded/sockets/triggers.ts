@@ -1,6 +1,7 @@
 import { Agent, createServer, type IncomingMessage } from 'node:http';
 import { duplexPair } from 'node:stream';
 import { text } from 'node:stream/consumers';
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import * as z from 'zod';
 import { channelName, type ChannelEvent } from './protocol';
 import { isTriggerSigned, type Credentials } from './signatures';
@@ -30,6 +31,8 @@ export function triggerAgent(
     const events = schema?.safeParse(JSON.parse(body)).data;
     if (!events) return 400;
     await deliver(events);
+    // Nothing here waits on the network, so a long queue would otherwise hold the event loop.
+    await yieldToRequests();
     return 200;
   }
 

@@ -6,5 +6,4 @@ import { sendPushes } from './outbox';
 export const notifications: Feature = {
   routes: [listNotifications, getBadges, readNotifications, registerDevice, unregisterDevice],
   sweeps: [sendPushes, forgetOldNotifications],
-  mount: (app, ctx) => void app.addHook('onClose', async () => ctx.push.close()),
 };

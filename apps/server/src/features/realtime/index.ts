@@ -10,8 +10,5 @@ export const realtime: Feature = {
       },
     },
   ],
-  async mount(app, ctx) {
-    app.addHook('onClose', () => ctx.realtime.flush());
-    await ctx.realtime.socketServer?.mount(app);
-  },
+  mount: (app, ctx) => ctx.realtime.socketServer?.mount(app),
 };

@@ -75,6 +75,9 @@ export function openApns({ env, clock }: Pick<Foundation, 'env' | 'clock'>): Pus
   };
 
   return {
+    name: 'APNs',
+    advice:
+      'Check that APNS_KEY_ID and APNS_PRIVATE_KEY are one key of the team APNS_TEAM_ID, valid for APNS_BUNDLE_ID and APNS_ENVIRONMENT.',
     send,
     close: client.close,
     async diagnose() {

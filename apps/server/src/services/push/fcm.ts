@@ -72,6 +72,9 @@ export async function openFcm({
   }
 
   return {
+    name: 'FCM',
+    advice:
+      'Check that FCM_PROJECT_ID, FCM_CLIENT_EMAIL and FCM_PRIVATE_KEY come from one service account key, and that the project has the Firebase Cloud Messaging API enabled.',
     send: (push) => post({ message: messageOf(push, clock.now()) }),
     async diagnose() {
       const outcome = await post({ validate_only: true, message: { topic: 'doctor' } });

@@ -13,6 +13,7 @@ export async function openPush(foundation: Pick<Foundation, 'env' | 'clock'>) {
     android: await openFcm(foundation),
     ios: openApns(foundation),
   };
+  const configured = Object.values(providers).filter((provider) => provider !== null);
   const timedOutAt = { android: -Infinity, ios: -Infinity };
 
   return {
@@ -32,6 +33,13 @@ export async function openPush(foundation: Pick<Foundation, 'env' | 'clock'>) {
       });
     },
 
-    close: () => Object.values(providers).forEach((provider) => provider?.close?.()),
+    checks: configured.map((provider) => ({ name: provider.name, run: () => check(provider) })),
+    close: () => configured.forEach((provider) => provider.close?.()),
   };
+}
+
+async function check(provider: PushProvider): Promise<string> {
+  const fault = await provider.diagnose().catch((error: Error) => error.message);
+  if (fault !== null) throw new Error(`${fault}. ${provider.advice}`);
+  return 'The key is accepted.';
 }

@@ -25,8 +25,11 @@ export type Outcome =
 export interface PushProvider {
   /** Rejects when the provider cannot be reached. */
   send(push: Push): Promise<Outcome>;
+  name: string;
   /** Tries the settings without pushing to anyone. Gives what is wrong with them, or null. */
   diagnose(): Promise<string | null>;
+  /** What an operator should look at when something is. */
+  advice: string;
   close?(): void;
 }
 

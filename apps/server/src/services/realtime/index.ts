@@ -24,12 +24,14 @@ export interface Realtime {
   authorize(socketId: string, channel: string): { auth: string };
   /** Resolves once all that was published has been sent, or sending has failed again. */
   flush(): Promise<void>;
+  close(): Promise<void>;
+  checks: { name: string; run(): Promise<string> }[];
   /** Null when Pusher Channels is set. */
   socketServer: SocketServer | null;
 }
 
 /** The client for Pusher Channels, or null if that is not set. */
-export function connectToPusher(env: Env) {
+function connectToPusher(env: Env) {
   const given = readProvider(env, 'Pusher Channels', {
     PUSHER_APP_ID: z.string().regex(/^\d+$/, 'must be the number shown as app_id'),
     PUSHER_KEY: z.string(),
@@ -67,12 +69,26 @@ async function connectToEmbedded(foundation: Foundation) {
   };
 }
 
+async function checkPusher(client: Pusher): Promise<string> {
+  await client.get({ path: '/channels' }).catch(({ status }: { status?: number }) => {
+    throw new Error(
+      status
+        ? `Pusher answered ${status}. Compare PUSHER_APP_ID, PUSHER_KEY, PUSHER_SECRET and PUSHER_CLUSTER with the App Keys page, and check this machine’s clock.`
+        : 'Pusher could not be reached. Check PUSHER_CLUSTER and the network.',
+    );
+  });
+  return 'The keys are accepted.';
+}
+
 export async function openRealtime(foundation: Foundation): Promise<Realtime> {
   const { client, clientConfig, socketServer } =
     connectToPusher(foundation.env) ?? (await connectToEmbedded(foundation));
   const batchSize = socketServer ? EMBEDDED_BATCH : PUSHER_BATCH;
+  const publisher = createPublisher(client, batchSize, foundation);
   return {
-    ...createPublisher(client, batchSize, foundation),
+    ...publisher,
+    close: publisher.flush,
+    checks: socketServer ? [] : [{ name: 'Pusher Channels', run: () => checkPusher(client) }],
     clientConfig,
     socketServer,
     authorize: (socketId, channel) => client.authorizeChannel(socketId, channel),
