@@ -1,6 +1,7 @@
 import type { Foundation } from './foundation';
 import { openGazetteer } from './services/gazetteer';
 import { openIdentity } from './services/identity';
+import { openMail } from './services/mail';
 import { openMaps } from './services/maps';
 import { openPhotoStore } from './services/photos';
 import { openPush } from './services/push';
@@ -8,9 +9,11 @@ import { openRealtime } from './services/realtime';
 
 /** Opens each service, with its provider if one is set and in its embedded form otherwise. */
 export async function openContext(foundation: Foundation) {
+  const mail = openMail(foundation);
   return {
     ...foundation,
-    identity: await openIdentity(foundation),
+    mail,
+    identity: await openIdentity(foundation, mail),
     gazetteer: openGazetteer(),
     maps: openMaps(foundation),
     photoStore: openPhotoStore(foundation),

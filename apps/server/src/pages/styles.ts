@@ -39,6 +39,7 @@ header svg { display: block; width: 36px; height: 36px; color: var(--accent); }
 footer { display: flex; flex-wrap: wrap; gap: 0 20px; margin-top: 40px; padding-top: 8px; border-top: 1px solid var(--line); }
 footer a { color: var(--muted); font-size: 0.875rem; }
 .muted { color: var(--muted); }
+.note { margin-top: 16px; }
 .small { font-size: 0.875rem; }
 .card { margin: 20px 0; padding: 20px; border: 1px solid var(--line); border-radius: ${radius.lg}px; background: var(--surface); }
 .card > :first-child { margin-top: 0; }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Foundation } from '../../foundation';
+import type { Mail } from '../../services/mail';
 import { readSettings } from '../../settings/read';
 import { openTokens } from './tokens';
 
@@ -14,9 +15,9 @@ const variables = {
     .default(14),
 };
 
-export async function openEmbeddedSignIn(foundation: Foundation) {
+export async function openEmbeddedSignIn(foundation: Foundation, mail: Mail) {
   const { PASSWORD_COST: passwordCost } = readSettings(foundation.env, variables);
-  return { ...foundation, passwordCost, tokens: await openTokens(foundation) };
+  return { ...foundation, mail, passwordCost, tokens: await openTokens(foundation) };
 }
 
 /** What the embedded sign-in's use cases reach. */

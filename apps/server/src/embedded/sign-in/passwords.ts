@@ -2,8 +2,8 @@ import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import type { SignInAccount } from '../../db/schema/sign-in';
 import { SignInError } from './errors';
 
-/** Firebase's own limits, so that the app has one rule to explain. */
-export const PASSWORD_LENGTH = { min: 6, max: 4096 };
+/** `min` and `max` are Firebase's limits. Our forms ask for `advised`. */
+export const PASSWORD_LENGTH = { min: 6, advised: 8, max: 4096 };
 
 type StoredPassword = Pick<SignInAccount, 'passwordHash' | 'passwordSalt' | 'passwordCost'>;
 

@@ -2,7 +2,10 @@ import { SECOND } from '@sdt/core';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { SignInAccount } from '../../db/schema/sign-in';
+import { readEmail } from './accounts';
 import { sendSignInError, SignInError } from './errors';
+import { readLink, resetPassword, verifyEmail } from './links';
+import { askForLink } from './mailing';
 import type { EmbeddedSignIn } from './open';
 import { accountOfIdToken, accountOfRefreshToken, signIn, signUp } from './sessions';
 import { ID_TOKEN_LIFE } from './tokens';
@@ -14,6 +17,9 @@ const bodySchema = z.object({
   email: text,
   password: text,
   idToken: text,
+  requestType: text,
+  oobCode: text,
+  newPassword: z.string().optional(),
   grant_type: text,
   refresh_token: text,
 });
@@ -53,6 +59,30 @@ const accountCalls: Record<string, Call> = {
       providerUserInfo: [{ providerId: 'password', rawId: email, federatedId: email, email }],
     };
     return { users: [user] };
+  },
+
+  async sendOobCode(ctx, { requestType, idToken, email: typed, ip }) {
+    const verifies = requestType === 'VERIFY_EMAIL';
+    if (!verifies && requestType !== 'PASSWORD_RESET') throw new SignInError('INVALID_REQ_TYPE');
+    const email = verifies ? (await accountOfIdToken(ctx, idToken)).email : readEmail(typed);
+    await askForLink(ctx, verifies ? 'verify' : 'reset', { email, ip });
+    return { email };
+  },
+
+  /** Without a password, it only checks the code. */
+  async resetPassword(ctx, { oobCode, newPassword }) {
+    const { email } =
+      newPassword === undefined
+        ? (await readLink(ctx, 'reset', oobCode)).account
+        : await resetPassword(ctx, oobCode, newPassword);
+    return { email, requestType: 'PASSWORD_RESET' };
+  },
+
+  /** Of Firebase's many updates, only verifying an address. */
+  async update(ctx, { oobCode }) {
+    if (!oobCode) throw new SignInError('OPERATION_NOT_ALLOWED');
+    const { id, email } = await verifyEmail(ctx, oobCode);
+    return { localId: id, email, emailVerified: true };
   },
 
   // It would leave the profile behind, and let a suspended member start afresh.

@@ -11,7 +11,7 @@ export const ID_TOKEN_LIFE = HOUR;
 
 /** What a code can be for, and how long it lasts. As with Firebase, a session lasts until revoked. */
 const codeLives = { refresh: null, reset: HOUR, verify: 3 * DAY };
-export type Purpose = keyof typeof codeLives;
+type Purpose = keyof typeof codeLives;
 
 type CodeClaims = {
   sub: string;

@@ -15,6 +15,8 @@ export interface TokenAccount extends Account {
 
 export interface Identity {
   clientConfig: Config['firebase'];
+  /** Where one of our pages calls the Identity Toolkit's REST API. */
+  apiUrl: string;
   sendsMail: boolean;
   /** Null with Firebase. */
   embedded: EmbeddedSignIn | null;
@@ -23,4 +25,5 @@ export interface Identity {
   findByEmail(email: string): Promise<Account | null>;
   /** Succeeds for an account that is already gone. */
   deleteAccount(id: string): Promise<void>;
+  checks: { name: string; run(): Promise<string> }[];
 }
