@@ -1,7 +1,9 @@
 import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
 import { ProfileSetupScreen } from '../features/profile/ProfileSetupScreen';
 import { StartingScreen } from '../features/sign-in/StartingScreen';
 import { SuspendedScreen } from '../features/sign-in/SuspendedScreen';
+import { hideSplash } from '../platform/splash';
 import { useStores } from '../stores';
 import { MemberNavigator } from './MemberNavigator';
 import { VisitorNavigator } from './VisitorNavigator';
@@ -16,5 +18,6 @@ const byPhase = {
 
 export const Navigation = observer(function Navigation() {
   const Current = byPhase[useStores().session.phase];
+  useEffect(hideSplash, []);
   return <Current />;
 });

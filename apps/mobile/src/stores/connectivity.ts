@@ -13,10 +13,12 @@ export class ConnectivityStore {
   /** What is on screen may be out of date: the app is back online or back in front. */
   readonly resumed = new Signal();
   private answered = true;
+  /** A request failed, so something is left to fetch even if later ones got through. */
+  private retryOwed = false;
 
   constructor(lifetime: Lifetime) {
     makeAutoObservable(this, { resumed: false }, { autoBind: true });
-    const timer = setInterval(() => this.unreachable && this.retry(), RETRY_EVERY);
+    const timer = setInterval(() => this.retryOwed && !this.offline && this.retry(), RETRY_EVERY);
     lifetime.own(watchNetwork(this.noteNetwork), onForeground(this.retry), () =>
       clearInterval(timer),
     );
@@ -28,11 +30,13 @@ export class ConnectivityStore {
   }
 
   retry(): void {
+    this.retryOwed = !this.answered;
     void this.resumed.emit();
   }
 
   noteAnswer(answered: boolean): void {
     this.answered = answered;
+    this.retryOwed ||= !answered;
   }
 
   private noteNetwork(connected: boolean): void {

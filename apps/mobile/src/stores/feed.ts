@@ -1,5 +1,5 @@
 import type { FeedQuery, Page, TableCard } from '@sdt/core';
-import { action, actionBound, computed, makeObservable, observableStruct } from 'mobx';
+import { action, actionBound, computed, makeObservable, observableStruct, reaction } from 'mobx';
 import { PagedList } from './base/paged-list';
 import type { LocationStore } from './location';
 import type { Services } from './services';
@@ -34,13 +34,24 @@ export class FeedStore {
       clearFilters: actionBound,
     });
     const saved = services.cache.read<Saved>('feed');
-    if (saved) this.addList(saved.key, restoreEntries(tables, saved.tables));
+    const upcoming = saved?.tables.filter(({ card }) => Date.parse(card.startAt) > Date.now());
+    if (saved) this.addList(saved.key, restoreEntries(tables, upcoming));
     // What a launch opens on: the member's own city, unfiltered.
     services.cache.keep('feed', (): Saved | undefined => {
       const isOwnCity = (location.city?.id ?? null) === services.session.me?.currentCityId;
       const items = isOwnCity && !this.isFiltered && this.list?.items;
       return items ? { key: this.key, tables: snapshotsOf(items) } : undefined;
     });
+
+    const refresh = () => this.list?.refresh();
+    services.lifetime.own(
+      reaction(() => location.position, refresh),
+      // News of a table that is not listed may be of a new one.
+      services.realtime.inboxChanged.on(
+        ({ tableId }) =>
+          tableId && !this.list?.items?.some(({ id }) => id === tableId) && refresh(),
+      ),
+    );
   }
 
   get isFiltered(): boolean {

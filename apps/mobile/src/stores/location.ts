@@ -30,8 +30,9 @@ export class LocationStore {
     cache.keep('location', (): Saved => ({ status: this.status, position: this.position }));
 
     // The permission prompt itself sends the app to the background and back.
-    const update = () =>
-      session.phase === 'member' && !this.locating && this.locate(this.status === 'unasked');
+    const update = () => {
+      if (session.phase === 'member' && !this.locating) void this.locate(this.status === 'unasked');
+    };
     lifetime.own(
       reaction(() => session.phase, update, { fireImmediately: true }),
       connectivity.resumed.on(update),
@@ -53,7 +54,7 @@ export class LocationStore {
   browse(city: City): void {
     const isHere = this.position && city.id === this.services.session.me?.currentCityId;
     this.browsed = isHere ? null : city;
-    if (!this.position) void this.tellServer({ cityId: city.id });
+    if (!this.position) void this.tellServer({ cityId: city.id }).then(this.settleIn);
   }
 
   /** Returns to the member's own position, asking for permission if need be. */
@@ -67,20 +68,25 @@ export class LocationStore {
     this.locating = true;
     const fix = await findPosition({ ask });
     const position = typeof fix === 'string' ? null : fix;
-    // The city is learnt first, so that Home changes place once and not twice.
-    if (position) await this.tellServer(position);
+    const city = position ? await this.tellServer(position) : undefined;
+    // Together, so that Home never shows one place's tables under another's name.
     runInAction(() => {
       this.status = typeof fix === 'string' ? fix : 'found';
       this.position = position;
       this.locating = false;
+      this.settleIn(city);
     });
   }
 
-  private async tellServer(place: Place): Promise<void> {
-    const { api, session } = this.services;
-    const result = await api.setLocation({ body: place });
-    if (result.isErr() || !session.me) return;
-    const { city } = result.value;
+  /** Gives the city that the server took the place for, or undefined if it did not answer. */
+  private async tellServer(place: Place): Promise<City | null | undefined> {
+    const reply = await this.services.api.setLocation({ body: place }).unwrapOr(undefined);
+    return reply?.city;
+  }
+
+  private settleIn(city: City | null | undefined): void {
+    const { session } = this.services;
+    if (city === undefined || !session.me) return;
     session.setMe({ ...session.me, currentCity: city, currentCityId: city?.id ?? null });
   }
 }

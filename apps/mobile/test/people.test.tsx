@@ -1,0 +1,130 @@
+import {
+  createMember,
+  device,
+  freshPlace,
+  gone,
+  hostTable,
+  ok,
+  on,
+  press,
+  refused,
+  screen,
+  seatGuests,
+  see,
+  setUpServer,
+  signInAs,
+  switchTo,
+  type,
+  waitFor,
+} from './harness';
+
+const server = setUpServer();
+
+test('acceptance check 11: blocking a host takes their tables off Home, until they are unblocked', async () => {
+  const at = freshPlace();
+  const bruno = await createMember(server, { displayName: 'Bruno' });
+  await hostTable(server, bruno, { at, title: 'Grill night', inHours: 24 });
+  await hostTable(server, bruno, { at, title: 'Sunday brunch', inHours: 48 });
+  await hostTable(server, await createMember(server), { at, title: 'Sushi counter' });
+  await signInAs(await createMember(server), { at });
+
+  await press(/Grill night/);
+  await press(/Bruno/);
+  await press('Block');
+  await see('Block this member?');
+  await press('Block');
+
+  await see('Sushi counter');
+  await gone('Grill night');
+  await gone('Sunday brunch');
+
+  await press('Profile');
+  await press('Blocked users');
+  await press('Unblock Bruno');
+  await press('Unblock');
+  await see('Nobody is blocked');
+  await press('Back');
+  await press('Home');
+  expect(await see('Grill night')).toBeOnTheScreen();
+});
+
+test('acceptance check 12: deleting a host’s account cancels the table and tells its guests', async () => {
+  const at = freshPlace();
+  const [host, guest] = [await createMember(server), await createMember(server)];
+  const table = await hostTable(server, host, { at, title: 'Last supper' });
+  await seatGuests(table, guest);
+  await signInAs(host, { at });
+
+  await press('Profile');
+  await press('Delete account');
+  await press('Delete for good');
+  await see('Forgot password');
+
+  await server.drain();
+  const inbox = await ok(guest.api.listNotifications());
+  expect(inbox.items).toContainEqual(
+    expect.objectContaining({ type: 'tableCancelled', tableId: table.id }),
+  );
+  await switchTo(guest, { at, link: `/tables/${table.id}` });
+  expect(await see('This table was cancelled.')).toBeOnTheScreen();
+});
+
+test('a report needs a reason, reaches staff, and offers to block', async () => {
+  const target = await createMember(server);
+  const reporter = await createMember(server);
+  await signInAs(reporter, { link: `/people/${target.id}` });
+  await press('Report');
+  await type('What happened? (optional)', 'Kept asking for my number');
+  await press('Send report');
+  await see('Choose what is wrong.');
+
+  await press('Harassment');
+  await press('Send report');
+  await press('Block them too');
+  await press('Block');
+  await see('Blocked. They won’t be told.');
+
+  expect(JSON.stringify(await ok(reporter.api.exportMe()))).toContain('Kept asking for my number');
+  expect((await refused(target.api.getPerson(on(reporter)))).code).toBe('not_found');
+});
+
+test('changing gender away from woman warns first, and only then cancels her women-only table', async () => {
+  const host = await createMember(server);
+  const table = await hostTable(server, host, { at: freshPlace(), womenOnly: true });
+  await signInAs(host, { link: '/profile/edit' });
+  await press('Non-binary');
+  await press('Save');
+  await see(/any that you host will be cancelled/);
+  await press('Cancel');
+  expect((await ok(host.api.getMe())).gender).toBe('woman');
+
+  await press('Save');
+  await press('Change it');
+  await see('Profile saved.');
+  expect((await ok(host.api.getTable(on(table)))).status).toBe('cancelled');
+});
+
+test('Edit profile shows the server’s refusal at its field, and asks before losing changes', async () => {
+  await signInAs(await createMember(server), { link: '/profile/edit' });
+  await type('Bio (optional)', 'fuck off');
+  await press('Save');
+  await see('Please reword this. Keep it friendly.');
+
+  await type('Bio (optional)', 'Mostly here for dessert');
+  await gone('Please reword this. Keep it friendly.');
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('Mostly here for dessert')).toBeOnTheScreen();
+});
+
+test('Profile saves a notification toggle, and exports the member’s data', async () => {
+  const member = await createMember(server, { bio: 'Collects hot sauces' });
+  await signInAs(member, { link: '/profile' });
+  await press('Join requests');
+  await press('Export my data');
+
+  await waitFor(async () => {
+    expect((await ok(member.api.getMe())).notifyPrefs.joinRequests).toBe(false);
+    expect(device.files.get('social-dining-table.json')).toContain('Collects hot sauces');
+  });
+});
