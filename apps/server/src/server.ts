@@ -1,18 +1,15 @@
-import type { AddressInfo } from 'node:net';
-import { pino, type DestinationStream } from 'pino';
 import { startBackground } from './background/runner';
-import { systemClock, type Clock } from './clock';
-import { openContext, type Context } from './context';
-import { openDatabase } from './db/open';
+import type { Context } from './context';
+import type { Feature } from './feature';
 import { features } from './features';
 import { buildApp } from './http/app';
-import { loadSettings } from './settings';
-import type { Env } from './settings/read';
+import { closeGracefully, listen } from './http/listen';
+import { Lifetime, localOrigin, openOwnedContext, type ContextOptions } from './lifetime';
+import { listenForCommands } from './operations/control-socket';
 
-interface ServerOptions {
-  env: Env;
-  clock?: Clock;
-  logTo?: DestinationStream;
+export interface ServerOptions extends ContextOptions {
+  /** Served before the product's own. The demo adds its sample data this way. */
+  extraFeatures?: Feature[];
 }
 
 export interface RunningServer {
@@ -20,32 +17,29 @@ export interface RunningServer {
   context: Context;
   /** Resolves once all the background work that is due has been done. */
   drain(): Promise<void>;
+  /** Finishes the requests and the background work that are under way, then lets go of all. */
   close(): Promise<void>;
 }
 
+/** A start that fails leaves nothing open. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { env, clock = systemClock } = options;
-  const settings = loadSettings(env);
-  const log = pino({ level: settings.logLevel }, options.logTo);
-  const db = await openDatabase(settings, log);
-  const origins = { public: settings.publicUrl ?? '', local: '' };
-  const context = await openContext({ env, settings, clock, log, db, origins });
+  const lifetime = new Lifetime();
+  try {
+    const context = await openOwnedContext(options, lifetime);
+    const { settings, origins } = context;
+    const served = [...(options.extraFeatures ?? []), ...features];
 
-  const app = await buildApp(context, features);
-  await app.listen({ port: settings.port, host: settings.host });
-  const { port } = app.server.address() as AddressInfo;
-  origins.local = `http://${settings.host === '0.0.0.0' ? '127.0.0.1' : settings.host}:${port}`;
-  origins.public ||= origins.local;
+    const app = await buildApp(context, served);
+    lifetime.own(closeGracefully(app));
+    origins.local = localOrigin(settings, await listen(app, settings));
+    origins.public = settings.publicUrl ?? origins.local;
 
-  const background = startBackground(context, features);
-  return {
-    url: origins.local,
-    context,
-    drain: background.drain,
-    async close() {
-      await app.close();
-      await background.stop();
-      await db.destroy();
-    },
-  };
+    if (!settings.databaseUrl) lifetime.own(await listenForCommands(context));
+    const background = startBackground(context, served);
+    lifetime.own(background.stop);
+    return { url: origins.local, context, drain: background.drain, close: lifetime.close };
+  } catch (error) {
+    await lifetime.close();
+    throw error;
+  }
 }

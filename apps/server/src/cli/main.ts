@@ -1,14 +1,6 @@
-import { program } from 'commander';
-import { OperatorError } from '../operator-error';
-import { serve } from './serve';
+import { existsSync } from 'node:fs';
+import { reportToOperator } from '../operator-error';
+import { buildProgram } from './program';
 
-program.name('social-dining-table');
-program.command('serve').description('serve the API, the app and the console').action(serve);
-
-try {
-  await program.parseAsync();
-} catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
-}
+if (existsSync('.env')) process.loadEnvFile();
+await buildProgram(process.env, console.log).parseAsync().catch(reportToOperator);

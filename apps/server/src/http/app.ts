@@ -1,11 +1,13 @@
 import cors from '@fastify/cors';
 import formBody from '@fastify/formbody';
+import { MINUTE } from '@sdt/core';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { Refusal } from '../refusal';
 import { sendError } from './errors';
 import { openApiDocument } from './openapi';
+import { shedOverload } from './overload';
 import { registerRoutes } from './register-routes';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -18,6 +20,10 @@ export async function buildApp(ctx: Context, features: Feature[]): Promise<Fasti
     bodyLimit: MAX_BODY_BYTES,
     routerOptions: { maxParamLength: 4096 },
     frameworkErrors: sendError,
+    trustProxy: ctx.settings.trustProxy,
+    requestTimeout: 5 * MINUTE,
+    // A request that arrives on an open connection during shutdown is still answered.
+    return503OnClosing: false,
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
@@ -28,8 +34,14 @@ export async function buildApp(ctx: Context, features: Feature[]): Promise<Fasti
     done();
   });
 
+  addSecurityHeaders(app, ctx);
   // Tokens travel in a header and never in a cookie, so any origin may call.
-  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+    maxAge: 7200,
+  });
+  shedOverload(app, ctx.settings.maxPendingRequests);
   await app.register(formBody);
   acceptBodies(app);
 
@@ -42,6 +54,21 @@ export async function buildApp(ctx: Context, features: Feature[]): Promise<Fasti
   );
   for (const feature of features) await feature.mount?.(app, ctx);
   return app;
+}
+
+function addSecurityHeaders(app: FastifyInstance, { settings }: Context): void {
+  const headers = {
+    'x-content-type-options': 'nosniff',
+    // Some addresses hold a token, so no other site may learn more than the origin.
+    'referrer-policy': 'strict-origin',
+    ...(settings.publicUrl?.startsWith('https:') && {
+      'strict-transport-security': 'max-age=31536000',
+    }),
+  };
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
 }
 
 function acceptBodies(app: FastifyInstance): void {

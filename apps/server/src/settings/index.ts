@@ -2,25 +2,51 @@ import { resolve } from 'node:path';
 import * as z from 'zod';
 import { httpUrl, readSettings, type Env } from './read';
 
-const portError = 'must be a whole number from 0 to 65535';
+function wholeNumber(min: number, max: number) {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+}
+
+const origin = httpUrl.refine(
+  (url) => /^https?:\/\/[^/?#@]+$/i.test(url),
+  'must be an origin with no path, such as https://tables.example.com',
+);
+
+const proxy = z.union([
+  z.enum(['loopback', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxies = z
+  .string()
+  .transform((list) => list.split(',').map((item) => item.trim()))
+  .refine(
+    (list) => list.every((item) => proxy.safeParse(item).success && !item.endsWith('/0')),
+    'must list the proxies’ addresses or ranges, such as loopback or 10.0.0.0/8',
+  );
 
 const variables = {
-  PORT: z.coerce
-    .number(portError)
-    .int(portError)
-    .min(0, portError)
-    .max(65535, portError)
-    .default(3000),
+  PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: httpUrl.optional(),
+  PUBLIC_URL: origin.optional(),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
     .optional(),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(200).default(10),
+  DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
   CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
+    .default('info'),
+  TRUST_PROXY: proxies.optional(),
+  MAX_PENDING_REQUESTS: wholeNumber(1, 1_000_000).default(1000),
+  METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
 };
 
 /** The server's own settings. Each provider's are read beside its adapter. */
@@ -36,6 +62,9 @@ export function loadSettings(env: Env) {
     contactEmail: given.CONTACT_EMAIL ?? null,
     rateLimits: given.RATE_LIMITS === 'on',
     logLevel: given.LOG_LEVEL,
+    trustProxy: given.TRUST_PROXY,
+    maxPendingRequests: given.MAX_PENDING_REQUESTS,
+    metricsToken: given.METRICS_TOKEN,
   };
 }
 

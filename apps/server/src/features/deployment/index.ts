@@ -1,7 +1,9 @@
 import { api } from '@sdt/core';
 import { sql } from 'kysely';
+import { embeddedUpkeep } from '../../db/embedded/upkeep';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
+import { mountMetrics } from './metrics';
 
 const getConfig = route(api.getConfig, async (ctx) => ({
   firebase: ctx.identity.clientConfig,
@@ -14,7 +16,10 @@ const getConfig = route(api.getConfig, async (ctx) => ({
 
 export const deployment: Feature = {
   routes: [getConfig],
+  sweeps: [embeddedUpkeep],
   mount(app, ctx) {
+    mountMetrics(app, ctx);
+    app.get('/livez', async () => ({ status: 'ok' }));
     app.get('/healthz', async () => {
       await sql`select 1`.execute(ctx.db);
       return { status: 'ok' };

@@ -1,0 +1,74 @@
+import { resolve } from 'node:path';
+import { json, text } from 'node:stream/consumers';
+import { Command } from 'commander';
+import { restore } from '../backup/restore';
+import { saveBackup } from '../backup/save';
+import type { Order } from '../operations';
+import type { Finding } from '../operations/doctor';
+import { runOperation } from '../operations/run';
+import { OperatorError } from '../operator-error';
+import type { Env } from '../settings/read';
+import { serve } from './serve';
+
+export function buildProgram(env: Env, print: (line: string) => void): Command {
+  const program = new Command('social-dining-table').showHelpAfterError();
+  const run = async (order: Order) => print(await runOperation(env, order, text));
+
+  program
+    .command('serve')
+    .description('serve the API, the app and the console on one port')
+    .action(async () => void (await serve({ env })));
+
+  const staff = program.command('staff').description('choose who may use the console');
+  for (const [name, isStaff] of [['add', true] as const, ['remove', false] as const]) {
+    staff
+      .command(`${name} [email]`)
+      .description(isStaff ? 'make a member staff' : 'take the role away, at once')
+      .option('--id <id>', 'the id shown in their Profile, instead of an address')
+      .action((email: string | undefined, { id }: { id?: string }) => {
+        if ((email === undefined) === (id === undefined)) {
+          throw new OperatorError('Give either an e-mail address or --id.');
+        }
+        return run({ name: 'staff', who: { email, id }, isStaff });
+      });
+  }
+
+  program
+    .command('reset-link <email>')
+    .description('print a link with which a member sets a new password')
+    .action((email: string) => run({ name: 'reset-link', email }));
+
+  program
+    .command('export-accounts <file>')
+    .description('write the accounts in Firebase’s import format')
+    .action((file: string) => run({ name: 'export-accounts', file: resolve(file) }));
+
+  program
+    .command('backup <file>')
+    .description('write the data, photos and keys to one file')
+    .action(async (file: string) => {
+      const { rows } = await saveBackup(env, resolve(file));
+      print(`Wrote ${rows} rows to ${resolve(file)}. It holds keys and personal data.`);
+    });
+
+  program
+    .command('restore <file>')
+    .description('load a backup into an empty database, before starting its server')
+    .action(async (file: string) => {
+      const { rows, createdAt } = await restore(env, resolve(file));
+      print(`Restored ${rows} rows from the backup of ${createdAt}.`);
+    });
+
+  program
+    .command('doctor')
+    .description('check the settings, the database and each provider')
+    .action(async () => {
+      const findings = (await runOperation(env, { name: 'doctor' }, json)) as Finding[];
+      for (const found of findings)
+        print(`${found.ok ? 'ok ' : 'FIX'}  ${found.name}: ${found.text}`);
+      const faults = findings.filter(({ ok }) => !ok).length;
+      if (faults > 0) throw new OperatorError(`${faults} of ${findings.length} checks failed.`);
+    });
+
+  return program;
+}

@@ -1,0 +1,72 @@
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { install } from './install.mjs';
+import { ifStale, manifest, npm, quietly, root } from './steps.mjs';
+
+const shared = ['package-lock.json', 'tsconfig.base.json', 'scripts/lib/build.mjs'];
+const packages = ['packages/core', 'packages/client', 'packages/design'];
+
+/** The server picks a file's .br or .gz twin, so that no request spends time compressing. */
+async function precompress(folder) {
+  const names = await readdir(folder, { recursive: true });
+  const compressible = names.filter((name) => /\.(js|css|html|json|svg|ttf|ico)$/.test(name));
+  const encoders = { br: promisify(zlib.brotliCompress), gz: promisify(zlib.gzip) };
+  await Promise.all(
+    compressible.flatMap((name) =>
+      Object.entries(encoders).map(async ([extension, encode]) => {
+        const file = join(folder, name);
+        await writeFile(`${file}.${extension}`, await encode(await readFile(file)));
+      }),
+    ),
+  );
+}
+
+/** Bundles all but the package's own dependencies, which hold native code or data files. */
+async function bundleServer() {
+  const { build } = await import('esbuild');
+  await rm(join(root, 'apps/server/dist'), { recursive: true, force: true });
+  await build({
+    absWorkingDir: root,
+    entryPoints: { cli: 'apps/server/src/cli/main.ts' },
+    outdir: 'apps/server/dist',
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(manifest.dependencies),
+    logLevel: 'silent',
+    banner: {
+      js: [
+        '#!/usr/bin/env node',
+        "import { createRequire as requireFrom } from 'node:module';",
+        'const require = requireFrom(import.meta.url);',
+      ].join('\n'),
+    },
+  });
+}
+
+const buildSite = (label, workspace, script, output) =>
+  ifStale({
+    label,
+    inputs: [...shared, ...packages, workspace],
+    output,
+    async make() {
+      const env = { ...process.env, NODE_ENV: 'production' };
+      await quietly(npm('run', script, '--no-global', '--workspace', workspace), { env });
+      await precompress(join(root, output));
+    },
+  });
+
+/** Installs and builds whatever is missing or stale. */
+export async function build() {
+  await install();
+  await ifStale({
+    label: 'Building the server',
+    inputs: [...shared, ...packages, 'apps/server'],
+    output: 'apps/server/dist',
+    make: bundleServer,
+  });
+  await buildSite('Building the app', 'apps/mobile', 'build:web', 'apps/mobile/dist/web');
+}
