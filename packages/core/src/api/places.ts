@@ -39,7 +39,7 @@ export const venue = z.object({
   sourceId: z.string(),
   timeZone: z.string(),
   utcOffsetMin,
-  /** It sits at the city centre, because nobody gave its position. */
+  /** It sits at the centre of a city or area, so a map app should search for its text. */
   approximate: z.boolean(),
 });
 export type Venue = z.output<typeof venue>;
@@ -103,7 +103,8 @@ export const placeEndpoints = {
     path: '/v1/venues',
     access: 'member',
     summary: 'Add a public place that search lacks',
-    body: newVenue.check(namesAPlace),
+    // With coordinates and no address, Nominatim is asked for one if it is set.
+    body: newVenue.partial({ address: true }).check(namesAPlace),
     reply: venue,
     creates: true,
   }),

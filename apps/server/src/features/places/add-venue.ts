@@ -1,10 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { api, DAY, roundPoint } from '@sdt/core';
+import { api, DAY, roundPoint, type Point } from '@sdt/core';
 import { sql } from 'kysely';
+import type { Context } from '../../context';
 import { route } from '../../http/route';
+import { invalid } from '../../refusal';
 import { presentVenue } from './present';
 import { resolvePlace } from './resolve-place';
 import { venueRow } from './venue-row';
+
+/** For a host who gave none. If nobody can tell, the host has to type it. */
+async function addressAt({ geocoders }: Context, point: Point | undefined): Promise<string> {
+  const found = point && (await geocoders.nominatim?.reverse(point))?.[0];
+  if (!found) throw invalid('address', 'required');
+  return found.address;
+}
 
 /**
  * A venue is only ever matched with its own member's earlier ones. Handing out someone else's
@@ -14,13 +23,15 @@ export const addVenue = route(
   api.addVenue,
   async (ctx, { account, body }) => {
     const id = randomUUID();
+    const point = roundPoint(resolvePlace(ctx, body).point, 6);
+    const approximate = body.lat === undefined;
     const row = venueRow(ctx, {
       id,
       sourceId: `added:${id}`,
       name: body.name,
-      address: body.address,
-      ...roundPoint(resolvePlace(ctx, body).point, 6),
-      approximate: body.lat === undefined,
+      address: body.address ?? (await addressAt(ctx, approximate ? undefined : point)),
+      ...point,
+      approximate,
     });
     const venue = await ctx.db
       .insertInto('venues')

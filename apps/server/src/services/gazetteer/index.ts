@@ -1,77 +1,118 @@
-import { distanceKm, type City, type Point } from '@sdt/core';
+import { distanceKm, type Point } from '@sdt/core';
 import { LRUCache } from 'lru-cache';
-import { GeoNames, type Site } from './geonames';
-import type { Settlement } from './settlement';
+import { fold } from '../../geo/fold';
+import type { CityEntry } from './city-entry';
+import { citiesWithin, cityRowAt } from './city-rule';
+import { GeoNames } from './geonames';
+import { indexNames, type NameIndex } from './name-index';
+import { liesIn } from './qualifier';
 import { isAtSea, timeZoneAt } from './time-zones';
 import { travellerTowns } from './traveller-towns';
 
-export type CityEntry = Omit<City, 'utcOffsetMin'>;
+export type { CityEntry };
 
-const MAX_RADIUS_KM = 25;
-const MAX_DISTANCE_KM = 100;
+/** Travellers look for these towns as often as for a city of this size. */
+const TOWN_SIZE = 200_000;
+const MAX_RESULTS = 100;
+const MAX_QUALIFIER_WORDS = 4;
 
-/** How far a city of this size reaches. */
-const radiusKm = (population: number) =>
-  Math.min(MAX_RADIUS_KM, Math.max(2, 0.007 * Math.sqrt(population)));
-
-function toEntry(settlement: Settlement): CityEntry {
-  const { id, name, region, countryCode, lat, lon } = settlement;
-  // The same source as for venues, so that a city and its venues never disagree.
-  const zone = timeZoneAt(settlement);
-  const timeZone = isAtSea(zone) ? settlement.timeZone : zone;
-  return { id, name, region, countryCode, lat, lon, timeZone };
-}
-
-export class Gazetteer {
+class Gazetteer {
   private readonly geoNames = new GeoNames();
-  private readonly entries = new LRUCache<string, CityEntry>({ max: 10_000 });
-  private readonly towns = travellerTowns.map((town) => ({ ...town, entry: toEntry(town) }));
+  private readonly towns = travellerTowns().map(({ radiusKm, otherNames, ...entry }) => ({
+    entry,
+    radiusKm,
+    otherNames,
+  }));
+  private readonly townsById = new Map(this.towns.map(({ entry }) => [entry.id, entry]));
+  private readonly entries = new LRUCache<number, CityEntry>({ max: 10_000 });
+  private readonly rowsById = new LRUCache<string, number>({ max: 10_000 });
+  /** Built by the first search, so that a server starts quickly. */
+  private indexes: Promise<[NameIndex, NameIndex]> | undefined;
 
   readonly timeZoneAt = timeZoneAt;
 
   byId(id: string): CityEntry | undefined {
-    let entry = this.entries.get(id);
-    if (entry) return entry;
-    const row = this.geoNames.rowOf(id);
-    entry = row === undefined ? this.towns.find((town) => town.id === id)?.entry : this.read(row);
-    return entry && this.entries.set(id, entry).get(id);
+    const town = this.townsById.get(id);
+    if (town) return town;
+    const row = this.rowsById.get(id) ?? this.geoNames.rowOf(id);
+    if (row === undefined) return undefined;
+    this.rowsById.set(id, row);
+    return this.entryOf(row);
   }
 
-  /** The city that someone standing here would name. A border of time zones is never crossed. */
+  /** The city that someone standing here would name. It is always in the point's time zone. */
   at(point: Point): CityEntry | undefined {
     const zone = timeZoneAt(point);
     if (isAtSea(zone)) return undefined;
-    for (const entry of this.candidates(point)) {
-      if (entry.timeZone === zone) return entry;
+    const [town] = this.towns
+      .filter(({ entry, radiusKm }) => entry.timeZone === zone && distanceKm(point, entry) <= radiusKm)
+      .sort((a, b) => distanceKm(point, a.entry) - distanceKm(point, b.entry));
+    if (town) return town.entry;
+    const row = cityRowAt(this.geoNames, point, (each) => this.entryOf(each).timeZone === zone);
+    return row === undefined ? undefined : this.entryOf(row);
+  }
+
+  /** Traveller towns within the distance, then cities largest first, without their suburbs. */
+  near(point: Point, km: number, limit = 20): CityEntry[] {
+    const towns = this.towns.map(({ entry }) => entry);
+    const found = new Set(towns.filter((town) => distanceKm(point, town) <= km));
+    const sites = citiesWithin(this.geoNames, point, km).sort((a, b) => b.population - a.population);
+    for (const { row } of sites) {
+      if (found.size >= limit) break;
+      const entry = this.entryOf(row);
+      if (this.at(entry)?.id === entry.id) found.add(entry);
     }
+    return [...found].slice(0, limit);
   }
 
-  /** Traveller towns that cover the point, then cities that do by size, then others by distance. */
-  private *candidates(point: Point): Generator<CityEntry> {
-    const towns = this.towns
-      .map((town) => ({ ...town, km: distanceKm(point, town) }))
-      .sort((a, b) => a.km - b.km);
-    for (const town of towns) if (town.km <= town.radiusKm) yield town.entry;
-
-    const covering = this.citiesWithin(point, MAX_RADIUS_KM)
-      .filter(({ site, km }) => km <= radiusKm(site.population))
-      .sort((a, b) => b.site.population - a.site.population);
-    for (const { site } of covering) yield this.read(site.row);
-
-    for (const { site } of this.citiesWithin(point, MAX_DISTANCE_KM).sort((a, b) => a.km - b.km)) {
-      yield this.read(site.row);
+  /** By any name, perhaps followed by a region or country. Largest first; whole names count more. */
+  async search(text: string): Promise<CityEntry[]> {
+    const words = fold(text).split(' ').filter(Boolean);
+    const fewest = Math.max(1, words.length - MAX_QUALIFIER_WORDS);
+    for (let count = words.length; count >= fewest; count--) {
+      const where = words.slice(count).join(' ');
+      const named = await this.named(words.slice(0, count).join(' '));
+      const found = where ? named.filter((entry) => liesIn(entry, where)) : named;
+      if (found.length > 0) return found;
     }
+    return [];
   }
 
-  private citiesWithin(point: Point, reachKm: number): { site: Site; km: number }[] {
-    return this.geoNames
-      .around(point, reachKm)
-      .map((site) => ({ site, km: distanceKm(point, site) }))
-      .filter(({ site, km }) => site.isCity && km <= reachKm);
+  private async named(query: string): Promise<CityEntry[]> {
+    const [cities, towns] = await (this.indexes ??= Promise.all([
+      indexNames(this.geoNames.names()),
+      indexNames(
+        this.towns.map(({ entry, otherNames }, row) => ({
+          row,
+          name: entry.name,
+          otherNames: otherNames.join(),
+        })),
+      ),
+    ]));
+    const matches = [
+      ...[...towns(query)].map(([row, weight]) => ({
+        score: weight * TOWN_SIZE,
+        read: () => this.towns[row]?.entry ?? [],
+      })),
+      ...[...cities(query)].map(([row, weight]) => ({
+        score: weight * (this.geoNames.site(row).population + 1),
+        read: () => this.entryOf(row),
+      })),
+    ];
+    const best = matches.sort((a, b) => b.score - a.score).slice(0, MAX_RESULTS);
+    return [...new Set(best.flatMap(({ read }) => read()))];
   }
 
-  private read(row: number): CityEntry {
-    return toEntry(this.geoNames.read(row));
+  private entryOf(row: number): CityEntry {
+    let entry = this.entries.get(row);
+    if (!entry) {
+      const read = this.geoNames.read(row);
+      // The same source as for venues, so that a city and its venues never disagree.
+      const zone = timeZoneAt(read);
+      entry = this.townsById.get(read.id) ?? (isAtSea(zone) ? read : { ...read, timeZone: zone });
+      this.entries.set(row, entry);
+    }
+    return entry;
   }
 }
 

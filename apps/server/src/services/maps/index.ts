@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { roundPoint, type Point } from '@sdt/core';
+import { roundPoint, SECOND, type Point } from '@sdt/core';
 import * as z from 'zod';
 import type { Foundation } from '../../foundation';
 import { httpUrl, readProvider } from '../../settings/read';
@@ -34,15 +34,30 @@ function sign(url: string, token: string): string {
 /** MapTiler's static maps. Apps fetch them directly, since its terms forbid a proxy. */
 export function openMaps({ env }: Pick<Foundation, 'env'>) {
   const given = readProvider(env, 'MapTiler', variables);
-  return {
-    urlFor(point: Point): string | null {
-      if (!given) return null;
-      const { lat, lon } = roundPoint(point, 5);
-      const map = `${given.MAPTILER_URL}/maps/${given.MAPTILER_MAP_ID}`;
-      return sign(
-        `${map}/static/${lon},${lat},${ZOOM}/${SIZE}.png?markers=${lon},${lat},${MARKER_COLOUR}`,
-        given.MAPTILER_TOKEN,
-      );
-    },
-  };
+
+  function urlFor(point: Point): string | null {
+    if (!given) return null;
+    const { lat, lon } = roundPoint(point, 5);
+    const map = `${given.MAPTILER_URL}/maps/${given.MAPTILER_MAP_ID}`;
+    return sign(
+      `${map}/static/${lon},${lat},${ZOOM}/${SIZE}.png?markers=${lon},${lat},${MARKER_COLOUR}`,
+      given.MAPTILER_TOKEN,
+    );
+  }
+
+  const sample = urlFor({ lat: 38.712, lon: -9.13 });
+  return { urlFor, checks: sample ? [{ name: 'MapTiler', run: () => fetchSample(sample) }] : [] };
+}
+
+async function fetchSample(url: string): Promise<string> {
+  const response = await fetch(url, { signal: AbortSignal.timeout(10 * SECOND) }).catch(() => {
+    throw new Error('It could not be reached. Check MAPTILER_URL and the network.');
+  });
+  await response.body?.cancel();
+  if (response.ok && response.headers.get('content-type')?.startsWith('image/')) {
+    return 'drew a signed map';
+  }
+  throw new Error(
+    `It answered ${response.status} and no map. Check MAPTILER_TOKEN and MAPTILER_MAP_ID, and that your plan includes static maps.`,
+  );
 }

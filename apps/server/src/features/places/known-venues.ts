@@ -1,0 +1,54 @@
+import { distanceKm, type Point } from '@sdt/core';
+import { sql } from 'kysely';
+import type { Db } from '../../db/schema';
+import type { VenueRow } from '../../db/schema/tables';
+import { anyOf } from '../../db/sql';
+import { cellsAround } from '../../geo/cells';
+import { fold } from '../../geo/fold';
+
+/** As far as the largest city reaches. */
+const REACH_KM = 25;
+const MAX_ROWS = 100;
+
+/**
+ * Venues nearby that the viewer added or that a table open to all has used, best known first.
+ * Nothing here reads `tables`, so a women-only table cannot show in the result or its order.
+ */
+export async function knownVenues(
+  db: Db,
+  viewerId: string,
+  point: Point,
+  q: string,
+): Promise<VenueRow[]> {
+  const typed = fold(q);
+  // `fold` leaves no punctuation, and so none of LIKE's special characters.
+  const patterns = typed.split(' ').map((word) => `%${word}%`);
+  const matching = db
+    .selectFrom('venues')
+    .selectAll()
+    .where('cell', '=', anyOf(cellsAround(point, REACH_KM)))
+    .where(sql<boolean>`search_text like all(${patterns}::text[])`)
+    .where(isWithinBox(point))
+    .limit(MAX_ROWS);
+  const own = await matching.where('addedBy', '=', viewerId).orderBy('createdAt', 'desc').execute();
+  const used = await matching
+    .where('publicUses', '>', sql.lit(0))
+    .orderBy('publicUses', 'desc')
+    .orderBy('id')
+    .execute();
+
+  const nameMatch = ({ name }: VenueRow) =>
+    Number(fold(name).startsWith(typed)) + Number(fold(name).includes(typed));
+  return [...own, ...used]
+    .map((venue) => ({ venue, match: nameMatch(venue), km: distanceKm(point, venue) }))
+    .filter(({ km }) => km <= REACH_KM)
+    .sort((a, b) => b.match - a.match || b.venue.publicUses - a.venue.publicUses || a.km - b.km)
+    .map(({ venue }) => venue);
+}
+
+/** Keeps a busy city in the same cells from filling the limit. Longitude wraps at 180°. */
+function isWithinBox({ lat, lon }: Point) {
+  const reach = REACH_KM / 111;
+  return sql<boolean>`abs(lat - ${lat}) <= ${reach}
+    and least(abs(lon - ${lon}), 360 - abs(lon - ${lon})) * cos(radians(lat)) <= ${reach}`;
+}
