@@ -1,5 +1,6 @@
 import type { Foundation } from './foundation';
 import { openGazetteer } from './services/gazetteer';
+import { openGeocoders } from './services/geocoders';
 import { openIdentity } from './services/identity';
 import { openMail } from './services/mail';
 import { openMaps } from './services/maps';
@@ -15,6 +16,7 @@ export async function openContext(foundation: Foundation) {
     mail,
     identity: await openIdentity(foundation, mail),
     gazetteer: openGazetteer(),
+    geocoders: openGeocoders(foundation),
     maps: openMaps(foundation),
     photoStore: openPhotoStore(foundation),
     push: await openPush(foundation),

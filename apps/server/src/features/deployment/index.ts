@@ -11,7 +11,7 @@ const getConfig = route(api.getConfig, async (ctx) => ({
   publicUrl: ctx.origins.public,
   contactEmail: ctx.settings.contactEmail,
   sendsMail: ctx.identity.sendsMail,
-  searchesVenues: false,
+  searchesVenues: ctx.geocoders.anyIsSet,
 }));
 
 export const deployment: Feature = {

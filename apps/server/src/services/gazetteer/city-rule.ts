@@ -1,4 +1,4 @@
-import { distanceKm, type Point } from '@sdt/core';
+import type { Point } from '@sdt/core';
 import type { GeoNames, Site } from './geonames';
 
 const MIN_RADIUS_KM = 2;
@@ -8,21 +8,11 @@ const BIG_CITY = 250_000;
 /** A place counts as a suburb of a big city that has this many times its people. */
 const SUBURB_RATIO = 10;
 
-interface Candidate extends Site {
-  km: number;
-}
-
 const radiusKm = ({ population }: Site) =>
   Math.min(MAX_RADIUS_KM, Math.max(MIN_RADIUS_KM, 0.007 * Math.sqrt(population)));
 
 /** A capital gives its name to a somewhat larger neighbour, as Manila does to Quezon City. */
 const standing = ({ population, isCapital }: Site) => population * (isCapital ? 2 : 1);
-
-export const citiesWithin = (geoNames: GeoNames, point: Point, reachKm: number): Candidate[] =>
-  geoNames
-    .around(point, reachKm)
-    .map((site) => ({ ...site, km: distanceKm(point, site) }))
-    .filter(({ isCity, km }) => isCity && km <= reachKm);
 
 /**
  * The row of the city that someone standing at a point would name: the largest that covers it,
@@ -33,16 +23,16 @@ export function cityRowAt(
   point: Point,
   isEligible: (row: number) => boolean,
 ): number | undefined {
-  const first = (sites: Candidate[]) => sites.find(({ row }) => isEligible(row));
-  const close = citiesWithin(geoNames, point, MAX_RADIUS_KM).sort(
-    (a, b) => standing(b) - standing(a),
-  );
+  const first = (sites: Site[]) => sites.find(({ row }) => isEligible(row));
+  const close = geoNames
+    .citiesWithin(point, MAX_RADIUS_KM)
+    .sort((a, b) => standing(b) - standing(a));
   const covering = first(close.filter((site) => site.km <= radiusKm(site)));
   const least = Math.max(BIG_CITY, SUBURB_RATIO * (covering?.population ?? 0));
   const big = first(
     close.filter((site) => site.population >= least && site.km <= 2 * radiusKm(site)),
   );
   const nearest = () =>
-    first(citiesWithin(geoNames, point, MAX_DISTANCE_KM).sort((a, b) => a.km - b.km));
+    first(geoNames.citiesWithin(point, MAX_DISTANCE_KM).sort((a, b) => a.km - b.km));
   return (big ?? covering ?? nearest())?.row;
 }

@@ -1,7 +1,7 @@
-import { openSync, readFileSync, readSync } from 'node:fs';
+import { openSync, readSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import type { Point } from '@sdt/core';
+import { distanceKm, type Point } from '@sdt/core';
 import { cellOf, cellsAround } from '../../geo/cells';
 import type { CityEntry } from './city-entry';
 
@@ -30,7 +30,6 @@ const require = createRequire(import.meta.url);
 export interface Site extends Point {
   row: number;
   population: number;
-  isCity: boolean;
   isCapital: boolean;
 }
 
@@ -47,7 +46,7 @@ export class GeoNames {
       name,
     ]),
   );
-  private readonly columns = scan(readFileSync(this.path));
+  private readonly columns = scan(this.file);
   private readonly rowsByCell = new Map<number, number[]>();
 
   constructor() {
@@ -64,32 +63,33 @@ export class GeoNames {
     return row < 0 ? undefined : row;
   }
 
-  /** At least those within the distance. */
-  around(point: Point, km: number): Site[] {
-    return cellsAround(point, km)
-      .flatMap((cell) => this.rowsByCell.get(cell) ?? [])
-      .map((row) => this.site(row));
+  /** Leaves out districts and places that are no more. */
+  citiesWithin(point: Point, reachKm: number): (Site & { km: number })[] {
+    const found = [];
+    for (const cell of cellsAround(point, reachKm)) {
+      for (const row of this.rowsByCell.get(cell) ?? []) {
+        const site = this.site(row);
+        const km = distanceKm(point, site);
+        if (km <= reachKm && this.columns.cities[row]) found.push(Object.assign(site, { km }));
+      }
+    }
+    return found;
   }
 
   /** Every row's name, and its other names with commas between them. Largest place first. */
   *names(): Generator<{ row: number; name: string; otherNames: string }> {
-    const { populations, starts } = this.columns;
-    const file = readFileSync(this.path);
+    const { populations } = this.columns;
     const rows = Uint32Array.from(populations.keys()).sort(
       (a, b) => (populations[b] ?? 0) - (populations[a] ?? 0) || a - b,
     );
     for (const row of rows) {
-      const line = file.toString('utf8', starts[row], starts[row + 1]);
-      const cells = line.split('\t', COLUMN.otherNames + 1);
+      const cells = this.line(row).split('\t', COLUMN.otherNames + 1);
       yield { row, name: cells[COLUMN.name] ?? '', otherNames: cells[COLUMN.otherNames] ?? '' };
     }
   }
 
   read(row: number): CityEntry {
-    const [start = 0, end = 0] = this.columns.starts.subarray(row, row + 2);
-    const line = Buffer.allocUnsafe(end - start);
-    readSync(this.file, line, 0, line.length, start);
-    const cells = line.toString().split('\t');
+    const cells = this.line(row).split('\t');
     const cell = (column: keyof typeof COLUMN) => cells[COLUMN[column]] ?? '';
     return {
       id: cell('id'),
@@ -102,27 +102,44 @@ export class GeoNames {
     };
   }
 
+  private line(row: number): string {
+    const start = this.columns.starts[row] ?? 0;
+    const line = Buffer.allocUnsafe((this.columns.starts[row + 1] ?? 0) - start);
+    readSync(this.file, line, 0, line.length, start);
+    return line.toString();
+  }
+
   site(row: number): Site {
-    const { lats, lons, populations, cities, capitals } = this.columns;
+    const { lats, lons, populations, capitals } = this.columns;
     return {
       row,
       lat: lats[row] ?? 0,
       lon: lons[row] ?? 0,
       population: populations[row] ?? 0,
-      isCity: cities[row] === 1,
       isCapital: capitals[row] === 1,
     };
   }
 }
 
-function scan(file: Buffer) {
-  const lineStarts = [];
-  for (let at = 0; at < file.length; at = file.indexOf(NEWLINE, at) + 1 || file.length) {
-    lineStarts.push(at);
+/** The file in pieces that end with a line. Reading it whole would cost 32 MB for good. */
+function* pieces(file: number): Generator<{ offset: number; bytes: Buffer }> {
+  const buffer = Buffer.allocUnsafe(1024 * 1024);
+  for (let offset = 0; ;) {
+    const read = buffer.subarray(0, readSync(file, buffer, 0, buffer.length, offset));
+    const bytes = read.subarray(0, read.lastIndexOf(NEWLINE) + 1);
+    if (bytes.length === 0) return;
+    yield { offset, bytes };
+    offset += bytes.length;
   }
-  const count = lineStarts.length;
+}
+
+function scan(file: number) {
+  let count = 0;
+  for (const { bytes } of pieces(file)) {
+    for (let at = 0; at < bytes.length; at = bytes.indexOf(NEWLINE, at) + 1) count += 1;
+  }
   const columns = {
-    starts: Uint32Array.from([...lineStarts, file.length]),
+    starts: new Uint32Array(count + 1),
     ids: new Uint32Array(count),
     lats: new Float32Array(count),
     lons: new Float32Array(count),
@@ -131,21 +148,26 @@ function scan(file: Buffer) {
     capitals: new Uint8Array(count),
   };
 
+  let row = 0;
   const edges = new Uint32Array(COLUMN.population + 2);
-  const cell = (column: number) =>
-    file.toString('latin1', edges[column], (edges[column + 1] ?? 0) - 1);
-  lineStarts.forEach((start, row) => {
-    edges[0] = start;
-    for (let at = start, column = 1; column < edges.length; at++) {
-      if (file[at] === TAB) edges[column++] = at + 1;
+  for (const { offset, bytes } of pieces(file)) {
+    const cell = (column: number) =>
+      bytes.toString('latin1', edges[column], (edges[column + 1] ?? 0) - 1);
+    for (let at = 0; at < bytes.length; row++) {
+      edges[0] = at;
+      for (let column = 1; column < edges.length; at++) {
+        if (bytes[at] === TAB) edges[column++] = at + 1;
+      }
+      at = bytes.indexOf(NEWLINE, at) + 1;
+      const kind = cell(COLUMN.kind);
+      columns.starts[row + 1] = offset + at;
+      columns.ids[row] = Number(cell(COLUMN.id));
+      columns.lats[row] = Number(cell(COLUMN.lat));
+      columns.lons[row] = Number(cell(COLUMN.lon));
+      columns.populations[row] = Number(cell(COLUMN.population));
+      columns.cities[row] = Number(!NOT_A_CITY.has(kind));
+      columns.capitals[row] = Number(kind === CAPITAL);
     }
-    columns.ids[row] = Number(cell(COLUMN.id));
-    columns.lats[row] = Number(cell(COLUMN.lat));
-    columns.lons[row] = Number(cell(COLUMN.lon));
-    columns.populations[row] = Number(cell(COLUMN.population));
-    const kind = cell(COLUMN.kind);
-    columns.cities[row] = Number(!NOT_A_CITY.has(kind));
-    columns.capitals[row] = Number(kind === CAPITAL);
-  });
+  }
   return columns;
 }

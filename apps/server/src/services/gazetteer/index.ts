@@ -2,19 +2,27 @@ import { distanceKm, type Point } from '@sdt/core';
 import { LRUCache } from 'lru-cache';
 import { fold } from '../../geo/fold';
 import type { CityEntry } from './city-entry';
-import { citiesWithin, cityRowAt } from './city-rule';
+import { cityRowAt } from './city-rule';
 import { GeoNames } from './geonames';
 import { indexNames, type NameIndex } from './name-index';
 import { liesIn } from './qualifier';
 import { isAtSea, timeZoneAt } from './time-zones';
-import { travellerTowns } from './traveller-towns';
+import { DESTINATIONS, travellerTowns } from './traveller-towns';
 
 export type { CityEntry };
 
 /** Travellers look for these towns as often as for a city of this size. */
 const TOWN_SIZE = 200_000;
-const MAX_RESULTS = 100;
+/** Added to every population, since GeoNames gives none for many well-known villages. */
+const LEAST_SIZE = 10_000;
+const MAX_RESULTS = 50;
+const SAME_PLACE_KM = 15;
 const MAX_QUALIFIER_WORDS = 4;
+
+const isSame = (a: CityEntry, b: CityEntry) =>
+  distanceKm(a, b) <= SAME_PLACE_KM &&
+  a.countryCode === b.countryCode &&
+  fold(a.name) === fold(b.name);
 
 class Gazetteer {
   private readonly geoNames = new GeoNames();
@@ -45,7 +53,9 @@ class Gazetteer {
     const zone = timeZoneAt(point);
     if (isAtSea(zone)) return undefined;
     const [town] = this.towns
-      .filter(({ entry, radiusKm }) => entry.timeZone === zone && distanceKm(point, entry) <= radiusKm)
+      .filter(
+        ({ entry, radiusKm }) => entry.timeZone === zone && distanceKm(point, entry) <= radiusKm,
+      )
       .sort((a, b) => distanceKm(point, a.entry) - distanceKm(point, b.entry));
     if (town) return town.entry;
     const row = cityRowAt(this.geoNames, point, (each) => this.entryOf(each).timeZone === zone);
@@ -56,7 +66,7 @@ class Gazetteer {
   near(point: Point, km: number, limit = 20): CityEntry[] {
     const towns = this.towns.map(({ entry }) => entry);
     const found = new Set(towns.filter((town) => distanceKm(point, town) <= km));
-    const sites = citiesWithin(this.geoNames, point, km).sort((a, b) => b.population - a.population);
+    const sites = this.geoNames.citiesWithin(point, km).sort((a, b) => b.population - a.population);
     for (const { row } of sites) {
       if (found.size >= limit) break;
       const entry = this.entryOf(row);
@@ -85,7 +95,7 @@ class Gazetteer {
         this.towns.map(({ entry, otherNames }, row) => ({
           row,
           name: entry.name,
-          otherNames: otherNames.join(),
+          otherNames,
         })),
       ),
     ]));
@@ -95,12 +105,16 @@ class Gazetteer {
         read: () => this.towns[row]?.entry ?? [],
       })),
       ...[...cities(query)].map(([row, weight]) => ({
-        score: weight * (this.geoNames.site(row).population + 1),
+        score: weight * (this.geoNames.site(row).population + LEAST_SIZE),
         read: () => this.entryOf(row),
       })),
     ];
     const best = matches.sort((a, b) => b.score - a.score).slice(0, MAX_RESULTS);
-    return [...new Set(best.flatMap(({ read }) => read()))];
+    const destination = DESTINATIONS.find((region) => fold(region) === query);
+    return [
+      ...[...this.townsById.values()].filter(({ region }) => region === destination),
+      ...best.flatMap(({ read }) => read()),
+    ].filter((entry, index, all) => all.findIndex((other) => isSame(entry, other)) === index);
   }
 
   private entryOf(row: number): CityEntry {

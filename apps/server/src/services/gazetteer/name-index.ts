@@ -4,11 +4,11 @@ import { fold } from '../../geo/fold';
 /** Symbols that `fold` leaves alone: one starts a place, the other surrounds each of its names. */
 const PLACE = '^';
 const NAME = '|';
-const BATCH = 2000;
+const BATCH = 250;
 const MATCHES_OF_A_KIND = 100;
 
 /** How many times its population a place counts for, by how well it matches. */
-const WEIGHT = { name: 30, otherName: 5, nameStart: 1, laterWord: 0.2, otherNameStart: 0.1 };
+const WEIGHT = { name: 30, otherName: 5, nameStart: 1, laterWord: 0.2, otherNameStart: 0.02 };
 
 interface Named {
   row: number;
@@ -25,7 +25,10 @@ class NameList {
   constructor(batches: Buffer[], count: number) {
     this.text = Buffer.concat(batches);
     let at = -1;
-    this.starts = Uint32Array.from({ length: count }, () => (at = this.text.indexOf(PLACE, at + 1)));
+    this.starts = Uint32Array.from(
+      { length: count },
+      () => (at = this.text.indexOf(PLACE, at + 1)),
+    );
   }
 
   static batch(lists: string[]): Buffer {

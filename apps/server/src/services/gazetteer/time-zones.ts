@@ -4,7 +4,7 @@ import { find, setCache } from 'geo-tz/all';
 import { LRUCache } from 'lru-cache';
 
 // Left alone, geo-tz keeps every border that it has ever decoded.
-setCache({ store: new LRUCache<string, object>({ max: 200 }) });
+setCache({ store: new LRUCache<string, object>({ max: 40 }) });
 
 export const timeZoneAt = ({ lat, lon }: Point): string => find(lat, lon)[0] ?? 'Etc/GMT';
 

@@ -3,10 +3,18 @@ import { timeZoneAt } from './time-zones';
 
 interface TravellerTown extends CityEntry {
   radiusKm: number;
-  otherNames: string[];
+  /** With commas between them. */
+  otherNames: string;
 }
 
-type Row = [id: string, name: string, lat: number, lon: number, radiusKm: number, also?: string];
+type Row = [
+  id: string,
+  name: string,
+  lat: number,
+  lon: number,
+  radiusKm: number,
+  otherNames?: string,
+];
 
 /**
  * Towns that travellers know, and that GeoNames lacks or would lose in a larger neighbour.
@@ -16,6 +24,7 @@ type Row = [id: string, name: string, lat: number, lon: number, radiusKm: number
 const byRegion: Record<string, Row[]> = {
   'ID Bali': [
     ['canggu', 'Canggu', -8.6478, 115.1385, 4, 'Berawa,Pererenan'],
+    ['1622846', 'Ubud', -8.5098, 115.2654, 5],
     ['seminyak', 'Seminyak', -8.6895, 115.1637, 2.5, 'Petitenget'],
     ['1639002', 'Kuta', -8.722, 115.175, 3, 'Legian'],
     ['1902387', 'Sanur', -8.69, 115.26, 3],
@@ -59,9 +68,12 @@ const byRegion: Record<string, Row[]> = {
   'BR Ceará': [['jericoacoara', 'Jericoacoara', -2.796, -40.514, 6]],
 };
 
+/** Regions that people search for as if they were cities. */
+export const DESTINATIONS = ['Bali', 'Goa'];
+
 export const travellerTowns = (): TravellerTown[] =>
   Object.entries(byRegion).flatMap(([where, rows]) =>
-    rows.map(([id, name, lat, lon, radiusKm, also]) => {
+    rows.map(([id, name, lat, lon, radiusKm, otherNames = '']) => {
       const region = where.slice(3);
       return {
         id,
@@ -72,8 +84,7 @@ export const travellerTowns = (): TravellerTown[] =>
         lon,
         timeZone: timeZoneAt({ lat, lon }),
         radiusKm,
-        // People search for "Bali" or "Goa", which are no cities.
-        otherNames: [region, ...(also?.split(',') ?? [])],
+        otherNames,
       };
     }),
   );

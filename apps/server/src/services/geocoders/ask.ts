@@ -21,7 +21,7 @@ interface Question {
 }
 
 export const urlOf = (base: string, query: Record<string, string | number>): string =>
-  `${base}?${new URLSearchParams(Object.entries(query).map(([key, value]) => [key, `${value}`]))}`;
+  `${base}?${new URLSearchParams(Object.entries(query).map(([key, value]): [string, string] => [key, `${value}`]))}`;
 
 /** Both providers ask for a User-Agent that says who is calling and how to reach them. */
 function userAgent({ settings }: Pick<Foundation, 'settings'>): string {

@@ -52,7 +52,9 @@ export function openGeocoders(foundation: Foundation) {
     photon: typed && { search: orNull('photon', typed.search) },
     checks: [
       ...(submitted ? [checkOf('Nominatim', nominatimAdvice, submitted.probe)] : []),
-      ...(typed ? [checkOf('Photon', 'Check PHOTON_URL, which ends before /api.', typed.search)] : []),
+      ...(typed
+        ? [checkOf('Photon', 'Check PHOTON_URL, which ends before /api.', typed.search)]
+        : []),
     ],
   };
 }

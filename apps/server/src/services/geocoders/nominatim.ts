@@ -11,7 +11,8 @@ const KEEP_FOR = 7 * DAY;
 const VIEW_DEGREES = 0.2;
 const COMMON = { format: 'jsonv2', addressdetails: 1, 'accept-language': 'en' };
 
-const within = (value: number, limit: number) => Math.max(-limit, Math.min(limit, value)).toFixed(1);
+const within = (value: number, limit: number) =>
+  Math.max(-limit, Math.min(limit, value)).toFixed(1);
 
 function viewAround(near: Point): string {
   const { lat, lon } = roundPoint(near, 1);

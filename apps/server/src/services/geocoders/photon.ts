@@ -29,6 +29,8 @@ export function photon(foundation: Foundation, base: string) {
 
   return {
     search: (q: string, near: Point): Promise<FoundPlace[]> =>
-      replies.forceFetch(urlOf(`${base}/api`, { q, ...roundPoint(near, 1), zoom: ZOOM, limit: 10 })),
+      replies.forceFetch(
+        urlOf(`${base}/api`, { q, ...roundPoint(near, 1), zoom: ZOOM, limit: 10 }),
+      ),
   };
 }
