@@ -2,15 +2,29 @@ import { embeddedSignIn } from '../embedded/sign-in';
 import type { Feature } from '../feature';
 import { rateLimiting } from '../http/rate-limits';
 import { pageFonts } from '../pages/fonts';
+import { afterTheMeal } from './after-the-meal';
+import { chat } from './chat';
 import { deployment } from './deployment';
 import { notifications } from './notifications';
+import { people } from './people';
 import { photos } from './photos';
 import { places } from './places';
+import { plans } from './plans';
+import { profile } from './profile';
 import { realtime } from './realtime';
+import { seats } from './seats';
 import { sites } from './sites';
+import { tables } from './tables';
 
 export const features: Feature[] = [
   deployment,
+  profile,
+  people,
+  tables,
+  seats,
+  chat,
+  afterTheMeal,
+  plans,
   places,
   photos,
   sites,

@@ -1,4 +1,4 @@
-import { MINUTE, type WallTime } from '@sdt/core';
+import { addToWallTime, DAY, DAY_ENDS_AT_HOUR, HOUR, MINUTE, type WallTime } from '@sdt/core';
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 
@@ -26,3 +26,7 @@ export function instantOf(wallTime: WallTime, timeZone: string): { at: Date; exi
   const zoned = wall.toZonedDateTime(timeZone, { disambiguation: 'compatible' });
   return { at: new Date(zoned.epochMilliseconds), exists: zoned.toPlainDateTime().equals(wall) };
 }
+
+/** When a date's evening is over: at 04:00 on the next day. */
+export const endOfEvening = (date: string, timeZone: string): Date =>
+  instantOf(addToWallTime(`${date}T00:00`, DAY + DAY_ENDS_AT_HOUR * HOUR), timeZone).at;

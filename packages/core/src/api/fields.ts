@@ -24,14 +24,14 @@ export const uuid = z.guid().toLowerCase();
 export const memberId = text({ min: 1, max: 128 });
 export const cityId = text({ min: 1, max: 64 });
 export const instant = z.string().meta({ format: 'date-time' });
-export const date = z.iso.date();
+export const date = z.iso.date().refine((value) => value >= '2000' && value < '3000');
 
 const isoWallTime = z.iso.datetime({ local: true, precision: -1 });
 export const wallTime = z
   .string()
   .overwrite((value) => value.trim().replace(/^(\S+)[ T](\d\d:\d\d)(:00(\.0+)?)?$/i, '$1T$2'))
   .refine(
-    (value) => value.length === 16 && isoWallTime.safeParse(value).success,
+    (value) => /^[12].{15}$/.test(value) && isoWallTime.safeParse(value).success,
     failsWith('wallTime'),
   )
   .meta({ examples: ['2027-03-12T19:00'] });

@@ -87,6 +87,8 @@ export interface TablesSchema {
     confirmedAt: Date | null;
     /** When a seat that had been confirmed was lost. */
     endedAt: Date | null;
+    /** The host said yes, so taking up an offer needs no second answer. */
+    approved: Generated<boolean>;
     fromWaitlist: Generated<boolean>;
     promotionUnseen: Generated<boolean>;
     offerExpiresAt: Date | null;

@@ -1,0 +1,21 @@
+import { hasStarted, isAttendanceOpen, isParticipating } from '@sdt/core';
+import type { SeatRow } from '../../db/schema/tables';
+import { Refusal } from '../../refusal';
+import type { LockedTable } from '../seats/locked-table';
+import { writeSeat } from '../seats/seat-writes';
+import { settle } from './settle';
+
+export async function markAttendance(
+  locked: LockedTable,
+  seat: SeatRow,
+  hostMark: 'attended' | 'noShow',
+): Promise<void> {
+  const { table, work } = locked;
+  if (!isAttendanceOpen(table, work.now)) {
+    const code = hasStarted(table, work.now) ? 'table_closed' : 'conflict';
+    throw new Refusal(code, { problem: 'attendanceClosed' });
+  }
+  if (!isParticipating(seat.status)) throw new Refusal('conflict', { problem: 'notAtTable' });
+  await writeSeat(locked, seat.memberId, { hostMark });
+  await settle(locked);
+}

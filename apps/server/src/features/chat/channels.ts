@@ -1,0 +1,30 @@
+import { createHash } from 'node:crypto';
+import { isSeated } from '@sdt/core';
+import type { TableRow } from '../../db/schema/tables';
+import { idsOf, type LockedTable } from '../seats/locked-table';
+
+type Chat = Pick<TableRow, 'id' | 'chatEpoch'>;
+
+export const sharedChannel = ({ id, chatEpoch }: Chat): string =>
+  chatEpoch === 0 ? `private-table-${id}` : `private-table-${id}-${chatEpoch}`;
+
+/** Someone who blocked another at the table listens on a channel of their own, without that person. */
+export function channelFor(chat: Chat, memberId: string, blocksSomeone: boolean): string {
+  if (!blocksSomeone) return sharedChannel(chat);
+  return `${sharedChannel(chat)}-${createHash('sha256').update(memberId).digest('hex').slice(0, 12)}`;
+}
+
+/** The channels on which what a sender says may be heard. */
+export function channelsHearing(locked: LockedTable, senderId: string): string[] {
+  const seated = idsOf(locked.seatsWhere(isSeated));
+  const channels = seated
+    .filter((id) => !locked.hasBlocked(id, senderId))
+    .map((id) =>
+      channelFor(
+        locked.before,
+        id,
+        seated.some((other) => locked.hasBlocked(id, other)),
+      ),
+    );
+  return [...new Set(channels)];
+}

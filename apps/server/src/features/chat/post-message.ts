@@ -1,0 +1,70 @@
+import { after, DAY, isSeated, type Message } from '@sdt/core';
+import type { MessageRow } from '../../db/schema/tables';
+import { anyOf } from '../../db/sql';
+import { Refusal } from '../../refusal';
+import { notify, nudge } from '../notifications/notify';
+import { idsOf, type LockedTable } from '../seats/locked-table';
+import { channelsHearing } from './channels';
+import { presentMessage } from './present';
+
+/** Numbering under the table's lock gives its messages one order, the order of their commits. */
+export async function postMessage(
+  locked: LockedTable,
+  senderId: string,
+  content: Pick<MessageRow, 'id' | 'kind' | 'body'>,
+): Promise<Message> {
+  const { work, table } = locked;
+  const row = {
+    ...content,
+    tableId: table.id,
+    senderId,
+    seq: ++table.lastMessageSeq,
+    sentAt: work.now,
+  };
+  const saved = await work.db
+    .insertInto('messages')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!saved) throw new Refusal('conflict', { problem: 'idTaken', field: 'id' });
+
+  const message = presentMessage(row, locked.member(senderId).displayName);
+  work.emit({ channels: channelsHearing(locked, senderId), name: 'message.new', data: message });
+  await tellListeners(locked, senderId);
+  return message;
+}
+
+/** The inbox holds one unread notice for a chat: its latest. */
+async function tellListeners(locked: LockedTable, senderId: string): Promise<void> {
+  const { work, table } = locked;
+  const listeners = locked
+    .seatsWhere(isSeated)
+    .filter(({ memberId }) => memberId !== senderId && !locked.hasBlocked(memberId, senderId));
+  const to = idsOf(listeners.filter((seat) => !seat.chatMuted));
+  await work.db
+    .deleteFrom('notifications')
+    .where('memberId', '=', anyOf(to))
+    .where('tableId', '=', table.id)
+    .where('readAt', 'is', null)
+    .where('type', '=', 'message')
+    .execute();
+  await notify(work, 'message', { to, table, actorId: senderId, expiresAt: after(work.now, DAY) });
+  nudge(work, idsOf(listeners.filter((seat) => seat.chatMuted)), table.id);
+}
+
+/** Deletes a sender's messages at a table, or just one, and takes them off open screens. */
+export async function removeMessages(
+  locked: LockedTable,
+  senderId: string,
+  messageId?: string,
+): Promise<void> {
+  const removed = await locked.work.db
+    .deleteFrom('messages')
+    .where('tableId', '=', locked.table.id)
+    .where((eb) => eb.and({ senderId, id: messageId }))
+    .returning('id')
+    .execute();
+  const channels = channelsHearing(locked, senderId);
+  for (const data of removed) locked.work.emit({ channels, name: 'message.removed', data });
+}

@@ -1,0 +1,41 @@
+import { randomBytes } from 'node:crypto';
+import { api, hasStarted, isParticipating } from '@sdt/core';
+import { route } from '../../http/route';
+import { Refusal } from '../../refusal';
+import { actOnTable } from '../seats/change';
+import { requireSeat } from '../seats/guards';
+import type { LockedTable } from '../seats/locked-table';
+import { writeSeat } from '../seats/seat-writes';
+import { isPlanLive } from './plan';
+
+function requireLivePlan(locked: LockedTable, memberId: string) {
+  const seat = requireSeat(locked, memberId, isParticipating);
+  if (!isPlanLive(locked.table, seat, locked.work.now)) throw new Refusal('table_closed');
+  return seat;
+}
+
+export const sharePlan = route(api.sharePlan, (ctx, call) =>
+  actOnTable(ctx, call, async (locked) => {
+    const seat = requireLivePlan(locked, call.viewer.id);
+    await writeSeat(locked, seat.memberId, {
+      planToken: seat.planToken ?? randomBytes(24).toString('base64url'),
+    });
+  }),
+);
+
+export const revokePlan = route(api.revokePlan, (ctx, call) =>
+  actOnTable(ctx, call, async (locked) => {
+    if (locked.seats.has(call.viewer.id))
+      await writeSeat(locked, call.viewer.id, { planToken: null });
+  }),
+);
+
+export const sayHomeSafe = route(api.sayHomeSafe, (ctx, call) =>
+  actOnTable(ctx, call, async (locked) => {
+    const { table, work } = locked;
+    const seat = requireLivePlan(locked, call.viewer.id);
+    if (!hasStarted(table, work.now))
+      throw new Refusal('conflict', { problem: 'homeSafeTooEarly' });
+    await writeSeat(locked, seat.memberId, { homeSafeAt: seat.homeSafeAt ?? work.now });
+  }),
+);

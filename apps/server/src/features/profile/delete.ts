@@ -1,0 +1,92 @@
+import { api, memberChannel } from '@sdt/core';
+import { job, worker } from '../../background/jobs';
+import { route } from '../../http/route';
+import { transact, type Work } from '../../work';
+import { removeMessages } from '../chat/post-message';
+import { retirePhoto } from '../photos/photos';
+import { changeTablesOf } from '../seats/change';
+import { withdrawFrom } from './withdraw';
+
+const deleteSignIn = job<{ accountId: string }>('delete-sign-in');
+
+export const deleteSignIns = worker(deleteSignIn, (ctx, { accountId }) =>
+  ctx.identity.deleteAccount(accountId),
+);
+
+export const deleteMe = route(api.deleteMe, (ctx, { account: { id } }) =>
+  transact(ctx, async (work) => {
+    // Even someone with no profile needs a row, which is what refuses their old tokens.
+    await work.db
+      .insertInto('members')
+      .values({ id, displayName: '', gender: 'undisclosed', createdAt: work.now })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await changeTablesOf(work, [id], async (tables) => {
+      for (const locked of tables) {
+        await removeMessages(locked, id);
+        await withdrawFrom(locked, id);
+      }
+      await eraseProfile(work, id);
+      await eraseBelongings(work, id);
+    });
+    await deleteSignIn.enqueue(work, { accountId: id });
+    work.emit({ channels: [memberChannel(id)], name: 'account.changed', data: {} });
+  }),
+);
+
+/** The hash of the address stays until `forgetMembers` finds no reason to keep it. */
+async function eraseProfile(work: Work, id: string): Promise<void> {
+  const { db, now } = work;
+  const { photoId } = await db
+    .selectFrom('members')
+    .select('photoId')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (photoId) await retirePhoto(work, photoId);
+  await db
+    .updateTable('members')
+    .set({
+      displayName: '',
+      gender: 'undisclosed',
+      bio: '',
+      languages: [],
+      homeBase: '',
+      photoId: null,
+      email: null,
+      currentCityId: null,
+      notifyNewInCity: false,
+      womenOnlyFrom: null,
+      isStaff: false,
+      xp: 0,
+      tablesAttended: 0,
+      tablesHosted: 0,
+      ratingsCount: 0,
+      ratingsSum: 0,
+      noShowCount: 0,
+      lateLeaveCount: 0,
+      deletedAt: now,
+      forgetAt: now,
+    })
+    .where('id', '=', id)
+    .execute();
+}
+
+async function eraseBelongings({ db }: Work, id: string): Promise<void> {
+  await db.deleteFrom('messages').where('senderId', '=', id).execute();
+  await db.deleteFrom('devices').where('memberId', '=', id).execute();
+  await db.deleteFrom('notifications').where('memberId', '=', id).execute();
+  await db
+    .deleteFrom('blocks')
+    .where((eb) => eb.or({ blockerId: id, blockedId: id }))
+    .execute();
+  await db
+    .deleteFrom('seats')
+    .where('memberId', '=', id)
+    .where('confirmedAt', 'is', null)
+    .execute();
+  await db
+    .updateTable('seats')
+    .set({ planToken: null, homeSafeAt: null })
+    .where('memberId', '=', id)
+    .execute();
+}

@@ -1,0 +1,89 @@
+import { api, HOUR } from '@sdt/core';
+import { route } from '../../http/route';
+import { loadMe } from './me';
+
+const EXPORTS = { name: 'exports', max: 20, perMs: HOUR };
+
+/** All that the member gave us, and nothing that others did. */
+export const exportMe = route(
+  api.exportMe,
+  async (ctx, { account, viewer }) => {
+    const { db } = ctx;
+    const { id } = account;
+    return {
+      exportedAt: ctx.clock.now().toISOString(),
+      email: account.email,
+      profile: viewer && (await loadMe(ctx, account)),
+      tablesHosted: await db
+        .selectFrom('seats')
+        .innerJoin('tables', 'tables.id', 'seats.tableId')
+        .innerJoin('venues', 'venues.id', 'tables.venueId')
+        .select([
+          'tables.id',
+          'title',
+          'description',
+          'meetingNote',
+          'startLocal',
+          'tables.timeZone',
+          'durationMin',
+        ])
+        .select([
+          'tables.seats',
+          'womenOnly',
+          'approvalMode',
+          'priceBand',
+          'billSplit',
+          'language',
+          'dietary',
+        ])
+        .select(['cancelledAt', 'venues.name as venue'])
+        .where('memberId', '=', id)
+        .where('hostId', '=', id)
+        .orderBy('startAt')
+        .execute(),
+      seats: await db
+        .selectFrom('seats')
+        .select(['tableId', 'status', 'requestedAt', 'confirmedAt', 'arrival', 'homeSafeAt'])
+        .where('memberId', '=', id)
+        .execute(),
+      messages: await db
+        .selectFrom('messages')
+        .select(['tableId', 'body', 'sentAt'])
+        .where('senderId', '=', id)
+        .orderBy('sentAt')
+        .execute(),
+      ratings: await db
+        .selectFrom('ratings')
+        .select(['tableId', 'hostScore', 'noShowIds', 'unsafeIds', 'note', 'createdAt'])
+        .where('raterId', '=', id)
+        .execute(),
+      // Without the one reported: for a women-only table, that could be its hidden host.
+      reports: await db
+        .selectFrom('reports')
+        .select(['tableId', 'reason', 'note', 'createdAt'])
+        .where('reporterId', '=', id)
+        .execute(),
+      marks: await db
+        .selectFrom('marks')
+        .select(['tableId', 'kind', 'createdAt', 'clearedAt'])
+        .where('memberId', '=', id)
+        .execute(),
+      blocks: await db
+        .selectFrom('blocks')
+        .select(['blockedId', 'createdAt'])
+        .where('blockerId', '=', id)
+        .execute(),
+      venuesAdded: await db
+        .selectFrom('venues')
+        .select(['name', 'address', 'lat', 'lon'])
+        .where('addedBy', '=', id)
+        .execute(),
+      devices: await db
+        .selectFrom('devices')
+        .select(['platform', 'registeredAt'])
+        .where('memberId', '=', id)
+        .execute(),
+    };
+  },
+  EXPORTS,
+);

@@ -1,0 +1,38 @@
+import { after, hasStarted, HOUR, isUpcoming, type Gender } from '@sdt/core';
+import type { Work } from '../../work';
+import { changeTablesOf } from '../seats/change';
+import { dropGuest } from '../seats/leave';
+import { cancel } from '../tables/cancel';
+
+/** Women-only tables have been open to her from the start. */
+export const ALWAYS = new Date(0);
+
+const TIME_TO_CORRECT = HOUR;
+const WAIT_FOR_WOMEN_ONLY = 72 * HOUR;
+
+export function changeGender(work: Work, memberId: string, gender: Gender): Promise<void> {
+  const { db, now } = work;
+  return changeTablesOf(work, [memberId], async (tables) => {
+    const member = await db
+      .selectFrom('members')
+      .select(['gender', 'createdAt'])
+      .where('id', '=', memberId)
+      .executeTakeFirstOrThrow();
+    if (member.gender === gender) return;
+
+    const opensAt =
+      now <= after(member.createdAt, TIME_TO_CORRECT) ? ALWAYS : after(now, WAIT_FOR_WOMEN_ONLY);
+    await db
+      .updateTable('members')
+      .set({ gender, womenOnlyFrom: gender === 'woman' ? opensAt : null })
+      .where('id', '=', memberId)
+      .execute();
+
+    for (const locked of tables) {
+      const { table } = locked;
+      if (!table.womenOnly || hasStarted(table, now)) continue;
+      if (table.hostId !== memberId) await dropGuest(locked, memberId);
+      else if (isUpcoming(table, now)) await cancel(locked);
+    }
+  });
+}

@@ -1,0 +1,11 @@
+import type { Feature } from '../../feature';
+import { deleteMe, deleteSignIns } from './delete';
+import { exportMe } from './export';
+import { forgetMembers, forgetReports } from './forget';
+import { getMe } from './me';
+import { setUpProfile, updateMe } from './save';
+
+export const profile: Feature = {
+  routes: [setUpProfile, getMe, updateMe, deleteMe, exportMe],
+  sweeps: [deleteSignIns, forgetMembers, forgetReports],
+};

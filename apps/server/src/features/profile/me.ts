@@ -1,0 +1,51 @@
+import { api, type Me } from '@sdt/core';
+import type { Context } from '../../context';
+import { route } from '../../http/route';
+import type { Account } from '../../services/identity';
+import { presentPerson } from '../people/present';
+import { canUseWomenOnly } from '../people/women-only';
+import { presentCity } from '../places/present';
+import { emailColumnsOf } from './email';
+import { mustVerifyEmail } from './verification';
+
+export async function loadMe(ctx: Context, account: Account): Promise<Me> {
+  const { db } = ctx;
+  const now = ctx.clock.now();
+  const row = await db
+    .selectFrom('members')
+    .selectAll()
+    .where('id', '=', account.id)
+    .executeTakeFirstOrThrow();
+  if (row.email !== account.email || (account.emailVerified && !row.emailVerified)) {
+    const columns = await emailColumnsOf(db, account);
+    await db
+      .updateTable('members')
+      .set(columns)
+      .where('id', '=', row.id)
+      .where('deletedAt', 'is', null)
+      .execute();
+  }
+
+  const city = row.currentCityId === null ? undefined : ctx.gazetteer.byId(row.currentCityId);
+  const womenOnlyIsOpen = canUseWomenOnly(row, now);
+  return {
+    ...presentPerson(ctx, row),
+    gender: row.gender,
+    xp: row.xp,
+    lateLeaveCount: row.lateLeaveCount,
+    currentCityId: row.currentCityId,
+    currentCity: city ? presentCity(city, now) : null,
+    notifyPrefs: {
+      joinRequests: row.notifyJoinRequests,
+      hostUpdates: row.notifyHostUpdates,
+      newInCity: row.notifyNewInCity,
+    },
+    locale: row.locale,
+    canUseWomenOnly: womenOnlyIsOpen,
+    womenOnlyOpensAt: womenOnlyIsOpen ? null : (row.womenOnlyFrom?.toISOString() ?? null),
+    mustVerifyEmail: mustVerifyEmail(ctx, account),
+    isStaff: row.isStaff,
+  };
+}
+
+export const getMe = route(api.getMe, (ctx, { account }) => loadMe(ctx, account));

@@ -1,0 +1,75 @@
+import { api, memberChannel, type ProfileFields } from '@sdt/core';
+import type { Context } from '../../context';
+import { route } from '../../http/route';
+import { Refusal } from '../../refusal';
+import type { Account } from '../../services/identity';
+import { transact } from '../../work';
+import { assertFriendly } from '../moderation/assert-friendly';
+import { assertActive, lockMembers } from '../seats/locking';
+import { emailColumnsOf } from './email';
+import { ALWAYS, changeGender } from './gender';
+import { loadMe } from './me';
+
+function columnsOf({
+  displayName,
+  bio,
+  homeBase,
+  languages,
+  locale,
+  notifyPrefs,
+}: Partial<ProfileFields>) {
+  assertFriendly({ displayName, bio, homeBase });
+  return {
+    displayName,
+    bio,
+    homeBase,
+    languages: languages && [...new Set(languages)],
+    locale,
+    notifyJoinRequests: notifyPrefs?.joinRequests,
+    notifyHostUpdates: notifyPrefs?.hostUpdates,
+    notifyNewInCity: notifyPrefs?.newInCity,
+  };
+}
+
+export const setUpProfile = route(api.setUpProfile, async (ctx, { account, body, locale }) => {
+  const email = await emailColumnsOf(ctx.db, account);
+  // Deleting an account is no way out of a suspension or a review.
+  const former = ctx.db
+    .selectFrom('members')
+    .where('emailHash', '=', email.emailHash ?? '')
+    .where('deletedAt', 'is not', null);
+  const created = await ctx.db
+    .insertInto('members')
+    .values({
+      ...columnsOf({ locale, ...body }),
+      ...email,
+      id: account.id,
+      displayName: body.displayName,
+      gender: body.gender,
+      womenOnlyFrom: body.gender === 'woman' ? ALWAYS : null,
+      createdAt: ctx.clock.now(),
+      suspendedAt: former.select((eb) => eb.fn.max('suspendedAt').as('since')),
+      inReview: (eb) =>
+        eb.exists(former.select('id').where('inReview', '=', true)).$castTo<boolean>(),
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('suspendedAt')
+    .executeTakeFirst();
+  if (created?.suspendedAt) throw new Refusal('suspended');
+  return created ? loadMe(ctx, account) : save(ctx, account, body);
+});
+
+export const updateMe = route(api.updateMe, (ctx, { account, body }) => save(ctx, account, body));
+
+async function save(ctx: Context, account: Account, changes: Partial<ProfileFields>) {
+  const columns = columnsOf(changes);
+  await transact(ctx, async (work) => {
+    if (changes.gender) await changeGender(work, account.id, changes.gender);
+    assertActive((await lockMembers(work.db, [account.id])).get(account.id));
+    if (Object.values(columns).some((value) => value !== undefined)) {
+      await work.db.updateTable('members').set(columns).where('id', '=', account.id).execute();
+    }
+    work.emit({ channels: [memberChannel(account.id)], name: 'account.changed', data: {} });
+  });
+  return loadMe(ctx, account);
+}

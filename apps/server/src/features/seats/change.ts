@@ -1,0 +1,123 @@
+import { isDeepStrictEqual } from 'node:util';
+import { before, DAY, isSeated, seatsChannel, tableStatus, type Table } from '@sdt/core';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import type { TableRow } from '../../db/schema/tables';
+import { anyOf, literals } from '../../db/sql';
+import type { Viewer } from '../../http/authenticate';
+import { Refusal } from '../../refusal';
+import { StartOver, transact, type Work } from '../../work';
+import { sharedChannel } from '../chat/channels';
+import { nudge } from '../notifications/notify';
+import { loadTable } from '../tables/load';
+import { visibleTo } from '../tables/visibility';
+import { idsOf, type LockedTable } from './locked-table';
+import { assertActive, INVOLVED, lockTables } from './locking';
+import { serveWaitlist } from './serve-waitlist';
+
+type Change<Result> = (locked: LockedTable) => Result | Promise<Result>;
+
+interface Actor {
+  viewer: Viewer;
+  /** `userId` is someone else whom the change is about. */
+  params: { id: string; userId?: string };
+}
+
+/** The only way in which a member changes a table. One that they cannot see is `not_found`. */
+export function changeTableAs<Result>(
+  ctx: Context,
+  { viewer, params }: Actor,
+  change: Change<Result>,
+): Promise<Result> {
+  return transact(ctx, async (work) => {
+    const memberIds = [viewer.id, params.userId ?? viewer.id];
+    const [locked] = await lockTables(work, [params.id], memberIds, visibleTo(viewer, work.now));
+    if (!locked) throw new Refusal('not_found');
+    assertActive(locked.member(viewer.id));
+    return apply([locked], () => change(locked));
+  });
+}
+
+/** The same, answered with the table as the member then sees it. */
+export async function actOnTable(ctx: Context, actor: Actor, change: Change<void>): Promise<Table> {
+  await changeTableAs(ctx, actor, change);
+  return loadTable(ctx, actor.viewer, actor.params.id);
+}
+
+/** For staff and timed work. `memberIds` are newcomers to the table whom the change is about. */
+export async function changeTable<Result>(
+  work: Work,
+  tableId: string,
+  change: Change<Result>,
+  memberIds: string[] = [],
+): Promise<Result> {
+  const [locked] = await lockTables(work, [tableId], memberIds);
+  if (!locked) throw new Refusal('not_found');
+  return apply([locked], () => change(locked));
+}
+
+/** Locks these members and every table that they all share whose chat could still be open. */
+export async function changeTablesOf<Result>(
+  work: Work,
+  memberIds: string[],
+  change: (tables: LockedTable[]) => Promise<Result>,
+): Promise<Result> {
+  const findShared = async () => {
+    const rows = await work.db
+      .selectFrom('seats')
+      .innerJoin('tables', 'tables.id', 'seats.tableId')
+      .select('tables.id')
+      .where('memberId', '=', anyOf(memberIds))
+      .where('status', 'in', literals(INVOLVED))
+      .where('endAt', '>', before(work.now, DAY))
+      .groupBy('tables.id')
+      .having(sql<number>`count(*)`, '=', memberIds.length)
+      .execute();
+    return rows.map((row) => row.id);
+  };
+  const tableIds = await findShared();
+  const tables = await lockTables(work, tableIds, memberIds);
+  // Someone took another seat while we waited, and that table's lock can no longer come first.
+  if ((await findShared()).some((id) => !tableIds.includes(id))) throw new StartOver();
+  return apply(tables, () => change(tables));
+}
+
+async function apply<Result>(tables: LockedTable[], change: () => Result | Promise<Result>) {
+  // Before, so that an offer that ran out a moment ago is not honoured; after, for freed seats.
+  for (const locked of tables) await serveWaitlist(locked);
+  const result = await change();
+  for (const locked of tables) {
+    await serveWaitlist(locked);
+    await save(locked);
+  }
+  return result;
+}
+
+async function save(locked: LockedTable): Promise<void> {
+  const { work, table, before: was } = locked;
+  const seated = locked.seatsWhere(isSeated);
+  table.seatsTaken = seated.length;
+  table.seatsReserved = table.seats - table.seatsTaken - locked.seatsLeft;
+
+  const columns = Object.keys(table) as (keyof TableRow)[];
+  const changed = columns.filter((column) => !isDeepStrictEqual(table[column], was[column]));
+  if (changed.length === 0) return;
+  await work.db
+    .updateTable('tables')
+    .set(Object.fromEntries(changed.map((column) => [column, table[column]])))
+    .where('id', '=', table.id)
+    .execute();
+
+  if (changed.every((column) => column === 'lastMessageSeq')) return;
+  work.emit({
+    channels: [seatsChannel(table.id), sharedChannel(was)],
+    name: 'seats.changed',
+    data: {
+      seats: table.seats,
+      seatsTaken: table.seatsTaken,
+      seatsLeft: locked.seatsLeft,
+      status: tableStatus(table, work.now),
+    },
+  });
+  if (table.chatEpoch !== was.chatEpoch) nudge(work, idsOf(seated), table.id);
+}

@@ -1,0 +1,89 @@
+import { isSeated, type SeatStatus } from '@sdt/core';
+import type { SeatRow } from '../../db/schema/tables';
+import { nudge } from '../notifications/notify';
+import { heldRange, withdrawClashes } from './held-time';
+import type { LockedTable } from './locked-table';
+
+/** Writes one seat, making it if the member has none here yet. */
+export async function writeSeat(
+  locked: LockedTable,
+  memberId: string,
+  changes: Partial<SeatRow>,
+): Promise<void> {
+  const { work, table } = locked;
+  const old = locked.seats.get(memberId);
+  const write = old
+    ? work.db
+        .updateTable('seats')
+        .set(changes)
+        .where('tableId', '=', table.id)
+        .where('memberId', '=', memberId)
+        .returningAll()
+    : work.db
+        .insertInto('seats')
+        .values({
+          tableId: table.id,
+          memberId,
+          status: 'requested',
+          position: locked.nextPosition(),
+          ...changes,
+        })
+        .returningAll();
+  const seat = await write.executeTakeFirstOrThrow();
+  locked.seats.set(memberId, seat);
+  if (isSeated(old?.status) && !isSeated(seat.status)) locked.moveChat();
+}
+
+/** What a member's earlier stay at this table must not carry into the next. */
+const cleanSlate = {
+  held: null,
+  offerExpiresAt: null,
+  fromWaitlist: false,
+  promotionUnseen: false,
+  plansChanged: false,
+  reconfirmed: false,
+  handOverOffered: false,
+  arrival: null,
+  planToken: null,
+  homeSafeAt: null,
+} satisfies Partial<SeatRow>;
+
+/** Moves a seat to any status that holds no time. */
+export async function moveSeat(
+  locked: LockedTable,
+  memberId: string,
+  status: Exclude<SeatStatus, 'confirmed' | 'attended' | 'noShow'>,
+  changes: Partial<SeatRow> = {},
+): Promise<void> {
+  await writeSeat(locked, memberId, { ...cleanSlate, status, ...changes });
+  nudge(locked.work, [memberId, locked.table.hostId], locked.table.id);
+}
+
+export const releaseSeat = (
+  locked: LockedTable,
+  memberId: string,
+  status: 'left' | 'removed' | 'declined' | 'lapsed',
+): Promise<void> =>
+  moveSeat(locked, memberId, status, {
+    approved: false,
+    ...(isSeated(locked.statusOf(memberId)) && { endedAt: locked.work.now }),
+  });
+
+/** The caller has checked that a seat is free and that nothing stands in the way. */
+export async function confirmSeat(
+  locked: LockedTable,
+  memberId: string,
+  changes: Partial<SeatRow> = {},
+): Promise<void> {
+  const { work, table } = locked;
+  await writeSeat(locked, memberId, {
+    ...cleanSlate,
+    status: 'confirmed',
+    held: heldRange(table),
+    requestedAt: locked.seats.get(memberId)?.requestedAt ?? work.now,
+    confirmedAt: work.now,
+    endedAt: null,
+    ...changes,
+  });
+  await withdrawClashes(work, [memberId], table);
+}

@@ -1,0 +1,60 @@
+import { after, isLastMinute, isPending, isSeated, isUpcoming, OFFER_HOLD } from '@sdt/core';
+import { notify } from '../notifications/notify';
+import { admit, findObstacles } from './admission';
+import { idsOf, type LockedTable } from './locked-table';
+import { moveSeat, releaseSeat } from './seat-writes';
+
+/** Brings the waitlist up to date with the clock and the free seats. Running it again is harmless. */
+export async function serveWaitlist(locked: LockedTable): Promise<void> {
+  const { work, table } = locked;
+  if (!isUpcoming(table, work.now)) {
+    for (const seat of locked.seatsWhere(isPending))
+      await releaseSeat(locked, seat.memberId, 'lapsed');
+    return;
+  }
+
+  for (const { memberId, offerExpiresAt } of locked.seatsWhere(isPending)) {
+    if (offerExpiresAt && offerExpiresAt <= work.now) await releaseSeat(locked, memberId, 'lapsed');
+  }
+  const lastMinute = isLastMinute(table, work.now);
+  if (lastMinute) await offerUnseenPromotions(locked);
+
+  while (locked.seatsLeft > 0) {
+    const memberId = await firstEligible(locked);
+    if (!memberId) return;
+    if (lastMinute) await offerSeat(locked, memberId);
+    else await promote(locked, memberId);
+  }
+}
+
+async function firstEligible(locked: LockedTable): Promise<string | undefined> {
+  const waiting = idsOf(locked.seatsWhere((status) => status === 'waiting'));
+  if (waiting.length === 0) return undefined;
+  const obstacleOf = await findObstacles(locked, waiting);
+  return waiting.find((memberId) => !obstacleOf(memberId));
+}
+
+async function promote(locked: LockedTable, memberId: string): Promise<void> {
+  await admit(locked, memberId, { fromWaitlist: true, promotionUnseen: true });
+  if (isSeated(locked.statusOf(memberId))) {
+    await notify(locked.work, 'promoted', { to: [memberId], table: locked.table });
+  }
+}
+
+async function offerSeat(locked: LockedTable, memberId: string): Promise<void> {
+  const { work, table } = locked;
+  const offerExpiresAt = after(work.now, OFFER_HOLD);
+  await moveSeat(locked, memberId, 'offered', { offerExpiresAt });
+  await notify(work, 'seatOffered', { to: [memberId], table, expiresAt: offerExpiresAt });
+}
+
+/** Nobody may become a no-show at a seat that they never knew they had. */
+async function offerUnseenPromotions(locked: LockedTable): Promise<void> {
+  const promoted = locked.guestsWhere((status) => status === 'confirmed' || status === 'requested');
+  for (const { memberId, status, promotionUnseen } of promoted) {
+    if (!promotionUnseen) continue;
+    if (status === 'confirmed' || locked.freeSeats > 0) await offerSeat(locked, memberId);
+    // The host gave the seat to an earlier request, so they go back to the head of the line.
+    else await moveSeat(locked, memberId, 'waiting', { position: 0 });
+  }
+}

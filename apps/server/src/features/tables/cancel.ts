@@ -1,0 +1,38 @@
+import { api, isPending, isSeated } from '@sdt/core';
+import { route } from '../../http/route';
+import { notify } from '../notifications/notify';
+import { actOnTable } from '../seats/change';
+import { assertHost, assertUpcoming } from '../seats/guards';
+import { idsOf, type LockedTable } from '../seats/locked-table';
+import { writeSeat } from '../seats/seat-writes';
+import { postNextWeek } from './repeat';
+
+export const cancelTable = route(api.cancelTable, (ctx, call) =>
+  actOnTable(ctx, call, async (locked) => {
+    assertHost(locked, call.viewer.id);
+    await cancel(locked, { keepRepeating: call.body.keepRepeating });
+  }),
+);
+
+/** Confirmed seats keep their status, and with it the chat, but no longer hold any time. */
+export async function cancel(
+  locked: LockedTable,
+  options: { keepRepeating?: boolean; tellHost?: boolean } = {},
+): Promise<void> {
+  const { work, table } = locked;
+  assertUpcoming(locked);
+  const guests = idsOf(locked.guestsWhere((status) => isSeated(status) || isPending(status)));
+  for (const seat of locked.seatsWhere(isSeated)) {
+    await writeSeat(locked, seat.memberId, { held: null, handOverOffered: false });
+  }
+  if (options.keepRepeating) await postNextWeek(locked);
+
+  table.cancelledAt = work.now;
+  table.repeatWeekly = false;
+  table.nextMilestone = table.milestoneAt = null;
+  table.revision += 1;
+  await notify(work, 'tableCancelled', {
+    to: options.tellHost ? [...guests, table.hostId] : guests,
+    table,
+  });
+}

@@ -1,0 +1,106 @@
+import { PARTICIPATING } from '@sdt/core';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/schema';
+import type { SeatRow, TableRow, VenueRow } from '../../db/schema/tables';
+import { literals } from '../../db/sql';
+import type { Viewer } from '../../http/authenticate';
+import { hasBlocked } from '../people/block-sql';
+import { personColumns, type PersonRow } from '../people/present';
+import { isUneasyAt } from '../seats/late-leave';
+import { cardColumns, cardJoins, type CardRow } from './card-query';
+import { visibleTo } from './visibility';
+
+const tableColumns = [
+  'description',
+  'meetingNote',
+  'repeatWeekly',
+  'chatEpoch',
+  'revision',
+] as const;
+const venueColumns = [
+  'id',
+  'name',
+  'address',
+  'lat',
+  'lon',
+  'cityId',
+  'sourceId',
+  'timeZone',
+  'approximate',
+] as const;
+const seatColumns = [
+  'confirmedAt',
+  'promotionUnseen',
+  'plansChanged',
+  'reconfirmed',
+  'handOverOffered',
+  'arrival',
+  'chatMuted',
+  'planToken',
+  'homeSafeAt',
+] as const;
+
+export interface Participant
+  extends Pick<PersonRow, 'id' | 'displayName' | 'photoId'>, Pick<SeatRow, 'status' | 'arrival'> {
+  blockedByViewer: boolean;
+  blocksViewer: boolean;
+}
+
+type ViewerSeat = { [Column in (typeof seatColumns)[number]]: SeatRow[Column] | null };
+
+export interface DetailRow
+  extends CardRow, ViewerSeat, Pick<TableRow, (typeof tableColumns)[number]> {
+  host: PersonRow;
+  venue: Pick<VenueRow, (typeof venueColumns)[number]>;
+  /** The host among them. */
+  participants: Participant[];
+  pendingRequests: number;
+  waitlistPlace: number;
+  unreadMessages: number;
+  hasRated: boolean;
+  hasUndisputedNoShow: boolean;
+  isUneasy: boolean;
+}
+
+const refs = (alias: string, columns: readonly string[]) =>
+  sql.join(columns.map((column) => sql.ref(`${alias}.${column}`)));
+
+const pairs = (alias: string, columns: readonly string[]) =>
+  sql.join(columns.map((column) => sql`${sql.lit(column)}, ${sql.ref(`${alias}.${column}`)}`));
+
+/** Everything about the visible tables that `selection` picks and orders, in one statement. */
+export async function queryDetails(
+  db: Db,
+  viewer: Viewer,
+  now: Date,
+  selection: RawBuilder<unknown>,
+): Promise<DetailRow[]> {
+  const { rows } = await sql<DetailRow>`
+    select ${cardColumns}, ${refs('t', tableColumns)}, ${refs('seat', seatColumns)},
+      json_build_object(${pairs('host', personColumns)}) as host,
+      json_build_object(${pairs('venue', venueColumns)}) as venue,
+      (select json_agg(json_build_object(
+                ${pairs('m', ['id', 'displayName', 'photoId'])}, ${pairs('s', ['status', 'arrival'])},
+                'blockedByViewer', ${hasBlocked(viewer.id, sql.ref('m.id'))},
+                'blocksViewer', ${hasBlocked(sql.ref('m.id'), viewer.id)}) order by s.position)
+       from seats s join members m on m.id = s.member_id
+       where s.table_id = t.id and s.status in ${literals(PARTICIPATING)}) as participants,
+      (select count(*) from seats
+       where t.host_id = ${viewer.id} and table_id = t.id and status = 'requested') as pending_requests,
+      (select count(*) from seats
+       where seat.status = 'waiting' and table_id = t.id and status = 'waiting'
+         and position <= seat.position) as waitlist_place,
+      (select count(*) from messages
+       where table_id = t.id and seq > seat.chat_read_seq and sender_id <> ${viewer.id}
+         and not ${hasBlocked(viewer.id, sql.ref('senderId'))}) as unread_messages,
+      exists (select from ratings where table_id = t.id and rater_id = ${viewer.id}) as has_rated,
+      exists (select from marks
+              where member_id = ${viewer.id} and table_id = t.id and kind = 'noShow' and cleared_at is null
+                and not exists (select from reports
+                                where reporter_id = ${viewer.id} and table_id = t.id and kind = 'dispute')
+             ) as has_undisputed_no_show,
+      ${isUneasyAt(viewer.id, sql.ref('t.id'))} as is_uneasy
+    from tables t ${cardJoins(viewer.id)}
+    where ${visibleTo(viewer, now)} and ${selection}`.execute(db);
+  return rows;
+}

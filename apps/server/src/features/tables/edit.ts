@@ -1,0 +1,92 @@
+import { isDeepStrictEqual } from 'node:util';
+import { api, before, isPending, isSeated, MINUTE, type TableFields } from '@sdt/core';
+import type { TableRow } from '../../db/schema/tables';
+import { route } from '../../http/route';
+import { invalid, Refusal } from '../../refusal';
+import { assertFriendly } from '../moderation/assert-friendly';
+import { notify } from '../notifications/notify';
+import { actOnTable } from '../seats/change';
+import { assertHost, assertUpcoming } from '../seats/guards';
+import { idsOf, type LockedTable } from '../seats/locked-table';
+import { moveTable } from './move';
+import { assertMayHost } from './open-table';
+import { countPublicUse, findVenue, placementOf } from './where-and-when';
+
+const QUIET_AFTER_EDIT = 10 * MINUTE;
+
+type Edit = Partial<TableFields & Pick<TableRow, 'themeId'>>;
+
+/** Changes that guests need not hear about. */
+const hostsOwn: readonly string[] = ['repeatWeekly', 'inviteBack', 'approvalMode', 'hideVenue'];
+
+export const editTable = route(api.editTable, (ctx, call) => {
+  assertFriendly({ title: call.body.title, description: call.body.description });
+  return actOnTable(ctx, call, async (locked) => {
+    const { table } = locked;
+    assertHost(locked, call.viewer.id);
+    if (table.isOriginal && (call.body.repeatWeekly ?? table.repeatWeekly) !== table.repeatWeekly) {
+      throw new Refusal('forbidden', { problem: 'originalByCurator', field: 'repeatWeekly' });
+    }
+    await edit(locked, call.body);
+  });
+});
+
+export async function edit(locked: LockedTable, wanted: Edit): Promise<void> {
+  const { work, table } = locked;
+  assertUpcoming(locked);
+  const differs = ([field, value]: [string, unknown]) =>
+    value !== undefined && !isDeepStrictEqual(value, table[field as keyof Edit]);
+  const changes: Edit = Object.fromEntries(Object.entries(wanted).filter(differs));
+  if (Object.keys(changes).length === 0) return;
+  await assertAllowed(locked, changes);
+
+  const { startLocal, durationMin, venueId, ...plain } = changes;
+  Object.assign(table, plain);
+  table.hideVenue = table.womenOnly && (wanted.hideVenue ?? changes.womenOnly ?? table.hideVenue);
+  table.revision += 1;
+
+  const venue = await findVenue(work.db, venueId ?? table.venueId);
+  Object.assign(table, placementOf(venue, table.womenOnly));
+  if (startLocal || durationMin || venueId) {
+    await moveTable(
+      locked,
+      startLocal ?? table.startLocal,
+      durationMin ?? table.durationMin,
+      venue.timeZone,
+    );
+    const involved = locked.guestsWhere((status) => isSeated(status) || isPending(status));
+    await notify(work, 'tableMoved', { to: idsOf(involved), table });
+  } else if (Object.keys(plain).some((field) => !hostsOwn.includes(field))) {
+    await mentionEdit(locked);
+  }
+  if (!table.womenOnly && (venueId || changes.womenOnly === false))
+    await countPublicUse(work.db, venue.id);
+}
+
+async function assertAllowed(locked: LockedTable, changes: Edit): Promise<void> {
+  const { work, table } = locked;
+  const taken = table.seats - locked.freeSeats;
+  if (changes.seats !== undefined && changes.seats < taken)
+    throw invalid('seats', 'seatsBelowTaken', { taken });
+  if (changes.womenOnly === undefined) return;
+
+  assertMayHost(locked.member(table.hostId), changes.womenOnly, work.now);
+  const asked = await work.db
+    .selectFrom('seats')
+    .select('memberId')
+    .where('tableId', '=', table.id)
+    .where('requestedAt', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  if (asked) throw new Refusal('conflict', { problem: 'womenOnlyFixed', field: 'womenOnly' });
+}
+
+/** A run of small corrections makes one notice. */
+async function mentionEdit(locked: LockedTable): Promise<void> {
+  const { work, table } = locked;
+  const guests = idsOf(locked.guestsWhere(isSeated));
+  const quiet = table.editNotifiedAt && table.editNotifiedAt > before(work.now, QUIET_AFTER_EDIT);
+  if (guests.length === 0 || quiet) return;
+  table.editNotifiedAt = work.now;
+  await notify(work, 'tableEdited', { to: guests, table });
+}

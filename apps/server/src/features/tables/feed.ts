@@ -1,0 +1,47 @@
+import { after, api, dateOf, DAY, wallTimeAt, type FeedQuery } from '@sdt/core';
+import { endOfEvening, instantOf, utcOffsetMin } from '../../geo/zones';
+import { toPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { resolvePlace } from '../places/resolve-place';
+import { keyOfTable, readTableCursor } from './cursor';
+import { feedQuery } from './feed-query';
+import { presentCard } from './present';
+
+const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+const FOR_EVER = new Date(Date.UTC(9999, 0));
+
+export const listTables = route(api.listTables, async (ctx, { viewer, query }) => {
+  const now = ctx.clock.now();
+  const place = resolvePlace(ctx, query);
+  const zone = () => place.city?.timeZone ?? ctx.gazetteer.timeZoneAt(place.point);
+  const { earliest, until } = periodOf(query, now, zone);
+  const cursor = readTableCursor(query.cursor);
+
+  const { rows } = await feedQuery({
+    viewer,
+    now,
+    centre: place.point,
+    after: cursor && cursor.startAt > earliest ? cursor : { startAt: earliest, id: LAST_ID },
+    until,
+    filters: query,
+    limit: query.limit + 1,
+  }).execute(ctx.db);
+  return toPage(rows, query.limit, keyOfTable, (row) =>
+    presentCard(ctx, viewer, row, now, place.point),
+  );
+});
+
+/** Tables that start strictly between these two instants are listed. */
+function periodOf({ when, from, to }: FeedQuery, now: Date, zone: () => string) {
+  const today = () => dateOf(wallTimeAt(now.getTime(), utcOffsetMin(zone(), now)));
+  const starts = [now];
+  const ends = [FOR_EVER];
+  if (from) starts.push(after(instantOf(`${from}T00:00`, zone()).at, -1));
+  if (to) ends.push(endOfEvening(to, zone()));
+  if (when === 'today') ends.push(endOfEvening(today(), zone()));
+  if (when === 'week') ends.push(after(now, 7 * DAY));
+  return {
+    earliest: new Date(Math.max(...starts.map(Number))),
+    until: new Date(Math.min(...ends.map(Number))),
+  };
+}

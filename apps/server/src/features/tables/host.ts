@@ -1,0 +1,38 @@
+import { api, DAY } from '@sdt/core';
+import { route } from '../../http/route';
+import { transact } from '../../work';
+import { assertFriendly } from '../moderation/assert-friendly';
+import { assertVerified } from '../profile/verification';
+import { assertActive, lockMembers } from '../seats/locking';
+import { inviteGuestsOf } from './invite';
+import { loadTable } from './load';
+import { openTable } from './open-table';
+
+const TABLES = { name: 'tables', max: 40, perMs: DAY };
+
+export const hostTable = route(
+  api.hostTable,
+  async (ctx, { account, viewer, body }) => {
+    assertVerified(ctx, account);
+    assertFriendly({ title: body.title, description: body.description });
+    const { id } = await transact(ctx, async (work) => {
+      const host = (await lockMembers(work.db, [viewer.id])).get(viewer.id);
+      assertActive(host);
+      const retried =
+        body.id &&
+        (await work.db
+          .selectFrom('tables')
+          .select('id')
+          .where('id', '=', body.id)
+          .where('hostId', '=', host.id)
+          .executeTakeFirst());
+      if (retried) return retried;
+
+      const table = await openTable(work, host, body);
+      if (body.inviteGuestsOf) await inviteGuestsOf(work, body.inviteGuestsOf, table);
+      return table;
+    });
+    return loadTable(ctx, viewer, id);
+  },
+  TABLES,
+);

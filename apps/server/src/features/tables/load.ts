@@ -1,0 +1,45 @@
+import { api, type Table } from '@sdt/core';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { anyOf } from '../../db/sql';
+import type { Viewer } from '../../http/authenticate';
+import { route } from '../../http/route';
+import { Refusal } from '../../refusal';
+import { queryDetails, type DetailRow } from './detail-query';
+import { presentTable } from './present';
+
+/** A table that is hidden from the viewer answers exactly like one that does not exist. */
+export async function findVisibleTable(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<DetailRow> {
+  const [row] = await queryDetails(ctx.db, viewer, ctx.clock.now(), sql`t.id = ${id}`);
+  if (!row) throw new Refusal('not_found');
+  return row;
+}
+
+export const findVisibleTables = (ctx: Context, viewer: Viewer, ids: string[]) =>
+  queryDetails(ctx.db, viewer, ctx.clock.now(), sql`t.id = ${anyOf(ids)}`);
+
+export const loadTable = async (ctx: Context, viewer: Viewer, id: string): Promise<Table> =>
+  presentTable(ctx, viewer, await findVisibleTable(ctx, viewer, id));
+
+export const getTable = route(api.getTable, async (ctx, { viewer, params }) => {
+  const row = await findVisibleTable(ctx, viewer, params.id);
+  if (row.promotionUnseen) {
+    // A lone statement on one row: it holds no other lock, so it cannot deadlock.
+    await ctx.db
+      .updateTable('seats')
+      .set({ promotionUnseen: false })
+      .where('tableId', '=', row.id)
+      .where('memberId', '=', viewer.id)
+      .execute();
+  }
+  return presentTable(ctx, viewer, row);
+});
+
+export const prefetchTables = route(api.prefetchTables, async (ctx, { viewer, query }) => {
+  const rows = await findVisibleTables(ctx, viewer, query.ids);
+  return { items: rows.map((row) => presentTable(ctx, viewer, row)), nextCursor: null };
+});

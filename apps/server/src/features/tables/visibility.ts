@@ -1,0 +1,50 @@
+import { isParticipating, PARTICIPATING, type SeatStatus } from '@sdt/core';
+import { sql } from 'kysely';
+import type { TableRow } from '../../db/schema/tables';
+import { literals } from '../../db/sql';
+import type { Viewer } from '../../http/authenticate';
+import { canUseWomenOnly } from '../people/women-only';
+
+/**
+ * No block hides table `t` from the viewer. A man's own blocks never hide a women-only table,
+ * which has no host for him: seeing which one vanished would tell him who hosts it.
+ */
+export const notBlockedFor = (viewer: Viewer, now: Date) => sql<boolean>`(
+  t.host_id <> all (array(select blocker_id from blocks where blocked_id = ${viewer.id}))
+  and (t.host_id <> all (array(select blocked_id from blocks where blocker_id = ${viewer.id}))
+    or ${canUseWomenOnly(viewer, now) ? sql`false` : sql`t.women_only`}))`;
+
+/** Table `t` exists for the viewer. A block never hides a started table from those who were at it. */
+export const visibleTo = (viewer: Viewer, now: Date) => sql<boolean>`(
+  ${notBlockedFor(viewer, now)}
+  or (t.start_at <= ${now} and t.cancelled_at is null and exists (
+    select from seats
+    where table_id = t.id and member_id = ${viewer.id} and status in ${literals(PARTICIPATING)})))`;
+
+/** How much of a visible table the viewer gets. */
+export interface Sight {
+  /** The host, the description and the tags. */
+  details: boolean;
+  venue: boolean;
+  guests: 'named' | 'avatars' | 'none';
+}
+
+const sights = {
+  atTheTable: { details: true, venue: true, guests: 'named' },
+  open: { details: true, venue: true, guests: 'avatars' },
+  woman: { details: true, venue: true, guests: 'none' },
+  womanBeforeAcceptance: { details: true, venue: false, guests: 'none' },
+  notAWoman: { details: false, venue: false, guests: 'none' },
+} satisfies Record<string, Sight>;
+
+export function sightOf(
+  table: Pick<TableRow, 'womenOnly' | 'hideVenue'>,
+  seatStatus: SeatStatus | null | undefined,
+  viewer: Viewer,
+  now: Date,
+): Sight {
+  if (isParticipating(seatStatus)) return sights.atTheTable;
+  if (!table.womenOnly) return sights.open;
+  if (!canUseWomenOnly(viewer, now)) return sights.notAWoman;
+  return table.hideVenue || viewer.inReview ? sights.womanBeforeAcceptance : sights.woman;
+}
