@@ -7,7 +7,7 @@ import tseslint from 'typescript-eslint';
 const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', 'data*/', 'apps/mobile/{android,ios}/']),
+  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'data*/', 'apps/mobile/{android,ios}/']),
   js.configs.recommended,
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   {

@@ -7,6 +7,7 @@ import { chat } from './chat';
 import { deployment } from './deployment';
 import { notifications } from './notifications';
 import { people } from './people';
+import { storePages } from './pages';
 import { photos } from './photos';
 import { places } from './places';
 import { plans } from './plans';
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   rateLimiting,
   embeddedSignIn,
   pageFonts,
+  storePages,
   notifications,
   realtime,
 ];

@@ -38,6 +38,7 @@ header a { gap: 10px; color: var(--ink); font-size: 1.1rem; text-decoration: non
 header svg { display: block; width: 36px; height: 36px; color: var(--accent); }
 footer { display: flex; flex-wrap: wrap; gap: 0 20px; margin-top: 40px; padding-top: 8px; border-top: 1px solid var(--line); }
 footer a { color: var(--muted); font-size: 0.875rem; }
+.card > ul > :last-child { margin-bottom: 0; }
 .muted { color: var(--muted); }
 .note { margin-top: 16px; }
 .small { font-size: 0.875rem; }

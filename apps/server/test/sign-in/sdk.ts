@@ -12,3 +12,20 @@ export function newDevice(url, projectId = 'demo-table') {
   connectAuthEmulator(auth, url, { disableWarnings: true });
   return auth;
 }
+
+/** One of the REST calls, for what the SDK cannot or will not send. */
+export const call = (server, name, body, headers = {}) =>
+  fetch(`${server.url}/identitytoolkit.googleapis.com/v1/accounts:${name}?key=any`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
+
+export const reasonOf = async (response) =>
+  (await (await response).json()).error.message.split(' : ')[0];
+
+export const codeOf = (link) => new URL(link).searchParams.get('oobCode');
+
+/** Presses the button on a link's page. */
+export const submit = (link, fields) =>
+  fetch(link, { method: 'POST', body: new URLSearchParams(fields) });

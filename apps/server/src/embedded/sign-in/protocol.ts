@@ -7,7 +7,7 @@ import { sendSignInError, SignInError } from './errors';
 import { readLink, resetPassword, verifyEmail } from './links';
 import { askForLink } from './mailing';
 import type { EmbeddedSignIn } from './open';
-import { accountOfIdToken, accountOfRefreshToken, signIn, signUp } from './sessions';
+import { accountOfIdToken, resumeSession, signIn, signUp } from './sessions';
 import { ID_TOKEN_LIFE } from './tokens';
 
 const text = z.string().default('');
@@ -92,8 +92,8 @@ const accountCalls: Record<string, Call> = {
 
 const refresh: Call = async (ctx, { grant_type, refresh_token }) => {
   if (grant_type !== 'refresh_token') throw new SignInError('INVALID_GRANT_TYPE');
-  const account = await accountOfRefreshToken(ctx, refresh_token);
-  const idToken = await ctx.tokens.idToken(account);
+  const { account, signedInAt } = await resumeSession(ctx, refresh_token);
+  const idToken = await ctx.tokens.idToken(account, signedInAt);
   return {
     access_token: idToken,
     id_token: idToken,

@@ -63,10 +63,13 @@ async function stillSignedIn(ctx: EmbeddedSignIn, id: string, generation?: numbe
   return account;
 }
 
-export async function accountOfRefreshToken(ctx: EmbeddedSignIn, token: string) {
+export async function resumeSession(ctx: EmbeddedSignIn, token: string) {
   const claims = await ctx.tokens.readCode('refresh', token);
   if (!claims) throw new SignInError('INVALID_REFRESH_TOKEN');
-  return stillSignedIn(ctx, claims.sub, claims.generation);
+  return {
+    account: await stillSignedIn(ctx, claims.sub, claims.generation),
+    signedInAt: claims.iat,
+  };
 }
 
 /**

@@ -1,5 +1,5 @@
 import { createPrivateKey, createPublicKey, createSecretKey } from 'node:crypto';
-import { after, DAY, HOUR } from '@sdt/core';
+import { after, DAY, HOUR, SECOND } from '@sdt/core';
 import { calculateJwkThumbprint, exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
 import type { SignInAccount } from '../../db/schema/sign-in';
 import { loadSecret } from '../../db/secrets';
@@ -16,6 +16,7 @@ type Purpose = keyof typeof codeLives;
 type CodeClaims = {
   sub: string;
   generation: number;
+  iat?: number;
   /** The code went to the account's address, so using it proves that address. */
   mailed: boolean;
 };
@@ -36,15 +37,17 @@ export async function openTokens({ db, clock }: Foundation) {
   return {
     issuer,
 
-    idToken({ id, email, emailVerified, generation }: SignInAccount): Promise<string> {
+    /** `signedInAt` is in seconds, as a code's `iat` is. */
+    idToken(account: SignInAccount, signedInAt?: number): Promise<string> {
+      const { id, email, emailVerified, generation } = account;
       const now = clock.now();
-      const firebase = { identities: { email: [email] }, sign_in_provider: 'password' };
       return new SignJWT({
         user_id: id,
         email,
         email_verified: emailVerified,
+        auth_time: signedInAt ?? Math.floor(now.getTime() / SECOND),
+        firebase: { identities: { email: [email] }, sign_in_provider: 'password' },
         generation,
-        firebase,
       })
         .setProtectedHeader({ alg: 'RS256', typ: 'JWT', kid })
         .setIssuer(issuerOf(PROJECT_ID))
@@ -57,7 +60,9 @@ export async function openTokens({ db, clock }: Foundation) {
 
     code(purpose: Purpose, { id, generation }: SignInAccount, mailed = false): Promise<string> {
       const life = codeLives[purpose];
-      const code = new SignJWT({ sub: id, generation, mailed } satisfies CodeClaims);
+      const code = new SignJWT({ sub: id, generation, mailed } satisfies CodeClaims).setIssuedAt(
+        clock.now(),
+      );
       if (life !== null) code.setExpirationTime(after(clock.now(), life));
       return code.setProtectedHeader({ alg: 'HS256' }).setAudience(purpose).sign(codeKey);
     },

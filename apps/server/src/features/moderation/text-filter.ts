@@ -33,14 +33,15 @@ const matchers = [[], [resolveLeetSpeakTransformer()]].map(
     }),
 );
 
-const SPELLED_OUT = /(?<![\p{L}'’])\p{L}(?:[ .-]\p{L}(?!\p{L})){3,}/gu;
+const SPELLED_OUT = /(?<![\p{L}'])\p{L}(?:[ .-]\p{L}(?!\p{L})){3,}/gu;
 /** Such a word is not English, and the matcher would drop its accents or split it at them. */
 const ACCENTED_WORD = /[\p{L}\p{M}]*[\p{M}ßæðøþđħıłŋœəɛɔʻʿʾ][\p{L}\p{M}]*/giu;
 
 function prepare(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replaceAll('’', "'")
     .replace(/[\s_]+/g, ' ')
     .replace(SPELLED_OUT, (letters) => letters.replace(/[ .-]/g, ''))
     .replace(ACCENTED_WORD, '.');

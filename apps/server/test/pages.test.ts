@@ -1,0 +1,54 @@
+import { serverForFile } from '@sdt/testkit/vitest';
+import { expect, test } from 'vitest';
+import { fonts } from '../src/pages/fonts';
+import { html } from '../src/pages/html';
+
+const server = await serverForFile({
+  env: {
+    OPERATOR_NAME: 'Sample <b>Suppers</b> & Co',
+    CONTACT_EMAIL: 'hello@example.com',
+    CHILD_SAFETY_EMAIL: 'safety@example.com',
+    MAPTILER_TOKEN: 'sample_00ff',
+  },
+});
+
+const read = async (path) => (await fetch(server.url + path)).text();
+
+test('values in a template stay text, and nested templates stay markup', () => {
+  const text = `"><script>'&`;
+  expect(html`<a title="${text}">${[html`<i>${0}</i>`, null, false, text]}</a>`.markup).toBe(
+    '<a title="&#34;&#62;&#60;script&#62;&#39;&#38;"><i>0</i>&#34;&#62;&#60;script&#62;&#39;&#38;</a>',
+  );
+});
+
+test.each([
+  ['terms', 'hello@example.com'],
+  ['privacy', 'hello@example.com'],
+  ['contact', 'hello@example.com'],
+  ['child-safety', 'safety@example.com'],
+])('/legal/%s names the operator as text, and allows no script', async (name, contact) => {
+  const response = await fetch(`${server.url}/legal/${name}`);
+  const policy = response.headers.get('content-security-policy');
+  expect(policy).toContain("default-src 'none'");
+  expect(policy).not.toMatch(/script-src|unsafe/);
+  const page = await response.text();
+  expect(page).toContain('Sample &#60;b&#62;Suppers');
+  expect(page).toContain(`mailto:${contact}`);
+  expect(page).not.toContain('OPERATOR_NAME');
+});
+
+test('the privacy page lists just the providers that are set', async () => {
+  const page = await read('/legal/privacy');
+  expect(page).toContain('MapTiler');
+  expect(page).not.toMatch(/Firebase|Pusher|Nominatim/);
+});
+
+test('with embedded sign-in, the deletion page reaches no other host', async () => {
+  const response = await fetch(`${server.url}/account/delete`);
+  expect(response.headers.get('content-security-policy')).not.toContain('http');
+  expect(await response.text()).not.toContain('id="apple"');
+});
+
+test('the fonts are served', async () => {
+  for (const { url } of fonts) expect(await read(url)).toMatch(/^wOF2/);
+});

@@ -1,0 +1,113 @@
+import { DAY, MINUTE } from '@sdt/core';
+import { signUp } from '@sdt/testkit';
+import { startSmtp } from '@sdt/testkit/stand-ins/smtp';
+import { serverForFile } from '@sdt/testkit/vitest';
+import { afterAll, expect, test } from 'vitest';
+import { call, freshEmail, PASSWORD, reasonOf, submit } from './sdk';
+
+const PUBLIC_URL = 'https://tables.example.com';
+const smtp = await startSmtp();
+afterAll(smtp.close);
+const logs = [];
+const server = await serverForFile({
+  env: { ...smtp.env, PUBLIC_URL, RATE_LIMITS: 'on', LOG_LEVEL: 'info' },
+  logTo: { write: (line) => logs.push(line) },
+});
+
+const wait = (ms) => server.travelTo(server.now().getTime() + ms);
+const askReset = (email, more) =>
+  call(server, 'sendOobCode', { requestType: 'PASSWORD_RESET', email, ...more });
+const askVerify = async (account) =>
+  call(server, 'sendOobCode', { requestType: 'VERIFY_EMAIL', idToken: await account.token() });
+
+test('a verification link starts at the public address, and only its button verifies', async () => {
+  const account = await signUp(server);
+  await askVerify(account);
+  await server.drain();
+  const [mail] = smtp.mailTo(account.email);
+  expect(mail).toMatchObject({ from: 'no-reply@tables.example.com', to: [account.email] });
+  expect(mail.link).toMatch(`${PUBLIC_URL}/account/verify-email?`);
+  expect(mail.html).toContain(mail.link);
+
+  const link = mail.link.replace(PUBLIC_URL, server.url);
+  const verified = async () =>
+    (await server.context.identity.findByEmail(account.email)).emailVerified;
+  expect((await fetch(link)).status).toBe(200);
+  expect(await verified()).toBe(false);
+  await submit(link, {});
+  expect(await verified()).toBe(true);
+  expect(await (await fetch(link)).text()).toContain('is verified');
+  expect(logs.join()).not.toContain(new URL(link).search);
+});
+
+test('a caller can neither get the link nor choose where it leads', async () => {
+  const { email } = await signUp(server);
+  const reply = await askReset(email, { returnOobLink: true, continueUrl: 'https://example.net' });
+  expect(await reply.json()).toEqual({ email });
+  await server.drain();
+  expect(smtp.mailTo(email)[0].text).not.toContain('example.net');
+});
+
+test.each([
+  ['is sent once the mail server recovers', 451, MINUTE, 1],
+  ['is given up when the outage is long', 451, DAY, 0],
+  ['is not tried again for an unknown recipient', 550, MINUTE, 0],
+])('a mail %s', async (_name, code, outage, delivered) => {
+  const { email } = await signUp(server);
+  smtp.refuseWith(code);
+  expect((await askReset(email)).status).toBe(200);
+  await server.drain();
+  smtp.refuseWith(null);
+  await wait(outage);
+  expect(smtp.mailTo(email)).toHaveLength(delivered);
+  expect(logs.join()).toContain(`RCPT TO ${code}`);
+  expect(logs.join()).not.toContain(email);
+});
+
+test('forty travellers on one network sign up, verify, mistype, reset and sign in', async () => {
+  async function arrive() {
+    const account = await signUp(server);
+    const { email } = account;
+    const replies = [await askVerify(account), await askVerify(account), await askReset(email)];
+    for (const password of ['typo 1', 'typo 2', 'typo 3', 'typo 4', PASSWORD]) {
+      replies.push(await call(server, 'signInWithPassword', { email, password }));
+    }
+    return replies.map(({ status }) => status).join();
+  }
+  const outcomes = await Promise.all(Array.from({ length: 40 }, arrive));
+  expect(new Set(outcomes)).toEqual(new Set(['200,200,200,400,400,400,400,200']));
+  await wait(DAY);
+});
+
+test('guessing at a password is stopped for as long as Retry-After says', async () => {
+  const { email } = await signUp(server);
+  const attempt = (password) => call(server, 'signInWithPassword', { email, password });
+  for (let guess = 0; guess < 15; guess += 1) expect((await attempt('a guess')).status).toBe(400);
+
+  const stopped = await attempt(PASSWORD);
+  expect(stopped.status).toBe(429);
+  expect(await reasonOf(stopped)).toBe('TOO_MANY_ATTEMPTS_TRY_LATER');
+  await wait(stopped.headers.get('retry-after') * 1000);
+  expect((await attempt(PASSWORD)).status).toBe(200);
+});
+
+test('mail to one address is limited, whether or not it has an account', async () => {
+  for (const email of [(await signUp(server)).email, freshEmail()]) {
+    for (let asked = 0; asked < 6; asked += 1) expect((await askReset(email)).status).toBe(200);
+    expect((await askReset(email.toUpperCase())).status).toBe(429);
+  }
+});
+
+test('one network gets 300 sign-ups an hour', async () => {
+  await wait(DAY);
+  const join = () => call(server, 'signUp', { email: freshEmail(), password: PASSWORD });
+  for (let made = 0; made < 300; made += 1) expect((await join()).status).toBe(200);
+  expect((await join()).status).toBe(429);
+});
+
+test('doctor reaches the mail server, and says what to check once it is gone', async () => {
+  const [check] = server.context.mail.checks;
+  expect(await check.run()).toContain('no-reply@tables.example.com');
+  await smtp.close();
+  await expect(check.run()).rejects.toThrow('host, port and scheme in SMTP_URL');
+});

@@ -1,0 +1,53 @@
+import { scryptSync } from 'node:crypto';
+import { readFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createMember, signUp } from '@sdt/testkit';
+import { startFirebase } from '@sdt/testkit/stand-ins/firebase';
+import { serverForFile } from '@sdt/testkit/vitest';
+import { afterAll, expect, test } from 'vitest';
+import { exportAccounts, resetLink } from '../../src/embedded/sign-in/commands';
+import { signIn } from '../../src/embedded/sign-in/sessions';
+import { openIdentity } from '../../src/services/identity';
+import { submit } from './sdk';
+
+const google = await startFirebase();
+afterAll(google.close);
+const server = await serverForFile();
+const { context } = server;
+
+const switchToFirebase = () => openIdentity({ ...context, env: google.env }, null);
+const exportTo = (name) => exportAccounts(context, join(context.settings.dataDir, name));
+
+/** Checks a password as Firebase would, from the printed command and its file alone. */
+async function importedWith(command, password) {
+  const flag = (name) => Number(new RegExp(`--${name}=(\\d+)`).exec(command)[1]);
+  const options = { N: flag('mem-cost'), r: flag('block-size'), p: flag('parallelization') };
+  const file = /'(.+)'/.exec(command)[1];
+  expect((await stat(file)).mode & 0o077).toBe(0);
+  const { users } = JSON.parse(await readFile(file, 'utf8'));
+  const hashWith = (salt) =>
+    scryptSync(password, Buffer.from(salt, 'base64'), flag('dk-len'), options).toString('base64');
+  return users.filter((user) => user.passwordHash === hashWith(user.salt)).map((u) => u.localId);
+}
+
+test('the switch waits for an export that holds every account as it is now', async () => {
+  const member = await createMember(server);
+  const stronger = await signUp(server);
+  // Signing in after the cost was raised rehashes the password.
+  await signIn({ ...context.identity.embedded, passwordCost: 5 }, { ...stronger, ip: '::1' });
+  await expect(switchToFirebase()).rejects.toThrow('export-accounts');
+  await expect(exportTo('missing/accounts.json')).rejects.toThrow('Cannot write');
+  await expect(switchToFirebase()).rejects.toThrow('export-accounts');
+
+  const commands = (await exportTo('accounts.json')).split('\n').slice(1);
+  const imported = await Promise.all(commands.map((line) => importedWith(line, member.password)));
+  expect(imported.sort()).toEqual([[member.id], [stronger.id]].sort());
+  expect((await switchToFirebase()).embedded).toBeNull();
+
+  await submit(await resetLink(context, member.email), { password: 'a new password' });
+  await expect(switchToFirebase()).rejects.toThrow('export-accounts');
+  await expect(exportTo('accounts.json')).rejects.toThrow('exists already');
+  await exportTo('again.json');
+  await (await switchToFirebase()).deleteAccount(member.id);
+  expect(await context.identity.findByEmail(member.email)).toBeNull();
+});
