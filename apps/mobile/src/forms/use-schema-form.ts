@@ -19,6 +19,8 @@ interface Options<Values, Output> {
   toInput?: (values: Values) => unknown;
   /** Our own words for a field that fails the schema, where the general ones would not help. */
   wording?: Errors;
+  /** After a submit that the schema stopped: a long form scrolls to the fault. */
+  onInvalid?: (errors: Errors) => void;
   /** Gets the clean value. Resolve to nothing if the member backed out. */
   submit: (value: Output, values: Values) => Outcome;
 }
@@ -41,6 +43,8 @@ export function useSchemaForm<Values extends object, Output>(options: Options<Va
         return Object.fromEntries(problems.map(([name, words]) => [name, wording[name] ?? words]));
       },
     },
+    onSubmitInvalid: ({ formApi }) =>
+      options.onInvalid?.(formApi.state.errorMap.onDynamic as Errors),
     onSubmit: async ({ value }) => {
       setRefusal(null);
       const result = await submit(schema.parse(toInput(value)), value);

@@ -9,8 +9,7 @@ const device = deviceLocale();
 const tag = device.tags.find((candidate) => candidate.startsWith(locale)) ?? locale;
 
 const clock: Intl.DateTimeFormatOptions = {
-  hour: 'numeric',
-  minute: '2-digit',
+  timeStyle: 'short',
   ...(device.uses24Hours !== null && { hourCycle: device.uses24Hours ? 'h23' : 'h12' }),
 };
 

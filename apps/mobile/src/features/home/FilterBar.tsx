@@ -1,12 +1,14 @@
+import { space } from '@sdt/design';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { t } from '../../i18n';
 import { useStores } from '../../stores';
-import { Chip, ChipRow } from '../../ui';
+import { Chip, ChipRow, GUTTER } from '../../ui';
 import { FilterSheet } from './FilterSheet';
 
 const periods = ['today', 'week'] as const;
-const switches = ['hasSeats', 'womenOnly', 'originals'] as const;
+const switches = ['womenOnly', 'originals', 'hasSeats'] as const;
 
 export const FilterBar = observer(function FilterBar() {
   const { feed } = useStores();
@@ -16,7 +18,7 @@ export const FilterBar = observer(function FilterBar() {
   const count = [priceBand, billSplit, language, ...(dietary ?? [])].filter(Boolean).length;
 
   return (
-    <>
+    <View style={{ paddingHorizontal: GUTTER, paddingBottom: space.sm }}>
       <ChipRow scroll label={t('home.filters.title')}>
         <Chip
           role="button"
@@ -43,6 +45,6 @@ export const FilterBar = observer(function FilterBar() {
         ))}
       </ChipRow>
       {sheetOpen && <FilterSheet onClose={() => setSheetOpen(false)} />}
-    </>
+    </View>
   );
 });

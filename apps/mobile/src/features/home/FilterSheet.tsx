@@ -54,6 +54,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
         onChange={(dietary) => change({ dietary })}
       />
       <ChipGroup<string>
+        scroll
         mode="optional"
         label={t('home.filters.language')}
         options={spokenLanguages.map(({ code, name }) => ({ value: code, label: name }))}

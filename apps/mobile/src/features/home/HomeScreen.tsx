@@ -7,6 +7,7 @@ import { useStores } from '../../stores';
 import { AppScreen } from '../shared/AppScreen';
 import { CitySearch } from './CitySearch';
 import { Feed } from './Feed';
+import { FilterBar } from './FilterBar';
 import { HomeHeader } from './HomeHeader';
 
 export const HomeScreen = observer(function HomeScreen({
@@ -19,6 +20,7 @@ export const HomeScreen = observer(function HomeScreen({
   const title = location.city?.name ?? t(list ? 'home.nearYou' : 'home.whereAreYou');
   return (
     <AppScreen inTabs scroll={!list} title={title} actions={<HomeHeader />}>
+      {list && <FilterBar />}
       {list ? <Feed list={list} /> : <CitySearch />}
     </AppScreen>
   );

@@ -3,13 +3,12 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import { useStores } from '../../stores';
 import { Banner, Button, Column } from '../../ui';
-import { FilterBar } from './FilterBar';
 
 /** All that comes before the list of tables, and scrolls away with it. */
 export const HomeSections = observer(function HomeSections() {
   const { location } = useStores();
   return (
-    <Column gap="lg" style={{ paddingBottom: space.md }}>
+    <Column gap="lg" style={{ paddingBottom: space.xs }}>
       {location.browsed && location.position && (
         <Banner
           icon="trip"
@@ -24,7 +23,6 @@ export const HomeSections = observer(function HomeSections() {
           }
         />
       )}
-      <FilterBar />
     </Column>
   );
 });

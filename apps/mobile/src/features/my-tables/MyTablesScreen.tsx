@@ -24,7 +24,7 @@ export const MyTablesScreen = observer(function MyTablesScreen() {
 
   return (
     <AppScreen inTabs scroll={false} title={t('common.tabs.myTables')}>
-      <View style={{ paddingHorizontal: GUTTER, paddingBottom: space.lg }}>
+      <View style={{ paddingHorizontal: GUTTER, paddingTop: space.xs, paddingBottom: space.lg }}>
         <Segmented
           tabs
           label={t('common.tabs.myTables')}

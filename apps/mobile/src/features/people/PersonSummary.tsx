@@ -45,7 +45,7 @@ export function PersonRecord({ person, children }: { person: Person; children?: 
         {counts.map((name) => (
           <Column key={name} grow accessible align="center">
             <Text variant="title">{formatNumber(person[name])}</Text>
-            <Text variant="small" color="muted" center>
+            <Text variant="caption" color="muted" center>
               {t(`people.${name}`)}
             </Text>
           </Column>

@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/use-leave-guard';
 import { useStores } from '../../stores';
-import { Banner, Button, ChipGroup, EmptyState, FieldError, TextField } from '../../ui';
+import { Banner, Button, ChipGroup, FieldError, TextField } from '../../ui';
 import { AppScreen } from '../shared/AppScreen';
 import { FormFooter } from '../shared/FormFooter';
 import { useBlock } from './use-block';
@@ -38,16 +38,20 @@ export const ReportScreen = observer(function ReportScreen({
         {...header}
         footer={<Button label={t('people.done')} onPress={navigation.goBack} />}
       >
-        <EmptyState art="nobodyBlocked" title={t('people.thanks')} message={t('people.thanksHelp')}>
-          {targetUserId ? (
-            <Button
-              variant="secondary"
-              icon="block"
-              label={t('people.alsoBlock')}
-              onPress={() => block(targetUserId)}
-            />
-          ) : null}
-        </EmptyState>
+        <Banner
+          tone="success"
+          icon="shield"
+          title={t('people.thanks')}
+          message={t('people.thanksHelp')}
+        />
+        {targetUserId ? (
+          <Button
+            variant="secondary"
+            icon="block"
+            label={t('people.alsoBlock')}
+            onPress={() => block(targetUserId)}
+          />
+        ) : null}
       </AppScreen>
     );
   }

@@ -1,6 +1,8 @@
 import { t } from '../../i18n';
 import { pickPhoto, type Photo } from '../../platform/photo';
-import { Avatar, Button, Column, Row, useToast } from '../../ui';
+import { Avatar, Button, Column, Icon, makeStyles, Row, useToast } from '../../ui';
+
+const SIZE = 88;
 
 interface PhotoFieldProps {
   name: string;
@@ -10,6 +12,7 @@ interface PhotoFieldProps {
 }
 
 export function PhotoField({ name, url, onPick, onRemove }: PhotoFieldProps) {
+  const styles = useStyles();
   const toast = useToast();
   const choose = () =>
     pickPhoto().then(
@@ -18,7 +21,13 @@ export function PhotoField({ name, url, onPick, onRemove }: PhotoFieldProps) {
     );
   return (
     <Row gap="lg">
-      <Avatar name={name} photoUrl={url} size={88} />
+      {name.trim() || url ? (
+        <Avatar name={name} photoUrl={url} size={SIZE} />
+      ) : (
+        <Column align="center" justify="center" style={styles.blank}>
+          <Icon name="person" size={36} color="outline" />
+        </Column>
+      )}
       <Column grow align="flex-start">
         <Button
           small
@@ -34,3 +43,7 @@ export function PhotoField({ name, url, onPick, onRemove }: PhotoFieldProps) {
     </Row>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  blank: { width: SIZE, height: SIZE, borderRadius: SIZE / 2, backgroundColor: colors.sunken },
+}));

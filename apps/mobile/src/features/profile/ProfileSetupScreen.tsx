@@ -1,11 +1,12 @@
 import { newProfile, type Me } from '@sdt/core';
 import { space } from '@sdt/design';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { locale, t } from '../../i18n';
 import type { Photo } from '../../platform/photo';
 import { useStores } from '../../stores';
-import { Button, Card, Column, Field, Row, Segmented, Text, Toggle, useToast } from '../../ui';
+import { Button, Card, ChipGroup, Column, Row, Text, Toggle, useToast } from '../../ui';
 import { AppScreen } from '../shared/AppScreen';
 import { FormFooter } from '../shared/FormFooter';
 import { openLegalPage } from './legal';
@@ -32,6 +33,7 @@ const defaults: SetupValues = {
 export function ProfileSetupScreen() {
   const { api, session } = useStores();
   const toast = useToast();
+  const scroller = useRef<ScrollView>(null);
   const [photo, setPhoto] = useState<Photo | null>(null);
 
   // The profile is saved by now, so a photo that fails does not keep the member out.
@@ -51,11 +53,18 @@ export function ProfileSetupScreen() {
       notifyPrefs: { newInCity: values.alerts === 'yes' },
     }),
     wording: { gender: t('profile.genderNeeded') },
+    onInvalid: ({ displayName, gender, bio }) =>
+      (displayName ?? gender ?? bio)
+        ? scroller.current?.scrollTo({ y: 0 })
+        : scroller.current?.scrollToEnd(),
     submit: (body) => api.setUpProfile({ body }).map(enter),
   });
 
   return (
-    <AppScreen footer={<FormFooter form={form} label={t('profile.continue')} />}>
+    <AppScreen
+      scrollRef={scroller}
+      footer={<FormFooter form={form} label={t('profile.continue')} />}
+    >
       <Column gap="sm" style={{ paddingTop: space.xl }}>
         <Text variant="display" heading={1}>
           {t('profile.setupTitle')}
@@ -69,14 +78,13 @@ export function ProfileSetupScreen() {
         onRemove={() => setPhoto(null)}
       />
       <ProfileFields form={form} />
-      <Field label={t('profile.alertsQuestion')} hint={t('profile.alertsHint')}>
-        <Segmented
-          label={t('profile.alertsQuestion')}
-          options={answers.map((value) => ({ value, label: t(`profile.${value}`) }))}
-          value={form.values.alerts}
-          onChange={(alerts) => form.set('alerts', alerts)}
-        />
-      </Field>
+      <ChipGroup
+        label={t('profile.alertsQuestion')}
+        hint={t('profile.alertsHint')}
+        options={answers.map((value) => ({ value, label: t(`profile.${value}`) }))}
+        value={form.values.alerts}
+        onChange={(alerts) => form.set('alerts', alerts)}
+      />
       <Card>
         <Toggle
           checkbox

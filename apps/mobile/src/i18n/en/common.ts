@@ -14,7 +14,7 @@ export const common = {
   noConnection: 'We couldn’t connect. Check your connection and try again.',
   loadAgain: 'Load again',
   couldNotLoad: 'We couldn’t load this',
-  checkFields: 'Check the fields marked above.',
+  checkFields: 'Check the marked fields.',
   discardTitle: 'Discard your changes?',
   discardBody: 'What you entered here has not been saved.',
   discard: 'Discard',

@@ -1,6 +1,6 @@
 export const profile = {
   setupTitle: 'Introduce yourself',
-  setupPitch: 'This is what a host sees when you ask for a seat.',
+  setupPitch: 'Hosts read your profile when you ask for a seat.',
   addPhoto: 'Add a photo',
   changePhoto: 'Change photo',
   removePhoto: 'Remove photo',
@@ -23,7 +23,7 @@ export const profile = {
   moreLanguages: 'More',
   homeBase: 'Home base (optional)',
   homeBaseExample: 'From Leeds, in Bali until May',
-  alertsQuestion: 'Tell you about new tables in your city?',
+  alertsQuestion: 'Get alerts about new tables in your city?',
   alertsHint: 'At most three a day.',
   yes: 'Yes',
   notNow: 'Not now',
