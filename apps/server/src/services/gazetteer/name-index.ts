@@ -8,7 +8,7 @@ const BATCH = 250;
 const MATCHES_OF_A_KIND = 100;
 
 /** How many times its population a place counts for, by how well it matches. */
-const WEIGHT = { name: 30, otherName: 5, nameStart: 1, laterWord: 0.2, otherNameStart: 0.02 };
+const WEIGHT = { name: 30, otherName: 3, nameStart: 1, laterWord: 0.2, otherNameStart: 0.02 };
 
 interface Named {
   row: number;
