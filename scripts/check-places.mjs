@@ -59,7 +59,10 @@ for (const provider of ['nominatim', 'photon']) {
     }
     // Search merges results that are one place, so it may give fewer, but never none.
     const { items } = result.value;
-    report(count === 0 ? items.length === 0 : items.length > 0 && items.length <= count, `${provider}/${file}: ${items.length} of ${count}`);
+    report(
+      count === 0 ? items.length === 0 : items.length > 0 && items.length <= count,
+      `${provider}/${file}: ${items.length} of ${count}`,
+    );
     for (const { name, address, timeZone } of items) {
       console.log(`       ${name} | ${address} | ${timeZone}`);
     }

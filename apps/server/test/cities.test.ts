@@ -22,7 +22,10 @@ test('travellers’ neighbourhoods give the city that they would name', () => {
     .slice(1)
     .map((line) => line.split('\t'));
   expect(rows.length).toBeGreaterThanOrEqual(50);
-  const found = rows.map(([place, lat, lon]) => [place, gazetteer.at({ lat: +lat, lon: +lon }).name]);
+  const found = rows.map(([place, lat, lon]) => [
+    place,
+    gazetteer.at({ lat: +lat, lon: +lon }).name,
+  ]);
   expect(found).toEqual(rows.map(([place, , , city]) => [place, city]));
 });
 

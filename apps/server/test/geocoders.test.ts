@@ -101,7 +101,12 @@ test('results with missing, odd or unstorable fields are mended or dropped one b
   const json = [
     { ...at, osm_type: 'way', osm_id: '77', name: null, display_name: 'Old\0Hall, Rua Um, Lisboa' },
     { ...at, place_rank: 21, display_name: '1000-001, Lisboa' },
-    { ...at, lat: '38.75', display_name: '5, Rua Um', address: { house_number: 5, road: 'Rua Um' } },
+    {
+      ...at,
+      lat: '38.75',
+      display_name: '5, Rua Um',
+      address: { house_number: 5, road: 'Rua Um' },
+    },
     { ...at, lat: '38.76', name: 'x'.repeat(5000) },
     { lat: '', lon: null, name: 'Nowhere' },
     { lat: '95', lon: '0', name: 'Off the map' },

@@ -37,6 +37,7 @@ test('without a position it sits at the city centre, marked approximate', async 
 
 test.each([
   [{ name: ' ', address: 'Here', cityId: 'canggu' }, 'name'],
+  [{ name: 'Fuck off', address: 'Here', cityId: 'canggu' }, 'name'],
   [{ name: 'Sample', lat: 1, lon: 1 }, 'address'],
   [{ name: 'Sample', address: 'Here' }, 'lat'],
   [{ name: 'Sample', address: 'Here', cityId: 'atlantis' }, 'cityId'],

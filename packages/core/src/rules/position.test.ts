@@ -37,7 +37,7 @@ test.each([
   'https://www.google.com/maps/place/Sample+Kitchen/@38.70,-9.15,17z/data=!3m1!4b1!8m2!3d38.7125!4d-9.13!16s%2Fg%2F1',
   'https://www.google.com/maps/place/B/@38.7,-9.1,17z/data=!1sA!8m2!3d38.1!4d-9.9!3m5!1sB!8m2!3d38.7125!4d-9.13',
   'https://www.google.pt/maps/@38.7125,-9.13,15z?entry=ttu',
-  'https://www.google.co.uk/maps/place/38%C2%B042\'45.0%22N+9%C2%B007\'48.0%22W',
+  "https://www.google.co.uk/maps/place/38%C2%B042'45.0%22N+9%C2%B007'48.0%22W",
   'https://www.google.com/maps/search/?api=1&query=38.7125%2C-9.13',
   'https://www.google.com/maps/search/38.7125,+-9.13',
   'https://www.google.com/maps/dir/?api=1&destination=38.7125,-9.13',

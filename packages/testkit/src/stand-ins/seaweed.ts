@@ -53,10 +53,17 @@ export async function startSeaweed() {
   }
 
   const endpoint = `http://127.0.0.1:${flags['s3.port']}`;
-  const client = new AwsClient({ accessKeyId: accessKey, secretAccessKey: secretKey, service: 's3', retries: 0 });
+  const client = new AwsClient({
+    accessKeyId: accessKey,
+    secretAccessKey: secretKey,
+    service: 's3',
+    retries: 0,
+  });
   const deadline = AbortSignal.timeout(START_WITHIN_MS);
   const put = (path: string, body?: string) =>
-    client.fetch(`${endpoint}/${path}`, { method: 'PUT', body, signal: deadline }).catch(() => null);
+    client
+      .fetch(`${endpoint}/${path}`, { method: 'PUT', body, signal: deadline })
+      .catch(() => null);
   // The port opens before there is a volume to write to, so wait until an object is taken.
   for (;;) {
     await put(BUCKET);

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { route } from '../../http/route';
 import { invalid } from '../../refusal';
+import { assertFriendly } from '../moderation/assert-friendly';
 import { presentVenue } from './present';
 import { resolvePlace } from './resolve-place';
 import { venueRow } from './venue-row';
@@ -22,6 +23,7 @@ async function addressAt({ geocoders }: Context, point: Point | undefined): Prom
 export const addVenue = route(
   api.addVenue,
   async (ctx, { account, body }) => {
+    assertFriendly({ name: body.name });
     const id = randomUUID();
     const point = roundPoint(resolvePlace(ctx, body).point, 6);
     const approximate = body.lat === undefined;
