@@ -37,6 +37,9 @@ export const privacy = ({ name, address, contact, providers }: Operator): Page =
         <strong>Notifications:</strong> your inbox, your choices and your device’s push token.
       </li>
       <li>
+        <strong>Reports,</strong> with what was reported, until 12 months after we handle them.
+      </li>
+      <li>
         <strong>Counts of sign-in attempts,</strong> for up to a day, to stop password guessing.
       </li>
     </ul>
@@ -69,8 +72,8 @@ export const privacy = ({ name, address, contact, providers }: Operator): Page =
     <p>
       You can do it in the app or <a href="/account/delete">on the web</a>. It removes your sign-in,
       profile, photo, messages, devices, inbox, blocks and requests, frees your seats and cancels
-      the tables that you host. Scores that you gave stay, without your name. So that deleting is no
-      escape from a report, we keep:
+      the tables that you host. Scores that you gave, venues that you added and the titles of your
+      past tables stay, without your name. So that deleting is no escape from a report, we keep:
     </p>
     <ul>
       <li>
