@@ -1,0 +1,85 @@
+import { createClient } from '@sdt/client';
+import { api } from '@sdt/core';
+import { createMember, createMembers, hostTable, ok, on, places, spawnServer } from '@sdt/testkit';
+import { afterAll, expect, test } from 'vitest';
+import { tableWithGuests, typesOf, view } from './support';
+
+const env = { PUBLIC_URL: 'http://127.0.0.1:3000' };
+const first = await spawnServer({ env });
+const second = await spawnServer({ env, storage: first.storage });
+afterAll(async () => {
+  await second.close();
+  await first.close();
+});
+
+/** The member's client for one of the two processes, in turn. */
+const via = (member, index) =>
+  createClient(api, {
+    baseUrl: [first, second][index % 2].url,
+    getToken: member.token,
+    retries: 0,
+    timeoutMs: 120_000,
+  });
+
+async function outcomesOf(calls) {
+  const counts = {};
+  for (const result of await Promise.all(calls)) {
+    const outcome = result.isOk() ? 'ok' : result.error.code;
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}
+
+test('200 simultaneous requests for a 12-seat table seat exactly 11 guests', async () => {
+  const { host, table } = await tableWithGuests(first, 0, { seats: 12 });
+  const crowd = await createMembers(first, 200);
+  expect(
+    await outcomesOf(crowd.map((member, index) => via(member, index).askForSeat(on(table)))),
+  ).toEqual({ ok: 11, table_full: 189 });
+  const after = await view(host, table);
+  expect([after.seatsTaken, after.guests.length, after.status]).toEqual([12, 11, 'full']);
+});
+
+test('one member asking for four overlapping tables at once gets one', async () => {
+  const tables = await Promise.all(
+    (await createMembers(first, 4)).map((host) => hostTable(first, host)),
+  );
+  for (const member of await createMembers(first, 5)) {
+    expect(
+      await outcomesOf(tables.map((table, index) => via(member, index).askForSeat(on(table)))),
+    ).toEqual({ ok: 1, overlap: 3 });
+  }
+});
+
+test('freed seats go to the head of the waitlist while newcomers race for them', async () => {
+  const { host, guests, table } = await tableWithGuests(first, 3, { seats: 4 });
+  const waiting = await createMembers(first, 5);
+  for (const member of waiting) await ok(member.api.joinWaitlist(on(table)));
+  const newcomers = await createMembers(first, 20);
+  const leaves = guests.map((guest, index) => via(guest, index).leaveSeat(on(table)));
+  const grabs = newcomers.map((member, index) => via(member, index).askForSeat(on(table)));
+  expect(await outcomesOf([...leaves, ...grabs])).toEqual({ ok: 3, table_full: 20 });
+  expect((await view(host, table)).guests.map(({ id }) => id)).toEqual(
+    waiting.slice(0, 3).map(({ id }) => id),
+  );
+});
+
+test('of guests who accept a hand-over at once, one becomes host', async () => {
+  const { host, guests, table } = await tableWithGuests(first, 5);
+  await ok(
+    host.api.offerHandOver({ ...on(table), body: { guestIds: guests.map(({ id }) => id) } }),
+  );
+  expect(
+    await outcomesOf(guests.map((guest, index) => via(guest, index).acceptHandOver(on(table)))),
+  ).toEqual({ ok: 1, conflict: 4 });
+});
+
+test('two processes announcing eight tables at once still send three alerts', async () => {
+  const local = await createMember(first, { notifyPrefs: { newInCity: true } });
+  await ok(local.api.setLocation({ body: places.porto }));
+  await Promise.all(
+    (await createMembers(first, 8)).map((host) => hostTable(first, host, { at: places.porto })),
+  );
+  await Promise.all([first.drain(), second.drain()]);
+  expect(await typesOf(local)).toHaveLength(3);
+});
