@@ -3,11 +3,11 @@ import { createMember, ok, refused, signUp } from '@sdt/testkit';
 import { serverForFile } from '@sdt/testkit/vitest';
 import { createUserWithEmailAndPassword, signInWithEmailAndPassword } from 'firebase/auth';
 import { UnsecuredJWT, decodeJwt } from 'jose';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { resetLink } from '../../src/embedded/sign-in/commands';
 import { call, codeOf, freshEmail, newDevice, PASSWORD, reasonOf, submit } from './sdk';
 
-const server = await serverForFile();
+const server = await serverForFile({ env: { LOG_LEVEL: 'silent' } });
 const { db, identity } = server.context;
 
 const meWith = async (token) =>
@@ -29,6 +29,14 @@ test('a token that was accepted before still expires after an hour', async () =>
   expect(await meWith(token)).toBe(200);
   await server.travelTo(server.now().getTime() + HOUR);
   expect(await meWith(token)).toBe(401);
+});
+
+test('a failure of ours reads as a lost connection, on which the SDK signs nobody out', async () => {
+  const { user } = await signIn((await signUp(server)).email);
+  const rename = (from, to) => db.schema.alterTable(from).renameTo(to).execute();
+  await rename('signInAccounts', 'away');
+  onTestFinished(() => rename('away', 'signInAccounts'));
+  await expect(user.reload()).rejects.toMatchObject({ code: 'auth/network-request-failed' });
 });
 
 test('an address ignores case, stray spaces and invisible marks', async () => {
@@ -64,12 +72,14 @@ describe('a reset link', () => {
   test('signs out everywhere at once', async () => {
     const member = await createMember(server);
     const { user } = await signIn(member.email);
-    await ok(member.api.getMe());
+    await ok(member.api.registerDevice({ body: { token: 'a-lost-phone', platform: 'android' } }));
 
     const link = await resetLink(server.context, member.email);
     expect((await submit(link, { password: 'a new password' })).status).toBe(200);
     expect((await refused(member.api.getMe())).code).toBe('unauthenticated');
     await expect(user.getIdToken(true)).rejects.toMatchObject({ code: 'auth/user-token-expired' });
+
+    expect(await db.selectFrom('devices').select('token').execute()).toEqual([]);
 
     const again = await signIn(member.email, 'a new password');
     expect(await meWith(await again.user.getIdToken())).toBe(200);

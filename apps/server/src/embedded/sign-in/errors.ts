@@ -43,7 +43,8 @@ function describe(error: Error & { statusCode?: number }): [status: number, mess
 /** Answers any failure in Firebase's shape. */
 export function sendSignInError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const [code, message] = describe(error);
-  if (code >= 500) request.log.error({ err: error }, 'sign-in failed');
+  if (code >= 500 && !(error instanceof Refusal))
+    request.log.error({ err: error }, 'sign-in failed');
   if (error instanceof Refusal && error.retryAfterMs !== undefined) {
     reply.header('retry-after', Math.ceil(error.retryAfterMs / SECOND));
   }

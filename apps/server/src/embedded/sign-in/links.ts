@@ -54,5 +54,7 @@ export async function resetPassword(ctx: EmbeddedSignIn, code: string, password:
     .returningAll()
     .executeTakeFirst();
   if (!changed) throw new SignInError('INVALID_OOB_CODE');
+  // A phone that was signed out this way could no longer ask for its pushes to stop.
+  await ctx.db.deleteFrom('devices').where('memberId', '=', account.id).execute();
   return changed;
 }

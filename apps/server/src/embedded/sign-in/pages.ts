@@ -12,7 +12,7 @@ const inputSchema = z
   .object({ oobCode: text, password: text })
   .catch({ oobCode: '', password: '' });
 
-const backToTheApp = html`<a class="button quiet" href="/">Or carry on in this browser</a>`;
+const backToTheApp = html`<a class="button quiet" href="/">Continue in this browser</a>`;
 
 // Mail scanners open links but press no buttons, so opening one changes nothing.
 const confirmAddress = (email: string): Page => ({

@@ -1,5 +1,9 @@
-import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
+import { promisify } from 'node:util';
+import { SECOND } from '@sdt/core';
+import pLimit from 'p-limit';
 import type { SignInAccount } from '../../db/schema/sign-in';
+import { Refusal } from '../../refusal';
 import { SignInError } from './errors';
 
 /** `min` and `max` are Firebase's limits. Our forms ask for `advised`. */
@@ -10,14 +14,19 @@ type StoredPassword = Pick<SignInAccount, 'passwordHash' | 'passwordSalt' | 'pas
 /** At the default cost of 14 these are OWASP's figures for 16 MiB a hash. */
 export const scryptParameters = (cost: number) => ({ N: 2 ** cost, r: 8, p: 5, keyLength: 64 });
 
+const scryptAsync = promisify<string, Buffer, number, ScryptOptions, Buffer>(scrypt);
+
+// Hashes share Node's four worker threads with files, photos and token checks, so they get two.
+const hashing = pLimit(2);
+const MAX_WAITING = 500;
+
 // The password is hashed as typed, with no normalising, because Firebase would not repeat that.
-function derive(password: string, salt: Buffer, cost: number): Promise<Buffer> {
+async function derive(password: string, salt: Buffer, cost: number): Promise<Buffer> {
+  if (hashing.pendingCount >= MAX_WAITING) {
+    throw new Refusal('unavailable', { retryAfterMs: 10 * SECOND });
+  }
   const { keyLength, ...options } = scryptParameters(cost);
-  return new Promise((resolve, reject) => {
-    scrypt(password, salt, keyLength, { ...options, maxmem: 2 ** 28 }, (error, key) =>
-      error ? reject(error) : resolve(key),
-    );
-  });
+  return hashing(scryptAsync, password, salt, keyLength, { ...options, maxmem: 2 ** 28 });
 }
 
 export async function hashPassword(password: string, cost: number): Promise<StoredPassword> {
