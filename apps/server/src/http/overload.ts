@@ -20,8 +20,9 @@ export function shedOverload(app: FastifyInstance, max: number): void {
     reply.raw.once('close', () => working.delete(reply));
     done();
   });
-  app.addHook('preValidation', (_request, reply, done) => {
-    if (!reply.raw.closed) working.add(reply);
+  app.addHook('preValidation', (request, reply, done) => {
+    // A WebSocket is never answered, so it would keep its place for good.
+    if (!reply.raw.closed && !request.headers.upgrade) working.add(reply);
     done();
   });
   for (const hook of ['preParsing', 'onSend'] as const) {
