@@ -18,6 +18,19 @@ import {
   waitFor,
 } from './harness';
 
+// Whatever is picked, the system's image editor gives back a picture that the server can read.
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///IMG_1.heic', width: 512 }] }),
+}));
+jest.mock('expo-image-manipulator', () => {
+  const base64 = jest.requireActual('node:fs').readFileSync('assets/favicon.png', 'base64');
+  const image = { saveAsync: async () => ({ uri: 'file:///converted', base64 }) };
+  return {
+    SaveFormat: {},
+    ImageManipulator: { manipulate: () => ({ renderAsync: async () => image }) },
+  };
+});
+
 const server = setUpServer();
 
 test('acceptance check 11: blocking a host takes their tables off Home, until they are unblocked', async () => {
@@ -115,6 +128,19 @@ test('Edit profile shows the server’s refusal at its field, and asks before lo
   await press('Back');
   await press('Keep editing');
   expect(screen.getByDisplayValue('Mostly here for dessert')).toBeOnTheScreen();
+});
+
+test('a photo is uploaded as bytes, and can be removed', async () => {
+  const member = await createMember(server);
+  await signInAs(member, { link: '/profile/edit' });
+  await press('Add a photo');
+  await see('Change photo');
+  const { photoUrl } = await ok(member.api.getMe());
+  expect((await fetch(photoUrl)).status).toBe(200);
+
+  await press('Remove photo');
+  await see('Add a photo');
+  expect((await ok(member.api.getMe())).photoUrl).toBeNull();
 });
 
 test('Profile saves a notification toggle, and exports the member’s data', async () => {

@@ -1,8 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { COLUMN_WIDTH } from '@sdt/design';
 import { observer } from 'mobx-react-lite';
 import type { ComponentType } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { useStores } from '../stores';
@@ -30,6 +30,11 @@ export const Tabs = observer(function Tabs() {
   return (
     <Tab.Navigator
       backBehavior="history"
+      tabBar={(props) => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={({ route }) => {
         const { title, icon } = looks[route.name];
         const count = route.name === 'MyTables' ? waiting : 0;

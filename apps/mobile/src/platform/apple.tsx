@@ -1,10 +1,13 @@
 import * as Apple from 'expo-apple-authentication';
+import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Platform, useColorScheme } from 'react-native';
 
 export const hasAppleSignIn = Platform.OS === 'ios';
 
-export interface AppleProof {
+export const bundleId = hasAppleSignIn ? Constants.expoConfig?.ios?.bundleIdentifier : undefined;
+
+interface AppleProof {
   idToken: string;
   rawNonce: string;
   authorizationCode: string;

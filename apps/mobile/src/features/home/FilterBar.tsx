@@ -1,7 +1,7 @@
-import { space } from '@sdt/design';
+import { COLUMN_WIDTH, space } from '@sdt/design';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
 import { useStores } from '../../stores';
 import { Chip, ChipRow, GUTTER } from '../../ui';
@@ -12,6 +12,8 @@ const switches = ['womenOnly', 'originals', 'hasSeats'] as const;
 
 export const FilterBar = observer(function FilterBar() {
   const { feed } = useStores();
+  // A wide window likely has a mouse, which cannot scroll sideways.
+  const narrow = useWindowDimensions().width <= COLUMN_WIDTH;
   const { filters } = feed;
   const [sheetOpen, setSheetOpen] = useState(false);
   const { priceBand, billSplit, language, dietary } = filters;
@@ -19,7 +21,7 @@ export const FilterBar = observer(function FilterBar() {
 
   return (
     <View style={{ paddingHorizontal: GUTTER, paddingBottom: space.sm }}>
-      <ChipRow scroll label={t('home.filters.title')}>
+      <ChipRow scroll={narrow} label={t('home.filters.title')}>
         <Chip
           role="button"
           icon="filters"
@@ -44,7 +46,7 @@ export const FilterBar = observer(function FilterBar() {
           />
         ))}
       </ChipRow>
-      {sheetOpen && <FilterSheet onClose={() => setSheetOpen(false)} />}
+      {sheetOpen && <FilterSheet narrow={narrow} onClose={() => setSheetOpen(false)} />}
     </View>
   );
 });

@@ -7,7 +7,7 @@ import { Button, ChipGroup, Row, Sheet } from '../../ui';
 
 const none = { priceBand: undefined, billSplit: undefined, language: undefined, dietary: [] };
 
-export function FilterSheet({ onClose }: { onClose: () => void }) {
+export function FilterSheet({ narrow, onClose }: { narrow: boolean; onClose: () => void }) {
   const { feed } = useStores();
   const [draft, setDraft] = useState(feed.filters);
   const change = (changes: Filters) => setDraft({ ...draft, ...changes });
@@ -54,7 +54,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
         onChange={(dietary) => change({ dietary })}
       />
       <ChipGroup<string>
-        scroll
+        scroll={narrow}
         mode="optional"
         label={t('home.filters.language')}
         options={spokenLanguages.map(({ code, name }) => ({ value: code, label: name }))}

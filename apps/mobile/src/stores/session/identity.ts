@@ -7,7 +7,6 @@ import {
   initializeAuth,
   OAuthProvider,
   onIdTokenChanged,
-  revokeAccessToken,
   sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCredential,
@@ -25,9 +24,9 @@ import type { Lifetime } from '../base/lifetime';
 import { Signal } from '../base/signal';
 import type { ConfigStore } from '../config';
 import { authCodeOf, NO_ANSWER, toAuthError } from './auth-errors';
+import { APPLE, revokeApple } from './revoke-apple';
 
 const LAST_TOKEN = 'last-id-token';
-const APPLE = 'apple.com';
 const REJECTED_REFRESH = ['auth/invalid-refresh-token', 'auth/invalid-user-token'];
 
 export interface Account {
@@ -98,15 +97,7 @@ export class Identity {
       return currentUser?.emailVerified ?? false;
     });
 
-  /** Apple requires this before an account is deleted. False if the member backs out. */
-  revokeApple = (): Attempt<boolean> =>
-    this.attempt(async (auth) => {
-      const providers = auth.currentUser?.providerData ?? [];
-      if (!providers.some(({ providerId }) => providerId === APPLE)) return true;
-      const proof = await askApple();
-      if (proof) await revokeAccessToken(auth, proof.authorizationCode);
-      return proof !== null;
-    });
+  revokeApple = (): Attempt<boolean> => this.attempt(revokeApple);
 
   signOut = (): Attempt => this.attempt((auth) => auth.signOut());
 

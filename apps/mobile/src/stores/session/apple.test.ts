@@ -1,0 +1,68 @@
+import { signInAsync } from 'expo-apple-authentication';
+import { createHash } from 'node:crypto';
+import { Lifetime } from '../base/lifetime';
+import { Identity } from './identity';
+
+jest.mock('expo-apple-authentication', () => ({
+  AppleAuthenticationScope: {},
+  signInAsync: jest.fn(),
+}));
+jest.mock('../../platform/apple', () => ({
+  ...jest.requireActual('../../platform/apple'),
+  bundleId: 'app.example',
+}));
+
+const claims = Buffer.from(JSON.stringify({ sub: 'ana', iat: 0, exp: 3600 })).toString('base64url');
+const idToken = `header.${claims}.signature`;
+
+// A stand-in of our own for Firebase: it shows what we send, not that Firebase accepts it.
+const replies = {
+  signInWithIdp: { localId: 'ana', idToken, refreshToken: 'refresh', expiresIn: '3600' },
+  lookup: { users: [{ localId: 'ana', providerUserInfo: [{ providerId: 'apple.com' }] }] },
+  revokeToken: {},
+};
+const lifetime = new Lifetime();
+let identity, sent;
+
+beforeEach(() => {
+  sent = {};
+  globalThis.fetch = async (url, { body }) => {
+    const [, name] = /accounts:(\w+)/.exec(url);
+    sent[name] = JSON.parse(body);
+    return new Response(JSON.stringify(replies[name]));
+  };
+  signInAsync.mockReset().mockResolvedValue({ identityToken: 'apple', authorizationCode: 'first' });
+  identity = new Identity({ current: { firebase: { apiKey: 'key', embedded: false } } }, lifetime);
+});
+afterEach(() => lifetime.end());
+
+test('Firebase gets the nonce, and Apple only its hash', async () => {
+  expect((await identity.signInWithApple()).isOk()).toBe(true);
+
+  const proof = new URLSearchParams(sent.signInWithIdp.postBody);
+  expect(proof.get('id_token')).toBe('apple');
+  expect(signInAsync.mock.calls[0][0].nonce).toBe(
+    createHash('sha256').update(proof.get('nonce')).digest('hex'),
+  );
+});
+
+test('revoking sends a fresh authorisation code, named as one', async () => {
+  await identity.signInWithApple();
+  signInAsync.mockResolvedValue({ identityToken: 'apple', authorizationCode: 'fresh' });
+
+  expect(await identity.revokeApple()).toMatchObject({ value: true });
+  expect(sent.revokeToken).toEqual({
+    providerId: 'apple.com',
+    tokenType: 'CODE',
+    token: 'fresh',
+    idToken,
+  });
+});
+
+test('closing Apple’s sheet revokes nothing, and calls the deletion off', async () => {
+  await identity.signInWithApple();
+  signInAsync.mockRejectedValue({ code: 'ERR_REQUEST_CANCELED' });
+
+  expect(await identity.revokeApple()).toMatchObject({ value: false });
+  expect(sent.revokeToken).toBeUndefined();
+});
