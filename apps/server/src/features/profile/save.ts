@@ -33,11 +33,8 @@ function columnsOf({
 
 export const setUpProfile = route(api.setUpProfile, async (ctx, { account, body, locale }) => {
   const email = await emailColumnsOf(ctx.db, account);
-  // Deleting an account is no way out of a suspension or a review.
-  const former = ctx.db
-    .selectFrom('members')
-    .where('emailHash', '=', email.emailHash ?? '')
-    .where('deletedAt', 'is not', null);
+  // Deleting an account, here or at Firebase, is no way out of a suspension or a review.
+  const former = ctx.db.selectFrom('members').where('emailHash', '=', email.emailHash ?? '');
   const created = await ctx.db
     .insertInto('members')
     .values({
