@@ -1,9 +1,10 @@
-import { startServer } from '@sdt/server';
+import { setStaff, startServer } from '@sdt/server';
 import { TestClock } from './clock';
 
 export interface ChildCommand {
   id: number;
   travelTo?: number;
+  makeStaff?: string;
 }
 
 // The process that `spawnServer` starts. Its clock is moved over IPC, never over HTTP.
@@ -11,9 +12,11 @@ const clock = new TestClock();
 if (process.env.TEST_CLOCK) clock.set(process.env.TEST_CLOCK);
 const server = await startServer({ env: process.env, clock });
 
-process.on('message', ({ id, travelTo }: ChildCommand) => {
+process.on('message', async ({ id, travelTo, makeStaff }: ChildCommand) => {
   if (travelTo !== undefined) clock.set(travelTo);
-  void server.drain().then(() => process.send?.({ id }));
+  if (makeStaff) await setStaff(server.context, { id: makeStaff }, true);
+  await server.drain();
+  process.send?.({ id });
 });
 process.on('disconnect', () => void server.close().then(() => process.exit()));
 process.send?.({ url: server.url });

@@ -6,6 +6,8 @@ export interface ServerHandle {
   travelTo(instant: Date | string | number): Promise<void>;
   /** Resolves once all the background work that is due has been done. */
   drain(): Promise<void>;
+  /** What `staff add --id` does. */
+  makeStaff(memberId: string): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -6,4 +6,5 @@ export * from './results';
 export * from './server';
 export * from './sockets';
 export * from './spawn';
+export * from './staff';
 export * from './tables';

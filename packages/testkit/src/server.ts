@@ -1,4 +1,4 @@
-import { startServer, type Context } from '@sdt/server';
+import { setStaff, startServer, type Context } from '@sdt/server';
 import { TestClock } from './clock';
 import { createStorage } from './database';
 import { testEnv, type ServerHandle } from './handle';
@@ -28,6 +28,9 @@ export async function bootServer({ env, at, logTo }: Options = {}): Promise<Test
     travelTo(instant) {
       clock.set(instant);
       return server.drain();
+    },
+    async makeStaff(id) {
+      await setStaff(server.context, { id }, true);
     },
     async close() {
       await server.close();

@@ -54,9 +54,9 @@ export async function spawnServer(options: Options = {}): Promise<SpawnedServer>
     });
 
   let lastId = 0;
-  async function drainAt(travelTo?: number): Promise<void> {
+  async function drainAfter(command: Omit<ChildCommand, 'id'>): Promise<void> {
     const id = ++lastId;
-    child.send({ id, travelTo } satisfies ChildCommand);
+    child.send({ id, ...command } satisfies ChildCommand);
     await hear<ChildCommand>((reply) => reply.id === id);
   }
 
@@ -66,10 +66,11 @@ export async function spawnServer(options: Options = {}): Promise<SpawnedServer>
     storage,
     pid: child.pid as number,
     now: () => clock.now(),
-    drain: () => drainAt(),
+    drain: () => drainAfter({}),
+    makeStaff: (makeStaff) => drainAfter({ makeStaff }),
     travelTo(instant) {
       clock.set(instant);
-      return drainAt(clock.now().getTime());
+      return drainAfter({ travelTo: clock.now().getTime() });
     },
     async kill() {
       child.kill('SIGKILL');

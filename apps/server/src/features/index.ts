@@ -6,6 +6,7 @@ import { afterTheMeal } from './after-the-meal';
 import { chat } from './chat';
 import { deployment } from './deployment';
 import { notifications } from './notifications';
+import { originals } from './originals';
 import { people } from './people';
 import { storePages } from './pages';
 import { photos } from './photos';
@@ -15,6 +16,7 @@ import { profile } from './profile';
 import { realtime } from './realtime';
 import { seats } from './seats';
 import { sites } from './sites';
+import { staff } from './staff';
 import { tables } from './tables';
 
 export const features: Feature[] = [
@@ -26,6 +28,8 @@ export const features: Feature[] = [
   chat,
   afterTheMeal,
   plans,
+  originals,
+  staff,
   places,
   photos,
   sites,

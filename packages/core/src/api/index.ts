@@ -2,6 +2,7 @@ import { chatEndpoints } from './chat';
 import { configEndpoints } from './config';
 import { meEndpoints } from './me';
 import { notificationEndpoints } from './notifications';
+import { hostOfferEndpoints } from './originals';
 import { peopleEndpoints } from './people';
 import { placeEndpoints } from './places';
 import { seatEndpoints } from './seats';
@@ -13,6 +14,7 @@ export * from './endpoint';
 export * from './fields';
 export * from './me';
 export * from './notifications';
+export * from './originals';
 export * from './people';
 export * from './places';
 export * from './seats';
@@ -28,5 +30,6 @@ export const api = {
   ...tableEndpoints,
   ...seatEndpoints,
   ...chatEndpoints,
+  ...hostOfferEndpoints,
   ...notificationEndpoints,
 };

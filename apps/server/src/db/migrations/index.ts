@@ -5,6 +5,7 @@ import afterTheMeal from './004-after-the-meal';
 import notifications from './005-notifications';
 import signIn from './006-sign-in';
 import places from './008-places';
+import staff from './010-staff';
 
 /** Plain SQL that imports no application code. Once released, a migration never changes. */
 export const migrations: Record<string, string> = {
@@ -15,4 +16,5 @@ export const migrations: Record<string, string> = {
   '005-notifications': notifications,
   '006-sign-in': signIn,
   '008-places': places,
+  '010-staff': staff,
 };

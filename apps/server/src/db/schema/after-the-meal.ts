@@ -1,11 +1,9 @@
 import type { ReportReason } from '@sdt/core';
+import type { ReportKind } from '@sdt/core/staff';
 import type { Generated, Selectable } from 'kysely';
 import type { Json } from './plumbing';
 
 export type MarkKind = 'noShow' | 'lateLeave';
-
-/** A member's report, a flag or note from a rating, or the dispute of a no-show. */
-export type ReportKind = 'report' | 'unsafeFlag' | 'hostAbsentFlag' | 'ratingNote' | 'dispute';
 
 export interface Evidence {
   profile?: { displayName: string; bio: string; homeBase: string };

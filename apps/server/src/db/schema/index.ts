@@ -5,12 +5,14 @@ import type { PeopleSchema } from './people';
 import type { PlacesSchema } from './places';
 import type { PlumbingSchema } from './plumbing';
 import type { SignInSchema } from './sign-in';
+import type { StaffSchema } from './staff';
 import type { TablesSchema } from './tables';
 
 export type Schema = PlumbingSchema &
   SignInSchema &
   PeopleSchema &
   TablesSchema &
+  StaffSchema &
   PlacesSchema &
   AfterTheMealSchema &
   NotificationsSchema;

@@ -27,6 +27,15 @@ export const notices = {
   newInCity: { type: 'newInCity', toggle: 'notifyNewInCity' },
   markedNoShow: { type: 'markedNoShow' },
   message: { type: 'message' },
+  originalOffered: { type: 'originalOffered' },
+  originalWithdrawn: { type: 'tableCancelled' },
+  originalPublished: { type: 'tableUpdated' },
+  originalEdited: { type: 'tableUpdated' },
+  reportHandled: { type: 'reportHandled' },
+  markCleared: { type: 'reportHandled' },
+  markStands: { type: 'reportHandled' },
+  warned: { type: 'warning' },
+  photoRemoved: { type: 'warning' },
 } as const satisfies Record<string, { type: NotificationType; toggle?: Toggle }>;
 
 export type Notice = keyof typeof notices;

@@ -1,5 +1,6 @@
 import type { ReportReason } from '@sdt/core';
-import type { Evidence, ReportKind } from '../../db/schema/after-the-meal';
+import type { ReportKind } from '@sdt/core/staff';
+import type { Evidence } from '../../db/schema/after-the-meal';
 import type { MessageRow, TableRow } from '../../db/schema/tables';
 import type { Work } from '../../work';
 

@@ -1,6 +1,7 @@
 import { general } from './general';
 import { people } from './people';
 import { places } from './places';
+import { staff } from './staff';
 import { tables } from './tables';
 
-export const en = { ...general, ...people, ...places, ...tables };
+export const en = { ...general, ...people, ...places, ...staff, ...tables };

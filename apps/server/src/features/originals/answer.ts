@@ -1,0 +1,78 @@
+import { api, type HostOffer } from '@sdt/core';
+import type { Context } from '../../context';
+import type { Viewer } from '../../http/authenticate';
+import { route } from '../../http/route';
+import { Refusal } from '../../refusal';
+import type { Work } from '../../work';
+import { canUseWomenOnly } from '../people/women-only';
+import { assertVerified } from '../profile/verification';
+import { assertUpcoming } from '../seats/guards';
+import { busyMembers } from '../seats/held-time';
+import { transferTable } from '../tables/hand-over';
+import { findVenue, timingOf } from '../tables/where-and-when';
+import { changeOriginal } from './change';
+import { loadOriginal } from './load';
+import { findOffer, lockHost, saveOffer, type Plan } from './offers';
+
+/** An offer that is not the viewer's, or no longer stands, is `not_found`. */
+async function loadHostOffer(ctx: Context, viewer: Viewer, id: string): Promise<HostOffer> {
+  const { offer, host, status, ...plan } = await loadOriginal(ctx, id);
+  if (plan.womenOnly && !canUseWomenOnly(viewer, ctx.clock.now())) throw new Refusal('not_found');
+  if (host?.id === viewer.id) return { ...plan, status: 'hosting' };
+  const stands = status === 'draft' || status === 'open' || status === 'full';
+  if (!stands || offer?.member.id !== viewer.id || offer.status === 'declined') {
+    throw new Refusal('not_found');
+  }
+  return { ...plan, status: offer.status };
+}
+
+async function assertAsked(work: Work, { id }: Plan, memberId: string): Promise<void> {
+  const offer = await findOffer(work, id);
+  if (offer?.memberId !== memberId || offer.status === 'declined') throw new Refusal('not_found');
+}
+
+export const getHostOffer = route(api.getHostOffer, (ctx, { viewer, params }) =>
+  loadHostOffer(ctx, viewer, params.id),
+);
+
+export const acceptHostOffer = route(api.acceptHostOffer, async (ctx, call) => {
+  const { viewer, params } = call;
+  async function accept(work: Work, plan: Plan, slot: Parameters<typeof busyMembers>[2]) {
+    await lockHost(work, plan, viewer.id);
+    if ((await busyMembers(work.db, [viewer.id], slot)).size > 0) throw new Refusal('overlap');
+    await saveOffer(work, plan, viewer.id, 'accepted');
+  }
+  assertVerified(ctx, call.account);
+  await changeOriginal(ctx, params.id, {
+    memberId: viewer.id,
+    async draft(work, draft) {
+      await assertAsked(work, draft, viewer.id);
+      const { timeZone } = await findVenue(work.db, draft.venueId);
+      const timing = timingOf(draft.startLocal, draft.durationMin, timeZone, work.now);
+      await accept(work, draft, { id: draft.id, ...timing });
+    },
+    async published(locked) {
+      const { work, table } = locked;
+      if (table.hostId === viewer.id) return;
+      await assertAsked(work, table, viewer.id);
+      assertUpcoming(locked);
+      await accept(work, table, table);
+      await transferTable(locked, viewer.id);
+    },
+  });
+  return loadHostOffer(ctx, viewer, params.id);
+});
+
+export const declineHostOffer = route(api.declineHostOffer, (ctx, { viewer, params }) => {
+  async function decline(work: Work, plan: Plan): Promise<void> {
+    if ((await findOffer(work, plan.id))?.memberId !== viewer.id) throw new Refusal('not_found');
+    await saveOffer(work, plan, viewer.id, 'declined');
+  }
+  return changeOriginal(ctx, params.id, {
+    draft: decline,
+    published({ work, table }) {
+      if (table.hostId !== viewer.id) return decline(work, table);
+      throw new Refusal('forbidden', { problem: 'originalByCurator' });
+    },
+  });
+});

@@ -1,0 +1,27 @@
+import type { Feature } from '../../feature';
+import { acceptHostOffer, declineHostOffer, getHostOffer } from './answer';
+import { discardOriginal, draftOriginal, editOriginal } from './draft';
+import { nameHost, withdrawOffer } from './host';
+import { getOriginal, listOriginals } from './load';
+import { cancelOriginal, publishOriginal } from './publish';
+import { addTheme, listThemes, setCover } from './themes';
+
+export const originals: Feature = {
+  routes: [
+    listThemes,
+    addTheme,
+    setCover,
+    listOriginals,
+    getOriginal,
+    draftOriginal,
+    editOriginal,
+    discardOriginal,
+    nameHost,
+    withdrawOffer,
+    publishOriginal,
+    cancelOriginal,
+    getHostOffer,
+    acceptHostOffer,
+    declineHostOffer,
+  ],
+};

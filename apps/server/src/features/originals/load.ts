@@ -1,0 +1,108 @@
+import { tableStatus, uuid, wallTime } from '@sdt/core';
+import { staffApi, type Original } from '@sdt/core/staff';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import type { Context } from '../../context';
+import type { Db } from '../../db/schema';
+import type { TableRow } from '../../db/schema/tables';
+import { readCursor, toPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { Refusal } from '../../refusal';
+import { photoUrl } from '../photos/photos';
+import { presentVenue } from '../places/present';
+import { named } from '../staff/audit';
+
+const planColumns = [
+  'id',
+  'title',
+  'description',
+  'themeId',
+  'venueId',
+  'startLocal',
+  'durationMin',
+  'seats',
+  'womenOnly',
+  'approvalMode',
+  'repeatWeekly',
+] as const;
+const tableColumns = ['hostId', 'seatsTaken', 'startAt', 'endAt', 'cancelledAt'] as const;
+
+type Row = Pick<TableRow, (typeof planColumns)[number]> & {
+  [Column in (typeof tableColumns)[number]]: TableRow[Column] | null;
+};
+
+const refs = (columns: readonly string[]) => sql.join(columns.map((column) => sql.ref(column)));
+
+/** Drafts and published Originals as one list. A draft has null for all that only a table has. */
+const everyOriginal = sql<Row>`(
+  select ${refs(planColumns)}, ${refs(tableColumns)} from tables where is_original
+  union all
+  select ${refs(planColumns)}, null, null, null, null, null from original_drafts)`;
+
+const originalsQuery = (db: Db) =>
+  db
+    .selectFrom(everyOriginal.as('o'))
+    .innerJoin('venues as venue', 'venue.id', 'o.venueId')
+    .leftJoin('themes as theme', 'theme.id', 'o.themeId')
+    .leftJoin('members as host', 'host.id', 'o.hostId')
+    .leftJoin('hostOffers as offer', 'offer.originalId', 'o.id')
+    .leftJoin('members as asked', 'asked.id', 'offer.memberId')
+    .selectAll('o')
+    .select((eb) => eb.fn.toJson('venue').as('venue'))
+    .select(['theme.name as theme', 'theme.coverId', 'host.displayName as hostName'])
+    .select(['asked.id as askedId', 'asked.displayName as askedName', 'offer.status as answer']);
+
+type LoadedRow = Awaited<ReturnType<ReturnType<typeof originalsQuery>['execute']>>[number];
+
+function presentOriginal(ctx: Context, row: LoadedRow): Original {
+  const now = ctx.clock.now();
+  const { startAt, endAt, hostId, askedId, answer, venue } = row;
+  const seatsTaken = row.seatsTaken ?? 1;
+  return {
+    ...row,
+    seatsTaken,
+    status: startAt && endAt ? tableStatus({ ...row, startAt, endAt, seatsTaken }, now) : 'draft',
+    coverUrl: photoUrl(ctx, row.coverId),
+    venue: presentVenue(venue, now),
+    cityName: venue.cityId === null ? null : (ctx.gazetteer.byId(venue.cityId)?.name ?? null),
+    host: hostId === null ? null : named(hostId, row.hostName),
+    offer: askedId && answer ? { member: named(askedId, row.askedName), status: answer } : null,
+  };
+}
+
+export async function loadOriginal(ctx: Context, id: string): Promise<Original> {
+  const row = await originalsQuery(ctx.db).where('o.id', '=', id).executeTakeFirst();
+  if (!row) throw new Refusal('not_found');
+  return presentOriginal(ctx, row);
+}
+
+export const getOriginal = route(staffApi.getOriginal, (ctx, { params }) =>
+  loadOriginal(ctx, params.id),
+);
+
+export const listOriginals = route(staffApi.listOriginals, async (ctx, { query }) => {
+  const upcoming = sql<boolean>`(o.start_at > ${ctx.clock.now()} and o.cancelled_at is null)`;
+  const isListed = {
+    upcoming,
+    drafts: sql<boolean>`o.start_at is null`,
+    past: sql<boolean>`not ${upcoming}`,
+  }[query.list];
+  const [order, beyond] =
+    query.list === 'past' ? (['desc', '<'] as const) : (['asc', '>'] as const);
+  const cursor = readCursor(query.cursor, z.tuple([wallTime, uuid]));
+
+  let rows = originalsQuery(ctx.db)
+    .where(isListed)
+    .orderBy('o.startLocal', order)
+    .orderBy('o.id', order)
+    .limit(query.limit + 1);
+  if (cursor) {
+    rows = rows.where((eb) => eb(eb.refTuple('o.startLocal', 'o.id'), beyond, eb.tuple(...cursor)));
+  }
+  return toPage(
+    await rows.execute(),
+    query.limit,
+    (row) => [row.startLocal, row.id],
+    (row) => presentOriginal(ctx, row),
+  );
+});

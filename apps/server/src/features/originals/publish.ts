@@ -1,0 +1,46 @@
+import { staffApi } from '@sdt/core/staff';
+import { route } from '../../http/route';
+import { Refusal } from '../../refusal';
+import { notify } from '../notifications/notify';
+import { audit } from '../staff/audit';
+import { cancel } from '../tables/cancel';
+import { openTable } from '../tables/open-table';
+import { curate } from './change';
+import { findOffer, lockHost } from './offers';
+
+/** An overlap is the host's, and its usual words speak to whoever is asking. */
+function blameHost(error: unknown): never {
+  const overlaps = error instanceof Refusal && error.code === 'overlap';
+  throw overlaps ? new Refusal('overlap', { problem: 'hostBusy', field: 'startLocal' }) : error;
+}
+
+export const publishOriginal = route(staffApi.publishOriginal, (ctx, { viewer, params: { id } }) =>
+  curate(ctx, id, {
+    async draft(work, draft) {
+      const offer = await findOffer(work, id);
+      if (offer && offer.status !== 'accepted') {
+        throw new Refusal('conflict', { problem: 'hostNotAccepted' });
+      }
+      const host = await lockHost(work, draft, offer?.memberId ?? viewer.id);
+      const table = await openTable(work, host, { ...draft, isOriginal: true }).catch(blameHost);
+      await work.db.deleteFrom('originalDrafts').where('id', '=', id).execute();
+      if (host.id !== viewer.id) await notify(work, 'originalPublished', { to: [host.id], table });
+      await audit(work, 'publishOriginal', { staffId: viewer.id, subject: table.title });
+    },
+    // Publishing twice is harmless.
+    async published() {},
+  }),
+);
+
+export const cancelOriginal = route(staffApi.cancelOriginal, (ctx, { viewer, params, body }) =>
+  curate(ctx, params.id, {
+    draft() {
+      throw new Refusal('conflict');
+    },
+    async published(locked) {
+      const { work, table } = locked;
+      await cancel(locked, { ...body, tellHost: table.hostId !== viewer.id });
+      await audit(work, 'cancelOriginal', { staffId: viewer.id, subject: table.title });
+    },
+  }),
+);

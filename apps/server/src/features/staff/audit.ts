@@ -1,0 +1,70 @@
+import { staffApi, type AuditAction, type AuditEntry } from '@sdt/core/staff';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import type { Db } from '../../db/schema';
+import { readCursor, toPage } from '../../http/paging';
+import { route } from '../../http/route';
+import type { Work } from '../../work';
+import { nameOf } from '../people/present';
+import { accountsOf } from './reach';
+
+interface Deed {
+  /** Null for the command line. */
+  staffId: string | null;
+  memberId?: string;
+  subject?: string;
+  note?: string;
+}
+
+/** Call it in the transaction of the action, so that neither is saved without the other. */
+export async function audit(
+  { db, now }: Pick<Work, 'db' | 'now'>,
+  action: AuditAction,
+  { subject = '', note = '', ...who }: Deed,
+): Promise<void> {
+  await db
+    .insertInto('auditLog')
+    .values({ action, subject, note, createdAt: now, ...who })
+    .execute();
+}
+
+/** Newest first. A note about the reader is withheld, since it may say who reported them. */
+export const auditQuery = (db: Db, readerId: string) =>
+  db
+    .selectFrom('auditLog as a')
+    .leftJoin('members as staff', 'staff.id', 'a.staffId')
+    .leftJoin('members as member', 'member.id', 'a.memberId')
+    .select(['a.id', 'a.action', 'a.staffId', 'a.memberId', 'a.subject', 'a.createdAt'])
+    .select(['staff.displayName as staffName', 'member.displayName as memberName'])
+    .select(
+      sql<string>`case when a.member_id = ${accountsOf(readerId)} then '' else a.note end`.as(
+        'note',
+      ),
+    )
+    .orderBy('a.id', 'desc');
+
+type AuditRow = Awaited<ReturnType<ReturnType<typeof auditQuery>['execute']>>[number];
+
+export const named = (id: string, displayName: string | null) => ({
+  id,
+  displayName: nameOf({ displayName: displayName ?? '' }),
+});
+
+export const presentAuditEntry = (row: AuditRow): AuditEntry => ({
+  id: row.id,
+  action: row.action,
+  staff: row.staffId === null ? null : named(row.staffId, row.staffName),
+  member: row.memberId === null ? null : named(row.memberId, row.memberName),
+  subject: row.subject,
+  note: row.note,
+  createdAt: row.createdAt.toISOString(),
+});
+
+export const listAuditLog = route(staffApi.listAuditLog, async (ctx, { viewer, query }) => {
+  const olderThan = readCursor(query.cursor, z.int().nonnegative()) ?? Number.MAX_SAFE_INTEGER;
+  const rows = await auditQuery(ctx.db, viewer.id)
+    .where('a.id', '<', olderThan)
+    .limit(query.limit + 1)
+    .execute();
+  return toPage(rows, query.limit, (row) => row.id, presentAuditEntry);
+});

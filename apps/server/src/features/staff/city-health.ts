@@ -1,0 +1,76 @@
+import { addDays, after, before, dateOf, DAY, wallTimeAt } from '@sdt/core';
+import { CITY_OUTLOOK_DAYS, staffApi, type CityOutlook, type CityWeek } from '@sdt/core/staff';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { instantOf, utcOffsetMin } from '../../geo/zones';
+import { readCursor, toPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { Refusal } from '../../refusal';
+import { presentCity } from '../places/present';
+
+/** Hops through the index from city to city, and reads only the weeks around now in each. */
+export const listCityOutlooks = route(staffApi.listCityOutlooks, async (ctx, { query }) => {
+  const now = ctx.clock.now();
+  const span = CITY_OUTLOOK_DAYS * DAY;
+  const offset = readCursor(query.cursor, z.int32().nonnegative()) ?? 0;
+  const { rows } = await sql<Omit<CityOutlook, 'city'> & { cityId: string }>`
+    with recursive cities (id) as (
+      select min(city_id) from tables
+      union all
+      select (select min(city_id) from tables where city_id > cities.id)
+      from cities where id is not null)
+    select id as city_id, recent_tables, upcoming_tables, upcoming_originals
+    from cities cross join lateral (
+      select count(*) filter (where start_at <= ${now})::int as recent_tables,
+        count(*) filter (where start_at > ${now})::int as upcoming_tables,
+        count(*) filter (where start_at > ${now} and is_original)::int as upcoming_originals
+      from tables
+      where city_id = cities.id and cancelled_at is null
+        and start_at between ${before(now, span)} and ${after(now, span)}) counts
+    where recent_tables + upcoming_tables > 0
+    order by recent_tables + upcoming_tables desc, id
+    limit ${query.limit + 1} offset ${offset}`.execute(ctx.db);
+
+  const { items, nextCursor } = toPage(
+    rows,
+    query.limit,
+    () => offset + query.limit,
+    ({ cityId, ...counts }) => {
+      const entry = ctx.gazetteer.byId(cityId);
+      return entry ? [{ city: presentCity(entry, now), ...counts }] : [];
+    },
+  );
+  return { items: items.flat(), nextCursor };
+});
+
+const mondayOf = (date: string) => addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+
+export const getCityHealth = route(staffApi.getCityHealth, async (ctx, { params, query }) => {
+  const now = ctx.clock.now();
+  const city = ctx.gazetteer.byId(params.id);
+  if (!city) throw new Refusal('not_found');
+  const today = dateOf(wallTimeAt(now.getTime(), utcOffsetMin(city.timeZone, now)));
+  const mondays = Array.from({ length: query.weeks }, (_, index) =>
+    addDays(mondayOf(today), (index + 2 - query.weeks) * 7),
+  );
+  const startOf = (date: string) => instantOf(`${date}T00:00`, city.timeZone).at.toISOString();
+
+  const { rows: weeks } = await sql<CityWeek>`
+    select week, counts.*
+    from unnest(${mondays}::text[], ${mondays.map(startOf)}::text[],
+                ${mondays.map((monday) => startOf(addDays(monday, 7)))}::text[])
+      as weeks (week, since, until)
+    cross join lateral (
+      select count(*)::int as posted,
+        count(*) filter (where cancelled_at is null and end_at <= ${now} and seats_taken > 1)::int as happened,
+        coalesce(sum(seats - 1) filter (where cancelled_at is null), 0)::int as seats_offered,
+        coalesce(sum(seats_taken - 1) filter (where cancelled_at is null), 0)::int as seats_filled,
+        coalesce(sum((select count(*) from marks
+                      where table_id = t.id and kind = 'noShow' and cleared_at is null))
+          filter (where start_at <= ${now}), 0)::int as no_shows
+      from tables t
+      where city_id = ${city.id}
+        and start_at >= since::timestamptz and start_at < until::timestamptz) counts
+    order by week`.execute(ctx.db);
+  return { city: presentCity(city, now), weeks };
+});

@@ -1,0 +1,117 @@
+import { memberChannel } from '@sdt/core';
+import { staffApi, type AuditAction, type Decision } from '@sdt/core/staff';
+import type { Context } from '../../context';
+import { anyOf } from '../../db/sql';
+import type { Viewer } from '../../http/authenticate';
+import { route } from '../../http/route';
+import { Refusal } from '../../refusal';
+import { transact, type Work } from '../../work';
+import { notify } from '../notifications/notify';
+import { withdrawFrom } from '../profile/withdraw';
+import { changeTablesOf } from '../seats/change';
+import { lockMembers } from '../seats/locking';
+import { audit } from './audit';
+import { accountsOf, findAccounts, isForCurator } from './reach';
+
+interface Call {
+  viewer: Viewer;
+  params: { id: string };
+  body: Pick<Decision, 'note'>;
+}
+
+export const dismiss = route(staffApi.dismiss, (ctx, call) =>
+  onEveryAccount(ctx, 'dismiss', call, async (work, id) => {
+    await lockMembers(work.db, [id]);
+    await closeReports(work, call.viewer, id, call.body);
+  }),
+);
+
+export const warn = route(staffApi.warn, (ctx, call) =>
+  onEveryAccount(ctx, 'warn', call, async (work, id) => {
+    await lockMembers(work.db, [id]);
+    await notify(work, 'warned', { to: [id], facts: { note: call.body.note } });
+    await closeReports(work, call.viewer, id, call.body);
+  }),
+);
+
+export const suspend = route(staffApi.suspend, (ctx, call) =>
+  onEveryAccount(ctx, 'suspend', call, (work, id) =>
+    changeTablesOf(work, [id], async (tables) => {
+      for (const locked of tables) await withdrawFrom(locked, id);
+      await work.db
+        .updateTable('members')
+        .set({ suspendedAt: work.now })
+        .where('id', '=', id)
+        .where('suspendedAt', 'is', null)
+        .execute();
+      await work.db.deleteFrom('devices').where('memberId', '=', id).execute();
+      await closeReports(work, call.viewer, id, call.body);
+    }),
+  ),
+);
+
+export const reinstate = route(staffApi.reinstate, async (ctx, call) => {
+  const { accounts } = await findAccounts(ctx.db, call.viewer, call.params.id);
+  if (!accounts.some((account) => account.suspendedAt)) {
+    throw new Refusal('conflict', { problem: 'notSuspended' });
+  }
+  await onEveryAccount(ctx, 'reinstate', call, async (work, id) => {
+    await work.db.updateTable('members').set({ suspendedAt: null }).where('id', '=', id).execute();
+  });
+});
+
+/**
+ * A decision reaches every account with the member's address, each in a transaction of its own to
+ * keep the order of locks. They are listed again after each, to catch a sign-up made meanwhile.
+ */
+async function onEveryAccount(
+  ctx: Context,
+  action: AuditAction,
+  { viewer, params, body }: Call,
+  apply: (work: Work, accountId: string) => Promise<void>,
+): Promise<void> {
+  const done = new Set<string>();
+  for (;;) {
+    const { accounts } = await findAccounts(ctx.db, viewer, params.id);
+    const next = accounts.find(({ id }) => !done.has(id));
+    if (!next) return;
+    await transact(ctx, async (work) => {
+      await apply(work, next.id);
+      work.emit({ channels: [memberChannel(next.id)], name: 'account.changed', data: {} });
+      if (done.size > 0) return;
+      await audit(work, action, { staffId: viewer.id, memberId: params.id, note: body.note });
+    });
+    done.add(next.id);
+  }
+}
+
+/** Reporters hear that it was handled, never how. A review ends with its last report. */
+async function closeReports(work: Work, curator: Viewer, id: string, { reportIds }: Decision) {
+  const { db, now } = work;
+  const closed = await db
+    .updateTable('reports as r')
+    .set({ resolvedAt: now })
+    .where('id', '=', anyOf(reportIds))
+    .where('targetId', '=', id)
+    .where('resolvedAt', 'is', null)
+    .where(isForCurator(curator, now))
+    .returning(['kind', 'reporterId'])
+    .execute();
+  const reports = closed.filter(({ kind }) => kind !== 'dispute' && kind !== 'ratingNote');
+  await notify(work, 'reportHandled', { to: reports.map((report) => report.reporterId) });
+  if (closed.some(({ kind }) => kind === 'dispute')) await notify(work, 'markStands', { to: [id] });
+
+  const doubts = db
+    .selectFrom('reports')
+    .select('id')
+    .where('targetId', '=', accountsOf(id))
+    .where('putsInReview', '=', true)
+    .where('resolvedAt', 'is', null)
+    .where((eb) => eb.not(eb('id', '=', anyOf(reportIds))));
+  await db
+    .updateTable('members')
+    .set({ inReview: false })
+    .where('id', '=', id)
+    .where((eb) => eb.not(eb.exists(doubts)))
+    .execute();
+}

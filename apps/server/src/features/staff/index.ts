@@ -1,0 +1,27 @@
+import type { Feature } from '../../feature';
+import { listAuditLog } from './audit';
+import { getCityHealth, listCityOutlooks } from './city-health';
+import { clearMark } from './clear-mark';
+import { dismiss, reinstate, suspend, warn } from './decide';
+import { getEvidencePhoto, getMemberFile } from './member-file';
+import { listQueue } from './queue';
+import { cancelMembersTable, removeMemberPhoto, removeMessage } from './take-down';
+
+export const staff: Feature = {
+  routes: [
+    listQueue,
+    getMemberFile,
+    getEvidencePhoto,
+    dismiss,
+    warn,
+    suspend,
+    reinstate,
+    clearMark,
+    removeMessage,
+    removeMemberPhoto,
+    cancelMembersTable,
+    listAuditLog,
+    listCityOutlooks,
+    getCityHealth,
+  ],
+};

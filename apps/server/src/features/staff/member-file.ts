@@ -1,0 +1,86 @@
+import { limits } from '@sdt/core';
+import { REPORTS_SHOWN, staffApi, type StaffReport } from '@sdt/core/staff';
+import { sql } from 'kysely';
+import type { Db } from '../../db/schema';
+import type { Viewer } from '../../http/authenticate';
+import { route } from '../../http/route';
+import { Refusal } from '../../refusal';
+import { presentPerson } from '../people/present';
+import { readEvidencePhoto } from '../photos/photos';
+import { auditQuery, named, presentAuditEntry } from './audit';
+import { listMarks } from './clear-mark';
+import { accountsOf, findAccounts, findReport, isForCurator } from './reach';
+
+export const getMemberFile = route(staffApi.getMemberFile, async (ctx, { viewer, params }) => {
+  const { db } = ctx;
+  const now = ctx.clock.now();
+  const { member, accounts } = await findAccounts(db, viewer, params.id);
+  const actions = await auditQuery(db, viewer.id)
+    .where('a.memberId', '=', accountsOf(member.id))
+    .limit(limits.page.max)
+    .execute();
+  return {
+    member: { ...presentPerson(ctx, member), lateLeaveCount: member.lateLeaveCount },
+    joinedAt: member.createdAt.toISOString(),
+    inReview: member.inReview,
+    suspendedAt: member.suspendedAt?.toISOString() ?? null,
+    deletedAt: member.deletedAt?.toISOString() ?? null,
+    otherAccounts: accounts
+      .filter((account) => account !== member)
+      .map((account) => named(account.id, account.displayName)),
+    reports: await listReports(db, viewer, now, member.id),
+    marks: await listMarks(db, member.id),
+    hosting: await db
+      .selectFrom('seats')
+      .innerJoin('tables', 'tables.id', 'seats.tableId')
+      .select(['tables.id', 'title', 'startLocal'])
+      .where((eb) => eb.and({ memberId: member.id, hostId: member.id, womenOnly: false }))
+      .where('startAt', '>', now)
+      .where('cancelledAt', 'is', null)
+      .orderBy('startAt')
+      .limit(limits.page.max)
+      .execute(),
+    actions: actions.map(presentAuditEntry),
+  };
+});
+
+/** Open reports first. The only chat that staff ever get is the copy that a report holds. */
+async function listReports(db: Db, curator: Viewer, now: Date, memberId: string) {
+  const rows = await db
+    .selectFrom('reports as r')
+    .innerJoin('members as reporter', 'reporter.id', 'r.reporterId')
+    .leftJoin('tables as t', 't.id', 'r.tableId')
+    .leftJoin('messages', 'messages.id', 'r.messageId')
+    .selectAll('r')
+    .select(['reporter.displayName', 'messages.id as liveMessageId', 't.startAt', 't.cancelledAt'])
+    .where('r.targetId', '=', accountsOf(memberId))
+    .where(isForCurator(curator, now))
+    .orderBy(sql`r.resolved_at is not null`)
+    .orderBy('r.createdAt', 'desc')
+    .limit(REPORTS_SHOWN)
+    .execute();
+  return rows.map(({ evidence: { profile, table, message }, ...row }): StaffReport => {
+    const canCancel = !row.cancelledAt && row.startAt !== null && row.startAt > now;
+    return {
+      id: row.id,
+      kind: row.kind,
+      reason: row.reason,
+      note: row.note,
+      reporter: named(row.reporterId, row.displayName),
+      otherAccount: row.targetId !== memberId,
+      profile: profile ?? null,
+      hasPhoto: row.photoId !== null,
+      table: table && row.tableId ? { ...table, id: row.tableId, canCancel } : null,
+      message: message ? { ...message, removed: row.liveMessageId === null } : null,
+      createdAt: row.createdAt.toISOString(),
+      resolvedAt: row.resolvedAt?.toISOString() ?? null,
+    };
+  });
+}
+
+export const getEvidencePhoto = route(staffApi.getEvidencePhoto, async (ctx, call) => {
+  const { photoId } = await findReport(ctx.db, call.viewer, ctx.clock.now(), call.params.id);
+  const file = photoId && (await readEvidencePhoto(ctx, photoId));
+  if (!file) throw new Refusal('not_found');
+  return { dataUrl: `data:image/jpeg;base64,${Buffer.from(file).toString('base64')}` };
+});

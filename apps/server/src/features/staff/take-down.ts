@@ -1,0 +1,65 @@
+import { memberChannel } from '@sdt/core';
+import { staffApi } from '@sdt/core/staff';
+import type { Viewer } from '../../http/authenticate';
+import { route } from '../../http/route';
+import { Refusal } from '../../refusal';
+import { transact } from '../../work';
+import { removeMessages } from '../chat/post-message';
+import { notify } from '../notifications/notify';
+import { retirePhoto } from '../photos/photos';
+import { changeTable } from '../seats/change';
+import type { LockedTable } from '../seats/locked-table';
+import { lockMembers } from '../seats/locking';
+import { cancel } from '../tables/cancel';
+import { audit } from './audit';
+import { findAccounts, findReport, isForCurator } from './reach';
+
+export const removeMessage = route(staffApi.removeMessage, (ctx, { viewer, params, body }) =>
+  transact(ctx, async (work) => {
+    const { tableId, messageId, targetId } = await findReport(work.db, viewer, work.now, params.id);
+    if (!tableId || !messageId) throw new Refusal('not_found');
+    await changeTable(work, tableId, (locked) => removeMessages(locked, targetId, messageId));
+    await audit(work, 'removeMessage', { staffId: viewer.id, memberId: targetId, ...body });
+  }),
+);
+
+export const removeMemberPhoto = route(staffApi.removeMemberPhoto, (ctx, call) =>
+  transact(ctx, async (work) => {
+    await lockMembers(work.db, [call.params.id]);
+    const { id, photoId } = (await findAccounts(work.db, call.viewer, call.params.id)).member;
+    if (!photoId) return;
+    await work.db.updateTable('members').set({ photoId: null }).where('id', '=', id).execute();
+    await retirePhoto(work, photoId);
+    await notify(work, 'photoRemoved', { to: [id] });
+    work.emit({ channels: [memberChannel(id)], name: 'account.changed', data: {} });
+    await audit(work, 'removePhoto', { staffId: call.viewer.id, memberId: id, ...call.body });
+  }),
+);
+
+export const cancelMembersTable = route(staffApi.cancelMembersTable, (ctx, call) =>
+  transact(ctx, (work) =>
+    changeTable(work, call.params.id, async (locked) => {
+      const { hostId, title, womenOnly } = locked.table;
+      if (womenOnly) await assertReported(locked, call.viewer);
+      await cancel(locked, { tellHost: true });
+      await audit(work, 'cancelTable', {
+        staffId: call.viewer.id,
+        // The log must not tie a women-only table to a host whom nobody reported.
+        memberId: womenOnly ? undefined : hostId,
+        subject: title,
+        ...call.body,
+      });
+    }),
+  ),
+);
+
+async function assertReported({ work, table }: LockedTable, curator: Viewer): Promise<void> {
+  const report = await work.db
+    .selectFrom('reports as r')
+    .select('id')
+    .where('tableId', '=', table.id)
+    .where(isForCurator(curator, work.now))
+    .limit(1)
+    .executeTakeFirst();
+  if (!report) throw new Refusal('not_found');
+}

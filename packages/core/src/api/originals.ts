@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { endpoint } from './endpoint';
+import { idParams } from './fields';
+import { venue } from './places';
+import { tableCard } from './table-shapes';
+
+/** What a curator has planned, before or after it became a table. */
+export const originalPlan = tableCard
+  .pick({
+    id: true,
+    title: true,
+    theme: true,
+    themeId: true,
+    coverUrl: true,
+    womenOnly: true,
+    startLocal: true,
+    durationMin: true,
+    seats: true,
+    cityName: true,
+  })
+  .extend({ description: z.string(), venue, repeatWeekly: z.boolean() });
+export type OriginalPlan = z.output<typeof originalPlan>;
+
+const hostOffer = originalPlan.extend({
+  /** `accepted` waits for the curator to publish. Once `hosting`, `id` is the table's. */
+  status: z.enum(['offered', 'accepted', 'hosting']),
+});
+export type HostOffer = z.output<typeof hostOffer>;
+
+export const hostOfferEndpoints = {
+  getHostOffer: endpoint({
+    method: 'GET',
+    path: '/v1/me/host-offers/:id',
+    access: 'member',
+    summary: 'An Original that a curator asked you to host',
+    params: idParams,
+    reply: hostOffer,
+  }),
+  acceptHostOffer: endpoint({
+    method: 'PUT',
+    path: '/v1/me/host-offers/:id',
+    access: 'member',
+    summary: 'Agree to host an Original',
+    params: idParams,
+    reply: hostOffer,
+  }),
+  declineHostOffer: endpoint({
+    method: 'DELETE',
+    path: '/v1/me/host-offers/:id',
+    access: 'member',
+    summary: 'Decline to host an Original, or back out before it is published',
+    params: idParams,
+  }),
+};

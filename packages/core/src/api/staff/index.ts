@@ -1,0 +1,14 @@
+import { cityEndpoints } from './cities';
+import { moderationEndpoints } from './moderation';
+import { originalEndpoints } from './originals';
+
+export * from './cities';
+export * from './moderation';
+export * from './originals';
+
+/** Every route of the console. It has an entry point of its own, which the app never bundles. */
+export const staffApi = {
+  ...moderationEndpoints,
+  ...originalEndpoints,
+  ...cityEndpoints,
+};

@@ -1,0 +1,226 @@
+import * as z from 'zod';
+import { limits } from '../../rules';
+import { endpoint } from '../endpoint';
+import { idParams, instant, memberId, pageOf, pageQuery, text, uuid } from '../fields';
+import { person, reportReasons } from '../people';
+
+/** A member's report, a flag or note from a rating, or the dispute of a no-show. */
+const reportKinds = ['report', 'unsafeFlag', 'hostAbsentFlag', 'ratingNote', 'dispute'] as const;
+export type ReportKind = (typeof reportKinds)[number];
+
+/** In the order of the queue. */
+export const priorities = ['review', 'safety', 'routine', 'note'] as const;
+export type Priority = (typeof priorities)[number];
+
+/** A member's page shows the newest reports, and a decision closes at most this many. */
+export const REPORTS_SHOWN = 200;
+
+export const memberName = person.pick({ id: true, displayName: true });
+
+const queueItem = z.object({
+  targetUserId: z.string(),
+  displayName: z.string(),
+  priority: z.enum(priorities),
+  reports: z.number(),
+  reporters: z.number(),
+  kinds: z.array(z.enum(reportKinds)),
+  reasons: z.array(z.enum(reportReasons)),
+  latestNote: z.string(),
+  waitingSince: instant,
+});
+export type QueueItem = z.output<typeof queueItem>;
+
+/** `profile`, `table` and `message` are copies, made when it was filed. */
+const report = z.object({
+  id: z.string(),
+  kind: z.enum(reportKinds),
+  reason: z.enum(reportReasons),
+  note: z.string(),
+  reporter: memberName,
+  /** It is about an earlier or later account with the same e-mail address. */
+  otherAccount: z.boolean(),
+  profile: person.pick({ displayName: true, bio: true, homeBase: true }).nullable(),
+  hasPhoto: z.boolean(),
+  table: z
+    .object({
+      id: z.string(),
+      title: z.string(),
+      description: z.string(),
+      startLocal: z.string(),
+      womenOnly: z.boolean(),
+      canCancel: z.boolean(),
+    })
+    .nullable(),
+  message: z.object({ body: z.string(), sentAt: instant, removed: z.boolean() }).nullable(),
+  createdAt: instant,
+  resolvedAt: instant.nullable(),
+});
+export type StaffReport = z.output<typeof report>;
+
+/** It names no table, which could tell that its member goes to women-only ones. */
+const mark = z.object({
+  id: z.string(),
+  kind: z.enum(['noShow', 'lateLeave']),
+  disputed: z.boolean(),
+  createdAt: instant,
+  clearedAt: instant.nullable(),
+});
+export type Mark = z.output<typeof mark>;
+
+const auditActions = [
+  'dismiss',
+  'warn',
+  'suspend',
+  'reinstate',
+  'clearMark',
+  'removeMessage',
+  'removePhoto',
+  'cancelTable',
+  'addTheme',
+  'setCover',
+  'draftOriginal',
+  'editOriginal',
+  'discardOriginal',
+  'nameHost',
+  'withdrawOffer',
+  'publishOriginal',
+  'cancelOriginal',
+  'addStaff',
+  'removeStaff',
+] as const;
+export type AuditAction = (typeof auditActions)[number];
+
+const auditEntry = z.object({
+  id: z.number(),
+  action: z.enum(auditActions),
+  /** Null for the command line. */
+  staff: memberName.nullable(),
+  member: memberName.nullable(),
+  /** The title of the table or theme that it was about. */
+  subject: z.string(),
+  note: z.string(),
+  createdAt: instant,
+});
+export type AuditEntry = z.output<typeof auditEntry>;
+
+const memberFile = z.object({
+  member: person.extend({ lateLeaveCount: z.number() }),
+  joinedAt: instant,
+  inReview: z.boolean(),
+  suspendedAt: instant.nullable(),
+  deletedAt: instant.nullable(),
+  /** Those with the same e-mail address. Reports and actions span them all. */
+  otherAccounts: z.array(memberName),
+  reports: z.array(report),
+  marks: z.array(mark),
+  /** Upcoming, and open to all. A women-only table appears only in a report that names it. */
+  hosting: z.array(z.object({ id: z.string(), title: z.string(), startLocal: z.string() })),
+  actions: z.array(auditEntry),
+});
+export type MemberFile = z.output<typeof memberFile>;
+
+const memberParams = z.object({ id: memberId });
+/** The note is for the audit log. */
+const noted = z.object({ note: text(limits.note).default('') });
+/** Only the reports that the curator saw are closed, never one that arrived meanwhile. */
+const decision = noted.extend({ reportIds: z.array(uuid).max(REPORTS_SHOWN).default([]) });
+export type Decision = z.output<typeof decision>;
+
+export const moderationEndpoints = {
+  listQueue: endpoint({
+    method: 'GET',
+    path: '/v1/staff/reports',
+    access: 'staff',
+    summary: 'The open queue, one item a member: profiles in review, then safety, oldest first',
+    query: pageQuery,
+    reply: pageOf(queueItem),
+  }),
+  getEvidencePhoto: endpoint({
+    method: 'GET',
+    path: '/v1/staff/reports/:id/photo',
+    access: 'staff',
+    summary: 'The photo that a member had when they were reported',
+    params: idParams,
+    reply: z.object({ dataUrl: z.string() }),
+  }),
+  removeMessage: endpoint({
+    method: 'POST',
+    path: '/v1/staff/reports/:id/remove-message',
+    access: 'staff',
+    summary: 'Take a reported message out of its chat',
+    params: idParams,
+    body: noted,
+  }),
+  getMemberFile: endpoint({
+    method: 'GET',
+    path: '/v1/staff/members/:id',
+    access: 'staff',
+    summary: 'A member’s reports with their evidence, marks, and what staff did before',
+    params: memberParams,
+    reply: memberFile,
+  }),
+  dismiss: endpoint({
+    method: 'POST',
+    path: '/v1/staff/members/:id/dismiss',
+    access: 'staff',
+    summary: 'Close reports with nothing further',
+    params: memberParams,
+    body: decision,
+  }),
+  warn: endpoint({
+    method: 'POST',
+    path: '/v1/staff/members/:id/warn',
+    access: 'staff',
+    summary: 'Send the member `note` as a warning, and close reports',
+    params: memberParams,
+    body: decision.extend({ note: text({ min: 1, max: limits.description.max }) }),
+  }),
+  suspend: endpoint({
+    method: 'POST',
+    path: '/v1/staff/members/:id/suspend',
+    access: 'staff',
+    summary: 'Cut a member off, cancel their tables, free their seats, and close reports',
+    params: memberParams,
+    body: decision,
+  }),
+  reinstate: endpoint({
+    method: 'POST',
+    path: '/v1/staff/members/:id/reinstate',
+    access: 'staff',
+    summary: 'Lift a suspension',
+    params: memberParams,
+    body: noted,
+  }),
+  removeMemberPhoto: endpoint({
+    method: 'POST',
+    path: '/v1/staff/members/:id/remove-photo',
+    access: 'staff',
+    summary: 'Remove a member’s photo',
+    params: memberParams,
+    body: noted,
+  }),
+  clearMark: endpoint({
+    method: 'POST',
+    path: '/v1/staff/members/:id/marks/:markId/clear',
+    access: 'staff',
+    summary: 'Clear a no-show or a late leave for good, and close its dispute',
+    params: memberParams.extend({ markId: z.string().regex(/^[0-9a-f]{32}$/) }),
+    body: noted,
+  }),
+  cancelMembersTable: endpoint({
+    method: 'POST',
+    path: '/v1/staff/tables/:id/cancel',
+    access: 'staff',
+    summary: 'Cancel an upcoming table; a women-only one must have been reported',
+    params: idParams,
+    body: noted,
+  }),
+  listAuditLog: endpoint({
+    method: 'GET',
+    path: '/v1/staff/audit-log',
+    access: 'staff',
+    summary: 'All that staff did, newest first',
+    query: pageQuery,
+    reply: pageOf(auditEntry),
+  }),
+};
