@@ -39,6 +39,11 @@ const everyOriginal = sql<Row>`(
   union all
   select ${refs(planColumns)}, null, null, null, null, null from original_drafts)`;
 
+const venueJson = sql<Parameters<typeof presentVenue>[0]>`json_build_object(
+  'id', venue.id, 'name', venue.name, 'address', venue.address, 'lat', venue.lat, 'lon', venue.lon,
+  'cityId', venue.city_id, 'sourceId', venue.source_id, 'timeZone', venue.time_zone,
+  'approximate', venue.approximate)`;
+
 const originalsQuery = (db: Db) =>
   db
     .selectFrom(everyOriginal.as('o'))
@@ -48,7 +53,7 @@ const originalsQuery = (db: Db) =>
     .leftJoin('hostOffers as offer', 'offer.originalId', 'o.id')
     .leftJoin('members as asked', 'asked.id', 'offer.memberId')
     .selectAll('o')
-    .select((eb) => eb.fn.toJson('venue').as('venue'))
+    .select(venueJson.as('venue'))
     .select(['theme.name as theme', 'theme.coverId', 'host.displayName as hostName'])
     .select(['asked.id as askedId', 'asked.displayName as askedName', 'offer.status as answer']);
 
