@@ -68,7 +68,7 @@ export type Tone = keyof typeof tones;
 /** Grounds for initials, the same in both schemes. */
 export const avatarColors = {
   ink: '#2A1F1A',
-  grounds: ['#F2B88F', '#EBCB72', '#B5CD9A', '#9CC9C4', '#B4BDE3', '#EFB1A8'],
+  grounds: ['#F2B88F', '#EBCB72', '#B5CD9A', '#9CC9C4', '#B4BDE3', '#EFB1A8', '#D9C3A5'],
 } as const;
 
 export function avatarGround(name: string): string {

@@ -1,22 +1,15 @@
 import { layOutRoundTable, tones, type Tone } from '@sdt/design';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from './Avatar';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
-export interface Diner {
-  name: string;
-  photoUrl: string | null;
-}
-
-const sides = { card: 76, control: 168, detail: 236 };
-
 interface RoundTableProps {
   seats: number;
-  /** Chairs beyond the known `diners` are filled with the tone's colour. */
   taken: number;
-  /** The host first. */
-  diners?: readonly Diner[];
+  /** The faces on the first chairs, the host's first. A card is too small for them. */
+  diners?: readonly { name: string; photoUrl: string | null }[];
   size?: keyof typeof sides;
   tone?: Tone;
   /** Written on the cloth: a number, and for the larger sizes a word under it. */
@@ -24,67 +17,115 @@ interface RoundTableProps {
   caption?: string;
 }
 
-const circle = ({ x, y }: { x: number; y: number }, radius: number) =>
-  ({
-    position: 'absolute',
-    left: x - radius,
-    top: y - radius,
-    width: radius * 2,
-    height: radius * 2,
-    borderRadius: radius,
-  }) as const;
+const sides = { card: 76, control: 176, detail: 236 };
+const CHAIR_DEPTH = 10;
 
 /** A table from above, one chair a seat. It is a picture: say the count in words beside it. */
-export function RoundTable(props: RoundTableProps) {
-  const { seats, taken, diners = [], size = 'card', tone = 'accent', figure, caption } = props;
-  const { colors } = useTheme();
-  const { strong, soft } = tones[tone];
+export function RoundTable({ size = 'card', tone = 'accent', ...props }: RoundTableProps) {
   const side = sides[size];
-  const small = size === 'card';
-  const { tableRadius, chairRadius, plateRadius, places } = layOutRoundTable(seats, side);
-  const cloth = circle({ x: side / 2, y: side / 2 }, tableRadius);
-  const fontSize = tableRadius * (small ? 0.9 : 0.52);
-  const free = {
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-    borderStyle: small ? 'solid' : 'dashed',
-  } as const;
-  const plate = { borderWidth: 1.5, borderColor: colors[strong], backgroundColor: colors.surface };
-
+  const Drawing = size === 'card' ? Emblem : Laid;
   return (
-    <View aria-hidden style={{ width: side, height: side }}>
-      <View style={[cloth, styles.centred, { backgroundColor: colors[soft] }]}>
-        <Text
-          variant="display"
-          color={strong}
-          allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.15 }}
-        >
-          {figure}
-        </Text>
-        {caption ? (
-          <Text variant="caption" color={strong} allowFontScaling={false}>
-            {caption}
-          </Text>
-        ) : null}
-      </View>
-      {!small &&
-        places
-          .slice(0, taken)
-          .map((place, index) => (
-            <View key={index} style={[circle(place.plate, plateRadius), plate]} />
-          ))}
-      {places.map(({ chair }, index) => {
-        const diner = diners[index];
-        const unknown = index < taken ? { backgroundColor: colors[strong] } : free;
-        return (
-          <View key={index} style={[circle(chair, chairRadius), !diner && unknown]}>
-            {diner && <Avatar {...diner} size={chairRadius * 2} />}
-          </View>
-        );
-      })}
+    <View aria-hidden style={[styles.centred, { width: side, height: side }]}>
+      <Drawing {...props} side={side} tone={tone} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ centred: { alignItems: 'center', justifyContent: 'center' } });
+type DrawingProps = RoundTableProps & { side: number; tone: Tone };
+
+const disc = (radius: number) => ({ width: radius * 2, height: radius * 2, borderRadius: radius });
+
+const discAt = ({ x, y }: { x: number; y: number }, radius: number) =>
+  ({ ...disc(radius), position: 'absolute', left: x - radius, top: y - radius }) as const;
+
+/** As on the app's icon: chairs tucked in, filled when taken. */
+function Emblem({ seats, taken, figure, side, tone }: DrawingProps) {
+  const { colors } = useTheme();
+  const { strong, soft } = tones[tone];
+  const clothRadius = side / 2 - CHAIR_DEPTH - 3;
+  const width = Math.min(20, (2 * Math.PI * (clothRadius + 3)) / seats - 3);
+  return (
+    <>
+      <View style={[styles.centred, disc(clothRadius), { backgroundColor: colors[soft] }]}>
+        <Text variant="title" color={strong} allowFontScaling={false}>
+          {figure}
+        </Text>
+      </View>
+      {Array.from({ length: seats }, (_, index) => {
+        const turn = { rotate: `${(360 * index) / seats}deg` };
+        const place = {
+          width,
+          left: (side - width) / 2,
+          top: (side - CHAIR_DEPTH) / 2,
+          transform: [turn, { translateY: (CHAIR_DEPTH - side) / 2 }],
+        };
+        const paint =
+          index < taken
+            ? { borderColor: colors[strong], backgroundColor: colors[strong] }
+            : { borderColor: colors.outline };
+        return <View key={index} style={[styles.chair, place, paint]} />;
+      })}
+    </>
+  );
+}
+
+/** With a face and a plate for everyone who is coming. */
+function Laid({ seats, taken, diners = [], figure, caption, side, tone }: DrawingProps) {
+  const { colors } = useTheme();
+  const { strong, soft } = tones[tone];
+  const { tableRadius, chairRadius, plateRadius, places } = layOutRoundTable(seats, side);
+  const fontSize = tableRadius * 0.52;
+  const plate = {
+    borderWidth: plateRadius * 0.36,
+    borderColor: colors.onStrong,
+    backgroundColor: colors[soft],
+  };
+
+  return (
+    <>
+      <View style={[styles.centred, disc(tableRadius), { backgroundColor: colors[strong] }]}>
+        <Text
+          variant="display"
+          color="onStrong"
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.05 }}
+        >
+          {figure}
+        </Text>
+        <Text variant="caption" color="onStrong" allowFontScaling={false}>
+          {caption}
+        </Text>
+      </View>
+      {places.slice(0, taken).map((place, index) => (
+        <View key={index} style={[discAt(place.plate, plateRadius), plate]} />
+      ))}
+      {places.map(({ chair }, index) => {
+        const diner = diners[index];
+        const isTaken = diner !== undefined || index < taken;
+        const paint = isTaken
+          ? { backgroundColor: colors[soft] }
+          : [styles.free, { borderColor: colors.outline }];
+        return (
+          <View key={index} style={[styles.centred, discAt(chair, chairRadius), paint]}>
+            {diner && <Avatar {...diner} size={chairRadius * 2} />}
+            {isTaken && !diner && <Icon name="person" size={chairRadius} color={strong} />}
+          </View>
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  free: { borderWidth: 1.5, borderStyle: 'dashed' },
+  chair: {
+    position: 'absolute',
+    height: CHAIR_DEPTH,
+    borderWidth: 1.5,
+    borderTopLeftRadius: 8,
+    borderTopRightRadius: 8,
+    borderBottomLeftRadius: 2,
+    borderBottomRightRadius: 2,
+  },
+});

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDistance, formatStart, formatTime } from '../i18n/format';
 import { Cover } from './Art';
 import { Avatar } from './Avatar';
-import { Card, Divider } from './Card';
+import { Card } from './Card';
 import { Column, Row } from './layout';
 import { RoundTable } from './RoundTable';
 import { Loading, Skeleton } from './Skeleton';
@@ -50,15 +50,6 @@ export function TableCard({ table, onPress, showDay, footer }: TableCardProps) {
             <Text variant="small" color="muted" numberOfLines={2}>
               {whereOf(table)}
             </Text>
-            {host && (
-              <Row wrap style={[styles.tight, styles.host]}>
-                <Avatar name={host.displayName} photoUrl={host.photoUrl} size={24} />
-                <Text variant="label" numberOfLines={1} style={styles.name}>
-                  {host.displayName}
-                </Text>
-                <Standing level={host.level} reputation={host.reputation} />
-              </Row>
-            )}
           </Column>
           <Column align="center" gap="xs" style={styles.seats}>
             <RoundTable seats={table.seats} tone={toneOfTable(table)} {...seating} />
@@ -67,13 +58,19 @@ export function TableCard({ table, onPress, showDay, footer }: TableCardProps) {
             </Text>
           </Column>
         </Row>
-        {tags.length > 0 && (
-          <>
-            <Divider />
-            <Text variant="small" color="muted">
-              {tags.map((tag) => tag.label).join(' · ')}
+        {host && (
+          <Row wrap style={styles.tight}>
+            <Avatar name={host.displayName} photoUrl={host.photoUrl} size={24} />
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {host.displayName}
             </Text>
-          </>
+            <Standing level={host.level} reputation={host.reputation} />
+          </Row>
+        )}
+        {tags.length > 0 && (
+          <Text variant="small" color="muted">
+            {tags.map((tag) => tag.label).join(' · ')}
+          </Text>
         )}
       </Touchable>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -123,10 +120,9 @@ export function TableCardSkeletons({ count = 3 }: { count?: number }) {
 
 const styles = StyleSheet.create({
   bare: { padding: 0, gap: 0 },
-  body: { padding: space.lg, gap: space.md, outlineOffset: -3 },
+  body: { padding: space.lg, gap: space.sm, outlineOffset: -3 },
   tight: { columnGap: 6, rowGap: space.xs },
-  host: { marginTop: space.xs },
-  name: { maxWidth: '80%' },
+  name: { maxWidth: '52%' },
   seats: { width: 84 },
   footer: { padding: space.lg, paddingTop: 0, gap: space.sm },
   teaser: { width: 256 },

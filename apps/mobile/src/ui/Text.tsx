@@ -27,7 +27,8 @@ export function Text({
       {...rest}
       style={[
         fontStyle(variant),
-        { color: colors[color], flexShrink: 1 },
+        // Left even for a name in Arabic or Hebrew, so that it stays beside its face.
+        { color: colors[color], flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
         center && { textAlign: 'center' },
         style,
       ]}

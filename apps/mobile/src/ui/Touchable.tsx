@@ -32,7 +32,7 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...rest }
       onPress={() => onPress()}
       {...(needsSpace && pressOnSpace(onPress))}
       {...rest}
-      style={({ pressed }) => [style, pressed && { opacity: 0.65 }]}
+      style={({ pressed }) => [{ outlineOffset: 2 }, style, pressed && { opacity: 0.65 }]}
     />
   );
 }

@@ -8,6 +8,7 @@ import { Text } from './Text';
 import { makeStyles } from './theme';
 
 const SHOWN_FOR_MS = 5000;
+const BELOW_HEADER = 64;
 
 type Kind = 'done' | 'error';
 type ShowToast = (message: string, kind?: Kind) => void;
@@ -36,7 +37,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={show}>
       {children}
-      <View role="status" aria-live="polite" style={[styles.frame, { top: top + space.sm }]}>
+      <View role="status" aria-live="polite" style={[styles.frame, { top: top + BELOW_HEADER }]}>
         {toast && (
           <Row style={[styles.toast, toast.kind === 'error' && styles.error]}>
             <Icon name={toast.kind === 'error' ? 'alert' : 'check'} size={18} color="onStrong" />

@@ -5,24 +5,27 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/use-leave-guard';
 import { newId } from '../../platform/ids';
-import { useStores } from '../../stores';
+import { useMe, useStores } from '../../stores';
 import { ListCard, Toggle, useToast } from '../../ui';
 import { WithTable, type TableProps } from '../table/WithTable';
 import { nextWeekOf } from './draft';
 import { TableForm } from './TableForm';
 import { useTableForm } from './use-table-form';
 
-export function HostAgainScreen({ route }: ScreenProps<'HostAgain'>) {
+export const HostAgainScreen = observer(function HostAgainScreen({
+  route,
+}: ScreenProps<'HostAgain'>) {
+  const me = useMe();
   return (
     <WithTable
       id={route.params.id}
       title={t('table.hostAgain')}
-      refusal={({ viewer }) => viewer.action !== 'manage' && t('manage.hostOnly')}
+      refusal={({ host }) => host?.id !== me.id && t('manage.hostOnly')}
     >
       {(props) => <HostAgain {...props} />}
     </WithTable>
   );
-}
+});
 
 const HostAgain = observer(function HostAgain({ table }: TableProps) {
   const navigation = useNavigation();

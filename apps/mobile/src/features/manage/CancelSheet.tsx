@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { errorText } from '../../i18n/errors';
@@ -20,6 +20,7 @@ export function CancelSheet({ table, entry, onClose }: TableProps & { onClose: (
     );
     if (result.isErr()) return setFailure(errorText(result.error));
     onClose();
+    navigation.dispatch(StackActions.popTo('Table', { id: table.id }));
     toast(t('manage.cancel.done'));
   };
   const handOver = () => {

@@ -18,6 +18,7 @@ import {
   toneOfTable,
 } from '../../ui';
 import { PushedScreen } from '../shared/PushedScreen';
+import { ShareButton } from '../table/ShareButton';
 import { WithTable, type TableProps } from '../table/WithTable';
 import { CancelSheet } from './CancelSheet';
 import { GuestList, Waitlist } from './GuestList';
@@ -50,6 +51,7 @@ const Manage = observer(function Manage({ table, entry }: TableProps) {
     <PushedScreen
       title={t('manage.title')}
       onRefresh={refresh}
+      actions={<ShareButton table={table} />}
       footer={
         viewer.canMarkAttendance && (
           <Button

@@ -1,10 +1,13 @@
-import type { Arrival } from '@sdt/core';
+import type { Arrival, Table } from '@sdt/core';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { Banner, Button } from '../../ui';
 import { DisputeSheet } from './DisputeSheet';
 import { useAct, useLeave } from './use-table-actions';
 import type { TableProps } from './WithTable';
+
+const awaitsHomeSafe = ({ status, viewer }: Table) =>
+  viewer.plan?.homeSafeAt === null && (status === 'started' || status === 'completed');
 
 /** Whatever awaits the viewer's answer at this moment. Most of the time that is nothing. */
 export function Notices({ table, entry }: TableProps) {
@@ -94,6 +97,23 @@ export function Notices({ table, entry }: TableProps) {
             variant="secondary"
             label={t('table.arrival.here')}
             onPress={announce('here')}
+          />
+        </Banner>
+      )}
+      {awaitsHomeSafe(table) && (
+        <Banner
+          tone="accent"
+          icon="shield"
+          title={t('table.plan.homeYet')}
+          message={t('table.plan.homeYetBody')}
+        >
+          <Button
+            small
+            grow
+            label={t('table.plan.homeSafe')}
+            onPress={() =>
+              act((api, params) => api.sayHomeSafe({ params }), t('table.plan.isHome'))
+            }
           />
         </Banner>
       )}

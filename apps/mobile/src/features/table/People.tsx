@@ -50,7 +50,8 @@ export function Seating({ table }: { table: Table }) {
 /** Guests get no scores, so what they turned up to is shown as well. */
 export function trackRecordOf(person: Person): string {
   const { tablesHosted: hosted, tablesAttended: attended, noShowCount: count } = person;
-  const record = t('table.hostTrack', { hosted, attended });
+  const record =
+    hosted + attended > 0 ? t('table.hostTrack', { hosted, attended }) : t('table.firstTable');
   return count > 0 ? `${record} · ${t('table.noShows', { count })}` : record;
 }
 

@@ -12,7 +12,6 @@ export function PlanSheet({ table, entry, onClose }: TableProps & { onClose: () 
   // A toast would be hidden behind the sheet.
   const [failure, setFailure] = useState<string | null>(null);
   const [copied, setCopied] = useState(false);
-  const canSayHome = plan && !plan.homeSafeAt && ['started', 'completed'].includes(table.status);
 
   const run = (request: TableRequest) => async () => {
     const result = await entry.act(request);
@@ -22,15 +21,7 @@ export function PlanSheet({ table, entry, onClose }: TableProps & { onClose: () 
 
   const buttons = plan ? (
     <>
-      {canSayHome && (
-        <Button
-          icon="home"
-          label={t('table.plan.homeSafe')}
-          onPress={run((api, params) => api.sayHomeSafe({ params }))}
-        />
-      )}
       <Button
-        variant={canSayHome ? 'secondary' : 'primary'}
         icon={copied ? 'check' : 'share'}
         label={t(copied ? 'table.linkCopied' : 'table.plan.send')}
         onPress={async () => setCopied(await shareText(t('table.plan.message', { url: plan.url })))}

@@ -1,24 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSeated } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { errorText } from '../../i18n/errors';
 import { saveFile } from '../../platform/save-file';
-import { useStores } from '../../stores';
+import { useMe, useStores } from '../../stores';
 import { ListCard, ListRow, useToast } from '../../ui';
 import { PlanSheet } from './PlanSheet';
 import { useLeave } from './use-table-actions';
 import type { TableProps } from './WithTable';
 
 /** What can be done besides the main action, kept at the foot of the screen. */
-export function TableOptions({ table, entry }: TableProps) {
+export const TableOptions = observer(function TableOptions({ table, entry }: TableProps) {
   const { id, viewer, status } = table;
   const navigation = useNavigation();
   const { api } = useStores();
   const toast = useToast();
   const leave = useLeave(entry);
   const [planning, setPlanning] = useState(false);
-  const hosting = viewer.action === 'manage';
+  const hosting = useMe().id === table.host?.id;
 
   const addToCalendar = () =>
     api.getCalendarFile({ params: { id } }).match(
@@ -29,7 +30,7 @@ export function TableOptions({ table, entry }: TableProps) {
   return (
     <>
       <ListCard>
-        {(hosting || isSeated(viewer.seatStatus)) && status !== 'completed' && (
+        {isSeated(viewer.seatStatus) && status !== 'completed' && (
           <ListRow
             icon="calendarAdd"
             title={t(status === 'cancelled' ? 'table.updateCalendar' : 'table.addToCalendar')}
@@ -65,4 +66,4 @@ export function TableOptions({ table, entry }: TableProps) {
       {planning && <PlanSheet table={table} entry={entry} onClose={() => setPlanning(false)} />}
     </>
   );
-}
+});

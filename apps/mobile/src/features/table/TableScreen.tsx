@@ -2,21 +2,22 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTable } from '../../stores';
-import { IconButton, Section, Text } from '../../ui';
+import { Section, Text } from '../../ui';
 import { PushedScreen } from '../shared/PushedScreen';
 import { ActionBar } from './ActionBar';
 import { GettingThere } from './GettingThere';
 import { KnowBeforeYouGo } from './KnowBeforeYouGo';
 import { Notices } from './Notices';
 import { Guests, HostCard, Seating } from './People';
+import { ShareButton } from './ShareButton';
 import { TableHeading } from './TableHeading';
 import { TableOptions } from './TableOptions';
-import { useShare } from './use-table-actions';
+
 import { TablePlaceholder } from './WithTable';
 
 export const TableScreen = observer(function TableScreen({ route }: ScreenProps<'Table'>) {
   const entry = useTable(route.params.id);
-  const share = useShare();
+
   const { card, detail: table } = entry;
 
   if (!card) {
@@ -27,20 +28,10 @@ export const TableScreen = observer(function TableScreen({ route }: ScreenProps<
     );
   }
 
-  const shareButton = table?.inviteUrl && (
-    <IconButton
-      icon="share"
-      label={t('table.share')}
-      onPress={() =>
-        share(t('table.shareText', { title: table.title, url: table.inviteUrl ?? '' }))
-      }
-    />
-  );
-
   // A card is enough for the top of the screen and its button, so those never wait.
   return (
     <PushedScreen
-      actions={shareButton}
+      actions={table && <ShareButton table={table} />}
       onRefresh={entry.load}
       footer={<ActionBar entry={entry} card={card} />}
     >

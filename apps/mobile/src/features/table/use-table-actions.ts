@@ -1,7 +1,7 @@
 import type { Table } from '@sdt/core';
 import { t } from '../../i18n';
 import { errorText } from '../../i18n/errors';
-import { shareText } from '../../platform/share';
+
 import type { TableEntry } from '../../stores';
 import { useConfirm, useToast } from '../../ui';
 
@@ -34,12 +34,5 @@ export function useLeave(entry: TableEntry) {
       destructive: true,
     });
     if (agreed) await act((api, params) => api.leaveSeat({ params }), t('table.leave.done'));
-  };
-}
-
-export function useShare() {
-  const toast = useToast();
-  return async (text: string) => {
-    if (await shareText(text)) toast(t('table.linkCopied'));
   };
 }

@@ -1,5 +1,7 @@
 import type { Place, Venue } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
+import { useStores } from '../../stores';
 import {
   Banner,
   Button,
@@ -26,7 +28,8 @@ interface VenueSearchProps {
   onChangeCity: () => void;
 }
 
-export function VenueSearch(props: VenueSearchProps) {
+export const VenueSearch = observer(function VenueSearch(props: VenueSearchProps) {
+  const { config } = useStores();
   const { text, onChangeText, place, area, onChoose, onAdd, onChangeCity } = props;
   const { venues, failed, searching, typed, submit } = useVenueSearch(text, place);
   return (
@@ -90,9 +93,11 @@ export function VenueSearch(props: VenueSearchProps) {
           onPress={onAdd}
         />
       </ListCard>
-      <Text variant="small" color="muted" center>
-        {t('venues.credit')}
-      </Text>
+      {config.current?.searchesVenues && (
+        <Text variant="small" color="muted" center>
+          {t('venues.credit')}
+        </Text>
+      )}
     </>
   );
-}
+});
