@@ -76,3 +76,14 @@ export function avatarGround(name: string): string {
   const sum = Array.from(name).reduce((total, letter) => total + (letter.codePointAt(0) ?? 0), 0);
   return grounds[sum % grounds.length] ?? grounds[0];
 }
+
+/** The cloth of a large round table and the writing on it. Like its china, it has no dark twin. */
+export const tablecloths = {
+  accent: { cloth: '#B8441E', ink: light.onStrong },
+  plum: { cloth: '#853572', ink: light.onStrong },
+  gold: { cloth: '#EBB141', ink: light.ink },
+  neutral: { cloth: '#6B5A4C', ink: light.onStrong },
+} as const;
+export type TableTone = keyof typeof tablecloths;
+
+export const china = { rim: light.onStrong, well: '#EBD9BA' } as const;

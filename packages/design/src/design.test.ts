@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { avatarColors, layOutRoundTable, palettes, tones } from '.';
+import { avatarColors, layOutRoundTable, palettes, tablecloths, tones } from '.';
 
 function luminance(hex) {
   const [r, g, b] = [1, 3, 5]
@@ -40,6 +40,12 @@ describe.each(Object.entries(palettes))('the %s palette meets WCAG AA', (_, pale
 test('initials meet WCAG AA on every avatar ground', () => {
   const { ink, grounds } = avatarColors;
   expect(grounds.filter((ground) => contrast(ink, ground) < 4.5)).toEqual([]);
+});
+
+test('the writing on every tablecloth meets WCAG AA', () => {
+  expect(Object.values(tablecloths).filter(({ cloth, ink }) => contrast(cloth, ink) < 4.5)).toEqual(
+    [],
+  );
 });
 
 test.each([2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12])(

@@ -1,4 +1,4 @@
-import { layOutRoundTable, tones, type Tone } from '@sdt/design';
+import { china, layOutRoundTable, tablecloths, tones, type TableTone } from '@sdt/design';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
@@ -11,7 +11,7 @@ interface RoundTableProps {
   /** The faces on the first chairs, the host's first. A card is too small for them. */
   diners?: readonly { name: string; photoUrl: string | null }[];
   size?: keyof typeof sides;
-  tone?: Tone;
+  tone?: TableTone;
   /** Written on the cloth: a number, and for the larger sizes a word under it. */
   figure?: number;
   caption?: string;
@@ -31,7 +31,7 @@ export function RoundTable({ size = 'card', tone = 'accent', ...props }: RoundTa
   );
 }
 
-type DrawingProps = RoundTableProps & { side: number; tone: Tone };
+type DrawingProps = RoundTableProps & { side: number; tone: TableTone };
 
 const disc = (radius: number) => ({ width: radius * 2, height: radius * 2, borderRadius: radius });
 
@@ -74,25 +74,26 @@ function Laid({ seats, taken, diners = [], figure, caption, side, tone }: Drawin
   const { colors } = useTheme();
   const { strong, soft } = tones[tone];
   const { tableRadius, chairRadius, plateRadius, places } = layOutRoundTable(seats, side);
+  const { cloth, ink } = tablecloths[tone];
   const fontSize = tableRadius * 0.52;
   const plate = {
     borderWidth: plateRadius * 0.36,
-    borderColor: colors.onStrong,
-    backgroundColor: colors[soft],
+    borderColor: china.rim,
+    backgroundColor: china.well,
   };
 
   return (
     <>
-      <View style={[styles.centred, disc(tableRadius), { backgroundColor: colors[strong] }]}>
+      <View style={[styles.centred, disc(tableRadius), { backgroundColor: cloth }]}>
         <Text
           variant="display"
-          color="onStrong"
+
           allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.05 }}
+          style={{ color: ink, fontSize, lineHeight: fontSize * 1.05 }}
         >
           {figure}
         </Text>
-        <Text variant="caption" color="onStrong" allowFontScaling={false}>
+        <Text variant="caption" allowFontScaling={false} style={{ color: ink }}>
           {caption}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import { languageName, type TableCard } from '@sdt/core';
-import type { Tone } from '@sdt/design';
+import type { TableTone } from '@sdt/design';
 import { t } from '../i18n';
 import { formatReputation } from '../i18n/format';
 import { Badge } from './Badge';
@@ -11,7 +11,7 @@ import { Text } from './Text';
 export const isStillToCome = (table: TableCard) =>
   table.status === 'open' || table.status === 'full';
 
-export function toneOfTable(table: TableCard): Tone {
+export function toneOfTable(table: TableCard): TableTone {
   if (table.status === 'cancelled') return 'neutral';
   if (table.womenOnly) return 'plum';
   return table.isOriginal ? 'gold' : 'accent';
