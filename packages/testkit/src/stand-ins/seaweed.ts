@@ -64,15 +64,16 @@ export async function startSeaweed() {
     client
       .fetch(`${endpoint}/${path}`, { method: 'PUT', body, signal: deadline })
       .catch(() => null);
-  // The port opens before there is a volume to write to, so wait until an object is taken.
+  // A new server takes one object, then holds the next for 15 seconds while it adds volumes.
   for (;;) {
     await put(BUCKET);
-    if ((await put(`${BUCKET}/ready`, 'ready'))?.ok) break;
+    await put(`${BUCKET}/first`, 'first');
+    await sleep(250);
+    if ((await put(`${BUCKET}/second`, 'second'))?.ok) break;
     if (deadline.aborted || weed.exitCode !== null) {
       await close();
       throw new Error('SeaweedFS did not start.');
     }
-    await sleep(250);
   }
 
   return {
