@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { crc32, deflateSync } from 'node:zlib';
 import { limits } from '@sdt/core';
 import { createMember, createMembers, ok, refused } from '@sdt/testkit';
@@ -161,8 +163,17 @@ test('a reported photo is kept for staff and backups until no report refers to i
 
 test('uploads are limited in size and in number', async () => {
   const member = await createMember(server);
-  const tooLarge = Buffer.alloc(limits.photoBytes.max + 1);
-  expect((await refused(upload(member, tooLarge))).code).toBe('too_large');
+  const headers = {
+    authorization: `Bearer ${await member.token()}`,
+    'content-type': 'image/jpeg',
+    'content-length': limits.photoBytes.max + 1,
+  };
+  // The refusal comes before the body, so none is sent.
+  const announced = request(`${server.url}/v1/me/photo`, { method: 'PUT', headers });
+  announced.flushHeaders();
+  const [response] = await once(announced, 'response');
+  announced.destroy();
+  expect(response.statusCode).toBe(413);
   for (let count = 2; count <= 30; count++) await refused(upload(member, Buffer.alloc(0)));
   expect((await refused(upload(member, red))).code).toBe('rate_limited');
 });

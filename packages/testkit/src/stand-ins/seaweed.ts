@@ -67,9 +67,9 @@ export async function startSeaweed() {
   // A new server takes one object, then holds the next for 15 seconds while it adds volumes.
   for (;;) {
     await put(BUCKET);
-    await put(`${BUCKET}/first`, 'first');
+    const first = await put(`${BUCKET}/first`, 'first');
     await sleep(250);
-    if ((await put(`${BUCKET}/second`, 'second'))?.ok) break;
+    if (first?.ok && (await put(`${BUCKET}/second`, 'second'))?.ok) break;
     if (deadline.aborted || weed.exitCode !== null) {
       await close();
       throw new Error('SeaweedFS did not start.');

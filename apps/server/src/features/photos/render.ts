@@ -5,10 +5,10 @@ import { invalid, Refusal } from '../../refusal';
 import { shapes, type Shape } from './shapes';
 
 const MAX_SIDE = 16_384;
-/** For files that are decoded a few rows at a time. Above any phone's usual photo. */
-const MAX_STREAMED_BYTES = 330e6;
-/** For files that must be held whole. A 12-megapixel photo fits in any format. */
-const MAX_HELD_BYTES = 52e6;
+const MAX_PIXELS = 110e6;
+/** For files that must be held whole. A 12-megapixel photo fits in any 8-bit format. */
+const MAX_HELD_BYTES = 75e6;
+const PNG_ROWS_HELD = 2000;
 const MAX_WAITING = 50;
 
 /** One at a time, so that uploads cannot add up past the process's memory. */
@@ -29,13 +29,22 @@ async function loadSharp() {
   return sharp;
 }
 
-function isTooLarge({ format, width, height, channels, depth, isProgressive }: Metadata): boolean {
-  const streams = (format === 'jpeg' || format === 'png') && !isProgressive;
-  const bytes = width * height * channels * (depth === 'ushort' ? 2 : 1);
-  return (
-    Math.max(width, height) > MAX_SIDE || bytes > (streams ? MAX_STREAMED_BYTES : MAX_HELD_BYTES)
-  );
+/** What decoding holds at once. Most JPEGs and PNGs are decoded a few rows at a time. */
+function heldBytes(image: Metadata): number {
+  const { format, isProgressive, orientation = 1 } = image;
+  const samples = image.width * image.height * image.channels;
+  if (format === 'jpeg') {
+    return isProgressive ? samples * (image.chromaSubsampling === '4:2:0' ? 1 : 2) : 0;
+  }
+  if (format !== 'png') return image.width * image.height * 4;
+  const share = isProgressive || orientation > 1 ? 1 : Math.min(1, PNG_ROWS_HELD / image.height);
+  return samples * share * (image.depth === 'ushort' ? 2 : 1);
 }
+
+const isTooLarge = (image: Metadata) =>
+  Math.max(image.width, image.height) > MAX_SIDE ||
+  image.width * image.height > MAX_PIXELS ||
+  heldBytes(image) > MAX_HELD_BYTES;
 
 function refuseUnreadable(): never {
   throw invalid('photo', 'photoUnreadable');

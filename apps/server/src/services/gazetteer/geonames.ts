@@ -98,7 +98,8 @@ export class GeoNames {
       lon: Number(cell('lon')),
       countryCode: cell('country'),
       region: this.regions.get(`${cell('country')}.${cell('region')}`) ?? null,
-      timeZone: cell('timeZone'),
+      // Xinjiang keeps two times, and its venues get the official one.
+      timeZone: cell('timeZone').replace('Asia/Urumqi', 'Asia/Shanghai'),
     };
   }
 

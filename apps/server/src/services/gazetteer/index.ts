@@ -58,7 +58,9 @@ class Gazetteer {
       )
       .sort((a, b) => distanceKm(point, a.entry) - distanceKm(point, b.entry));
     if (town) return town.entry;
-    const row = cityRowAt(this.geoNames, point, (each) => this.entryOf(each).timeZone === zone);
+    // GeoNames and the map of zones name a few places' zones differently, so either will do.
+    const isInZone = (city: CityEntry) => city.timeZone === zone || timeZoneAt(city) === zone;
+    const row = cityRowAt(this.geoNames, point, (each) => isInZone(this.entryOf(each)));
     return row === undefined ? undefined : this.entryOf(row);
   }
 
@@ -121,9 +123,7 @@ class Gazetteer {
     let entry = this.entries.get(row);
     if (!entry) {
       const read = this.geoNames.read(row);
-      // The same source as for venues, so that a city and its venues never disagree.
-      const zone = timeZoneAt(read);
-      entry = this.townsById.get(read.id) ?? (isAtSea(zone) ? read : { ...read, timeZone: zone });
+      entry = this.townsById.get(read.id) ?? read;
       this.entries.set(row, entry);
     }
     return entry;

@@ -3,8 +3,8 @@ import type { Point } from '@sdt/core';
 import { find, setCache } from 'geo-tz/all';
 import { LRUCache } from 'lru-cache';
 
-// Left alone, geo-tz keeps every border that it has ever decoded.
-setCache({ store: new LRUCache<string, object>({ max: 40 }) });
+// Left alone, geo-tz keeps every border that it has ever decoded. This holds the busy cities'.
+setCache({ store: new LRUCache<string, object>({ max: 250 }) });
 
 export const timeZoneAt = ({ lat, lon }: Point): string => find(lat, lon)[0] ?? 'Etc/GMT';
 

@@ -32,7 +32,7 @@ function userAgent({ settings }: Pick<Foundation, 'settings'>): string {
 async function readBody(response: Response): Promise<string> {
   const chunks: Uint8Array[] = [];
   let size = 0;
-  for await (const chunk of response.body ?? []) {
+  for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
     if ((size += chunk.length) > MAX_REPLY_BYTES) throw new GeocoderError('sent too much');
     chunks.push(chunk);
   }
