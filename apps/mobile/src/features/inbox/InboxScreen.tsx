@@ -1,0 +1,53 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useCallback } from 'react';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { push } from '../../platform/push';
+import { useFresh, useStores } from '../../stores';
+import { Banner, Button, EmptyState } from '../../ui';
+import { PagedView } from '../shared/PagedView';
+import { PushedScreen } from '../shared/PushedScreen';
+import { useErrorToast } from '../shared/use-error-toast';
+import { NotificationRow } from './NotificationRow';
+
+export const InboxScreen = observer(function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
+  const { inbox, pushes } = useStores();
+  const showError = useErrorToast();
+  useFresh(inbox.refresh);
+  // What is new stays marked for as long as the member is looking at it.
+  useFocusEffect(useCallback(() => inbox.markListedRead, [inbox]));
+
+  const markAllRead = () => inbox.markRead().orTee(showError);
+  const goHome = () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+  const settings = (
+    <Button small variant="quiet" label={t('inbox.openSettings')} onPress={push.openSettings} />
+  );
+
+  return (
+    <PushedScreen
+      title={t('inbox.title')}
+      scroll={false}
+      actions={
+        inbox.unread > 0 && (
+          <Button small variant="quiet" label={t('inbox.markAllRead')} onPress={markAllRead} />
+        )
+      }
+      banner={
+        pushes.denied && <Banner icon="bellOff" message={t('inbox.pushesOff')} action={settings} />
+      }
+    >
+      <PagedView
+        list={inbox.list}
+        rows={inbox.list.items}
+        rowHeight={104}
+        renderRow={(notification) => <NotificationRow notification={notification} />}
+        empty={
+          <EmptyState art="emptyInbox" title={t('inbox.emptyTitle')} message={t('inbox.emptyHelp')}>
+            <Button variant="secondary" label={t('inbox.findTable')} onPress={goHome} />
+          </EmptyState>
+        }
+      />
+    </PushedScreen>
+  );
+});

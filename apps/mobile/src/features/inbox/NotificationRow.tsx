@@ -1,0 +1,92 @@
+import { dateOf, type Notification, type NotificationType } from '@sdt/core';
+import { radius, space, tones, type Tone } from '@sdt/design';
+import { View } from 'react-native';
+import { t } from '../../i18n';
+import { formatDate, formatTime, onDeviceClock } from '../../i18n/format';
+import { useStores } from '../../stores';
+import { destinationOf } from '../../stores/inbox/destinations';
+import { Column, Icon, makeStyles, Row, Text, Touchable, useTheme, type IconName } from '../../ui';
+
+const looks: Partial<Record<NotificationType, [IconName, Tone]>> = {
+  joinRequest: ['people', 'accent'],
+  guestLeft: ['people', 'neutral'],
+  accepted: ['check', 'success'],
+  seatOffered: ['waiting', 'success'],
+  declined: ['close', 'neutral'],
+  removed: ['close', 'neutral'],
+  tableUpdated: ['edit', 'accent'],
+  tableCancelled: ['block', 'danger'],
+  handOverOffered: ['handOver', 'accent'],
+  reminder: ['clock', 'accent'],
+  message: ['chat', 'accent'],
+  invited: ['mail', 'accent'],
+  newInCity: ['tables', 'accent'],
+  wishMatched: ['tables', 'accent'],
+  tableForming: ['people', 'accent'],
+  originalOffered: ['original', 'gold'],
+  reportHandled: ['shield', 'neutral'],
+  markedNoShow: ['alert', 'danger'],
+  warning: ['alert', 'danger'],
+};
+
+/** The time if it came today, and else the date. */
+function whenOf(instant: string): string {
+  const then = onDeviceClock(instant);
+  const today = dateOf(onDeviceClock(new Date().toISOString()));
+  return dateOf(then) === today ? formatTime(then) : formatDate(then);
+}
+
+export function NotificationRow({ notification }: { notification: Notification }) {
+  const { type, title, body, createdAt, readAt } = notification;
+  const { links } = useStores();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [icon, tone] = looks[type] ?? ['bell', 'neutral'];
+  const destination = destinationOf(notification);
+  const style = [styles.row, !readAt && styles.unread];
+
+  const content = (
+    <>
+      <View style={[styles.disc, { backgroundColor: colors[tones[tone].soft] }]}>
+        <Icon name={icon} color={tones[tone].strong} />
+      </View>
+      <Column grow>
+        <Text variant="strong">{title}</Text>
+        <Text variant="small" color="muted">
+          {body}
+        </Text>
+      </Column>
+      <Column align="flex-end" gap="sm" style={styles.when}>
+        <Text variant="caption" color="muted">
+          {whenOf(createdAt)}
+        </Text>
+        {!readAt && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
+      </Column>
+    </>
+  );
+  return destination ? (
+    <Touchable style={style} onPress={() => links.open(destination)}>
+      {content}
+    </Touchable>
+  ) : (
+    <Row accessible style={style}>
+      {content}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.lg,
+  },
+  unread: { borderColor: colors.line, backgroundColor: colors.surface },
+  disc: { padding: 10, borderRadius: radius.round },
+  when: { paddingTop: space.xs },
+  dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,1 @@
+export { withoutPush as push } from './push-types';

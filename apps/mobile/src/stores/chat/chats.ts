@@ -1,0 +1,73 @@
+import type { Message } from '@sdt/core';
+import { reaction } from 'mobx';
+import type { MyTablesStore } from '../my-tables';
+import type { Services } from '../services';
+import type { TableEntry } from '../tables/table-entry';
+import type { TablesStore } from '../tables/tables';
+import { Conversation } from './conversation';
+import { RECENT } from './history';
+import type { OutboxSnapshot } from './outbox';
+
+const CACHED_CHATS = 20;
+
+type ByTable<Value> = Record<string, Value | undefined>;
+
+/** The chats of My tables are fetched and cached before anyone opens them. */
+export class ChatsStore {
+  private conversations = new Map<string, Conversation>();
+  private savedMessages: ByTable<Message[]>;
+  private savedOutboxes: ByTable<OutboxSnapshot>;
+
+  constructor(
+    private services: Services,
+    private tables: TablesStore,
+    private myTables: MyTablesStore,
+  ) {
+    const { cache, connectivity, lifetime } = services;
+    this.savedMessages = cache.read('chats.messages') ?? {};
+    this.savedOutboxes = cache.read('chats.outboxes') ?? {};
+    // Apart, so that a keystroke does not save every chat again.
+    cache.keep('chats.messages', () => this.each(({ messages }) => messages?.slice(-RECENT)));
+    cache.keep('chats.outboxes', () =>
+      this.each(({ outbox: { draft, unsent } }): OutboxSnapshot => ({ draft, unsent })),
+    );
+
+    const unreadCounts = () =>
+      new Map(this.open().map(({ id, detail }) => [id, detail?.viewer.unreadMessages]));
+    lifetime.own(
+      reaction(
+        unreadCounts,
+        (counts, before) => {
+          for (const [id, count] of counts) if (count !== before?.get(id)) this.of(id).prefetch();
+        },
+        { fireImmediately: true },
+      ),
+      connectivity.resumed.on(() => this.each((chat) => chat.history.error && chat.prefetch())),
+    );
+  }
+
+  of(tableId: string): Conversation {
+    const saved = { messages: this.savedMessages[tableId], outbox: this.savedOutboxes[tableId] };
+    const chat =
+      this.conversations.get(tableId) ??
+      new Conversation(this.services, this.tables.entry(tableId), saved);
+    this.conversations.set(tableId, chat);
+    return chat;
+  }
+
+  isShown(tableId: string | undefined): boolean {
+    return this.conversations.get(tableId ?? '')?.isShown ?? false;
+  }
+
+  /** A chat that has closed, or whose seat was lost, leaves the cache with this list. */
+  private open(): TableEntry[] {
+    const { upcoming, past } = this.myTables.lists;
+    return [...(past.items ?? []), ...(upcoming.items ?? [])]
+      .filter(({ detail }) => detail?.viewer.canChat)
+      .slice(0, CACHED_CHATS);
+  }
+
+  private each<Value>(read: (chat: Conversation) => Value): ByTable<Value> {
+    return Object.fromEntries(this.open().map(({ id }) => [id, read(this.of(id))]));
+  }
+}

@@ -1,0 +1,19 @@
+import type { NotificationType } from '@sdt/core';
+
+export interface Subject {
+  type: NotificationType;
+  tableId?: string | null;
+  subjectId?: string | null;
+}
+
+export const INBOX_PATH = '/inbox';
+
+/** Types that lead somewhere other than their table's own screen. */
+const special: Partial<Record<NotificationType, (subject: Subject) => string>> = {
+  joinRequest: ({ tableId }) => `/tables/${tableId}/manage`,
+  message: ({ tableId }) => `/tables/${tableId}/chat`,
+};
+
+/** Where a tap on an inbox row or on a push leads. Null when its words are all there is. */
+export const destinationOf = (subject: Subject): string | null =>
+  special[subject.type]?.(subject) ?? (subject.tableId ? `/tables/${subject.tableId}` : null);

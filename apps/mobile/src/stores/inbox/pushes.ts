@@ -1,0 +1,100 @@
+import { pushChannels, pushData } from '@sdt/core';
+import { makeObservable, observable, reaction, runInAction } from 'mobx';
+import { t } from '../../i18n';
+import { push } from '../../platform/push';
+import type { Device } from '../../platform/push-types';
+import { merged } from '../base/merged';
+import type { ChatsStore } from '../chat/chats';
+import type { LinksStore } from '../links';
+import type { Services } from '../services';
+import { destinationOf, INBOX_PATH } from './destinations';
+import type { InboxStore } from './inbox';
+
+interface Needs {
+  chats: ChatsStore;
+  inbox: InboxStore;
+  links: LinksStore;
+}
+
+/** Keeps this phone registered for the member's pushes, and opens the ones that are tapped. */
+export class PushesStore {
+  /** The member was asked, and the phone's settings now say no. */
+  denied = false;
+  /** The system's question is put once, and only when there is something to be told about. */
+  private permission: 'unwanted' | 'wanted' | 'asked';
+  private device: Device | null = null;
+  private registeredToken: string | null = null;
+  private leaving = false;
+
+  constructor(
+    private services: Services,
+    private needs: Needs,
+  ) {
+    const { cache, connectivity, lifetime, session } = services;
+    this.permission = cache.read('pushPermission') ?? 'unwanted';
+    makeObservable<this, 'permission'>(this, { denied: observable, permission: observable });
+    cache.keep('pushPermission', () => this.permission);
+    lifetime.own(
+      reaction(() => session.phase, this.connect, { fireImmediately: true }),
+      connectivity.resumed.on(this.connect),
+      session.pushWanted.on(this.want),
+      session.signingOut.on(this.unregister),
+      // This also stops pushes when the server could not be told, as after signing out offline.
+      session.ended.on(push.forgetDevice),
+      push.onNewToken(this.useDevice),
+      push.onTap(this.open),
+      push.showInAppIf(this.isNews),
+    );
+  }
+
+  private want = (): Promise<void> => {
+    if (this.permission === 'unwanted') runInAction(() => (this.permission = 'wanted'));
+    return this.connect();
+  };
+
+  private connect = merged(async () => {
+    if (this.services.session.phase !== 'member') return;
+    const ask = this.permission === 'wanted';
+    const channels = pushChannels.map((id) => ({ id, name: t(`inbox.channels.${id}`) }));
+    const answer = await push.connect({ ask, channels });
+    runInAction(() => {
+      if (ask) this.permission = 'asked';
+      this.denied = answer === 'denied' && this.permission === 'asked';
+    });
+    if (typeof answer === 'object') await this.useDevice(answer);
+  });
+
+  private useDevice = (device: Device): Promise<void> => {
+    this.device = device;
+    return this.register();
+  };
+
+  /** Brings the server in line with the token that it should have, which may be none. */
+  private register = merged(async () => {
+    const { api, session } = this.services;
+    const wanted = session.phase === 'member' && !this.leaving ? this.device : null;
+    const stale = this.registeredToken;
+    if (stale === (wanted?.token ?? null)) return;
+    if (wanted && (await api.registerDevice({ body: wanted })).isErr()) return;
+    this.registeredToken = wanted?.token ?? null;
+    if (stale) await api.unregisterDevice({ params: { token: stale } });
+  });
+
+  private unregister = (): Promise<void> => {
+    this.leaving = true;
+    this.registeredToken ??= this.device?.token ?? null;
+    return this.register();
+  };
+
+  private open = (data: unknown): void => {
+    // A newer server may send a type that this version does not know.
+    const subject = pushData.safeParse(data).data;
+    this.needs.links.open((subject && destinationOf(subject)) ?? INBOX_PATH);
+    if (subject?.tableId) void this.needs.inbox.markRead({ tableId: subject.tableId });
+  };
+
+  private isNews = (data: unknown): boolean => {
+    const subject = pushData.safeParse(data).data;
+    return subject?.type !== 'message' || !this.needs.chats.isShown(subject.tableId);
+  };
+}
