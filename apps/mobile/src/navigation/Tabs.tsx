@@ -22,7 +22,8 @@ const looks: Record<keyof TabParams, { title: string; icon: IconName }> = {
 };
 
 export const Tabs = observer(function Tabs() {
-  const waiting = useStores().myTables.waiting();
+  const { inbox, myTables } = useStores();
+  const counts = { Home: inbox.unread, Host: 0, MyTables: myTables.waiting(), Profile: 0 };
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
@@ -35,9 +36,10 @@ export const Tabs = observer(function Tabs() {
           <BottomTabBar {...props} />
         </View>
       )}
-      screenOptions={({ route }) => {
+      screenOptions={({ route, navigation }) => {
         const { title, icon } = looks[route.name];
-        const count = route.name === 'MyTables' ? waiting : 0;
+        // On Home itself, the bell shows that count.
+        const count = route.name === 'Home' && navigation.isFocused() ? 0 : counts[route.name];
         return {
           title,
           headerShown: false,

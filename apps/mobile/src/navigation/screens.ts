@@ -1,11 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { AttendanceScreen } from '../features/attendance/AttendanceScreen';
+import { ChatScreen } from '../features/chat/ChatScreen';
 import { CitySearchScreen } from '../features/home/CitySearchScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { EditTableScreen } from '../features/host/EditTableScreen';
 import { HostAgainScreen } from '../features/host/HostAgainScreen';
 import { HostScreen } from '../features/host/HostScreen';
+import { InboxScreen } from '../features/inbox/InboxScreen';
 import { HandOverScreen } from '../features/manage/HandOverScreen';
 import { ManageScreen } from '../features/manage/ManageScreen';
 import { MyTablesScreen } from '../features/my-tables/MyTablesScreen';
@@ -33,11 +35,13 @@ export const screens: { [Name in keyof MemberParams]?: ComponentType<ScreenProps
   About: AboutScreen,
   Attendance: AttendanceScreen,
   Blocked: BlockedScreen,
+  Chat: ChatScreen,
   CitySearch: CitySearchScreen,
   EditProfile: EditProfileScreen,
   EditTable: EditTableScreen,
   HandOver: HandOverScreen,
   HostAgain: HostAgainScreen,
+  Inbox: InboxScreen,
   Manage: ManageScreen,
   Person: PersonScreen,
   Rate: RateScreen,

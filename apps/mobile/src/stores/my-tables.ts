@@ -32,8 +32,8 @@ export class MyTablesStore {
   waiting(name?: MyTableList): number {
     const lists = name ? [this.lists[name]] : Object.values(this.lists);
     return [...new Set(lists.flatMap((list) => list.items ?? []))]
-      .map(({ detail }) => detail?.viewer)
-      .reduce((sum, it) => sum + (it ? it.pendingRequests + it.unreadMessages : 0), 0);
+      .flatMap(({ detail }) => detail?.viewer ?? [])
+      .reduce((sum, it) => sum + it.pendingRequests + (it.chatMuted ? 0 : it.unreadMessages), 0);
   }
 
   refresh = async (): Promise<void> => {

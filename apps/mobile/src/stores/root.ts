@@ -1,6 +1,9 @@
 import type { Cache } from './base/cache';
 import type { Lifetime } from './base/lifetime';
+import { ChatsStore } from './chat/chats';
 import { FeedStore } from './feed';
+import { InboxStore } from './inbox/inbox';
+import { PushesStore } from './inbox/pushes';
 import { LinksStore } from './links';
 import { LocationStore } from './location';
 import { MyTablesStore } from './my-tables';
@@ -14,12 +17,19 @@ export function createStores(cache: Cache, lifetime: Lifetime) {
   const services = createServices(cache, lifetime);
   const location = new LocationStore(services);
   const tables = new TablesStore(services);
+  const links = new LinksStore(services);
+  const myTables = new MyTablesStore(services, tables);
+  const chats = new ChatsStore(services, tables, myTables);
+  const inbox = new InboxStore(services);
   return {
     ...services,
     location,
     tables,
     feed: new FeedStore(services, location, tables),
-    links: new LinksStore(services),
-    myTables: new MyTablesStore(services, tables),
+    links,
+    myTables,
+    chats,
+    inbox,
+    pushes: new PushesStore(services, { chats, inbox, links }),
   };
 }

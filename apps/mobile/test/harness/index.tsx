@@ -3,6 +3,7 @@ import { spawnServer } from '@sdt/testkit/spawn';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { connectDevice, cutConnections, device } from './device';
+import { resetPushPhone } from './notifications';
 
 export * from '@sdt/testkit/members';
 export * from '@sdt/testkit/places';
@@ -33,6 +34,7 @@ async function wipeDevice() {
   Object.assign(device, { position: null, launchUrl: null, connected: true, drops: () => false });
   device.keychain.clear();
   device.files.clear();
+  resetPushPhone();
 }
 
 /** A cold start. `at` is where the phone is, and `link` a path that opened the app. */

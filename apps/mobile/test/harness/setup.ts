@@ -72,6 +72,7 @@ jest.mock('expo-location', () => {
     getCurrentPositionAsync: position,
   };
 });
+jest.mock('expo-notifications', () => jest.requireActual('./notifications').expoNotifications);
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async (key) => mockDevice.device.keychain.get(key) ?? null,
   setItemAsync: async (key, value) => void mockDevice.device.keychain.set(key, value),

@@ -26,6 +26,8 @@ type Reason = keyof typeof statuses;
 
 interface Payload {
   aps: { alert: { title: string; body: string } };
+  /** What expo-notifications hands the app as `data`. */
+  body: Record<string, string>;
 }
 
 /** APNs's provider API, over HTTP/2 without TLS. Start a server with its `env`. */
@@ -52,7 +54,7 @@ export async function startApns() {
     const reason = faultIn(request, token);
     if (reason) return { status: statuses[reason], headers, json: { reason } };
 
-    const { aps, ...data } = JSON.parse(request.body) as Payload;
+    const { aps, body: data } = JSON.parse(request.body) as Payload;
     const collapseId = String(request.headers['apns-collapse-id']);
     received.add({ token, ...aps.alert, data, collapseId, options: request.headers });
     return { status: 200, headers };

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import { useStores } from '../../stores';
 import { IconButton } from '../../ui';
+import { InboxBell } from '../inbox/InboxBell';
 
 /** The buttons beside the city's name. */
 export const HomeHeader = observer(function HomeHeader() {
@@ -17,6 +18,7 @@ export const HomeHeader = observer(function HomeHeader() {
           onPress={() => navigation.navigate('CitySearch')}
         />
       )}
+      <InboxBell />
     </>
   );
 });

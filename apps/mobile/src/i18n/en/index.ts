@@ -1,4 +1,5 @@
 import { attendance, rate } from './after-meal';
+import { chat, inbox } from './chat';
 import { common } from './common';
 import { home } from './home';
 import { host, venues } from './host';
@@ -12,9 +13,11 @@ import { ui } from './ui';
 
 export const en = {
   attendance,
+  chat,
   common,
   home,
   host,
+  inbox,
   manage,
   myTables,
   people,

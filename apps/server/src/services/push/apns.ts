@@ -99,6 +99,8 @@ export function openApns({ env, clock }: Pick<Foundation, 'env' | 'clock'>): Pus
 const payloadOf = ({ title, body, data }: Push) => ({
   aps: { alert: { title, body }, sound: 'default', 'thread-id': data.tableId },
   ...data,
+  // This is where expo-notifications looks for a push's data.
+  body: data,
 });
 
 function outcomeOf({ status, headers, text }: Http2Reply, now: Date): Outcome {
