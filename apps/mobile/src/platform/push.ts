@@ -50,7 +50,12 @@ const nativePush = (notifications: typeof ExpoNotifications): PushModule => ({
         const show = shows(request.content.data);
         // Android shows no banner for a silent notification.
         const shouldPlaySound = show;
-        return { shouldShowBanner: show, shouldShowList: show, shouldPlaySound, shouldSetBadge: false };
+        return {
+          shouldShowBanner: show,
+          shouldShowList: show,
+          shouldPlaySound,
+          shouldSetBadge: false,
+        };
       },
     });
     return () => notifications.setNotificationHandler(null);

@@ -14,6 +14,10 @@ export const device = {
   networkListeners: new Set(),
   /** Which requests get their connection dropped, given their first bytes. */
   drops: () => false,
+  /** Which requests reach the server, and lose their connection as it answers. */
+  losesReplyTo: () => false,
+  /** The method and path of each request that the server has answered. */
+  answered: [],
 };
 
 const sockets = new Set();
@@ -28,7 +32,10 @@ export async function connectDevice(serverUrl: string) {
       const server = connect(Number(new URL(serverUrl).port), '127.0.0.1');
       server.on('error', () => phone.destroy()).write(start);
       phone.on('close', () => server.destroy());
-      phone.pipe(server).pipe(phone);
+      server.once('data', () => device.answered.push(start.toString().split(' HTTP/')[0]));
+      phone.pipe(server);
+      if (device.losesReplyTo(start.toString())) server.once('data', () => phone.destroy());
+      else server.pipe(phone);
     });
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');

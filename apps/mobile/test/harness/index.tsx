@@ -32,6 +32,7 @@ async function wipeDevice() {
   cutConnections();
   await AsyncStorage.clear();
   Object.assign(device, { position: null, launchUrl: null, connected: true, drops: () => false });
+  Object.assign(device, { losesReplyTo: () => false, answered: [] });
   device.keychain.clear();
   device.files.clear();
   resetPushPhone();

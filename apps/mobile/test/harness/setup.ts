@@ -72,6 +72,10 @@ jest.mock('expo-location', () => {
     getCurrentPositionAsync: position,
   };
 });
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  ...jest.requireActual('expo/src/environment/ExpoGo'),
+  isRunningInExpoGo: () => false,
+}));
 jest.mock('expo-notifications', () => jest.requireActual('./notifications').expoNotifications);
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async (key) => mockDevice.device.keychain.get(key) ?? null,

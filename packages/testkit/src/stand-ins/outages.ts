@@ -3,6 +3,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo, Server, Socket } from 'node:net';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
+import { Arrivals } from '../arrivals';
 
 export type Outage = 'refusing' | 'hanging' | 'rubbish';
 
@@ -30,6 +31,7 @@ export async function serveWithOutages(
 ) {
   let outage: Outage | null = null;
   let requests = 0;
+  let held = new Arrivals<number>();
   const sockets = new Set<Socket>();
   const hangUp = () => sockets.forEach((socket) => socket.destroy());
 
@@ -39,10 +41,12 @@ export async function serveWithOutages(
   });
   type Request = Readable & { url: string; headers: IncomingHttpHeaders };
   server.on('request', async (request: Request, response: Response) => {
+    const failure = outage;
     const body = await text(request).catch(() => null);
     requests += 1;
-    if (body === null || outage === 'hanging') return;
-    if (outage) {
+    if (body === null) return;
+    if (failure === 'hanging') return held.add(requests);
+    if (failure) {
       response.writeHead(requests % 2 ? 200 : 502, { 'content-type': 'text/html' });
       response.end('<html><h1>Please sign in to this network');
       return;
@@ -58,8 +62,11 @@ export async function serveWithOutages(
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     goDown(how: Outage): void {
       outage = how;
+      held = new Arrivals();
       if (how === 'refusing') hangUp();
     },
+    /** Resolves once a request has been left hanging. */
+    held: () => held.waitFor(() => true),
     /** Requests that were left hanging fail, and new ones are answered. */
     recover(): void {
       if (outage === 'hanging') hangUp();

@@ -7,7 +7,17 @@ import { errorText } from '../../i18n/errors';
 import { formatDay, formatTime, onDeviceClock } from '../../i18n/format';
 import { useMe, useStores } from '../../stores';
 import type { Outbox, Unsent } from '../../stores/chat/outbox';
-import { Avatar, Badge, Button, FieldError, GUTTER, makeStyles, Row, Text, Touchable } from '../../ui';
+import {
+  Avatar,
+  Badge,
+  Button,
+  FieldError,
+  GUTTER,
+  makeStyles,
+  Row,
+  Text,
+  Touchable,
+} from '../../ui';
 import type { SentRow } from './rows';
 
 const FACE = 32;
@@ -107,7 +117,12 @@ export const UnsentRow = observer(function UnsentRow(props: { unsent: Unsent; ou
         <>
           <FieldError message={unsent.refusal ? errorText(unsent.refusal) : t('chat.notSent')} />
           <Row>
-            <Button small variant="quiet" label={t('chat.edit')} onPress={() => outbox.edit(unsent)} />
+            <Button
+              small
+              variant="quiet"
+              label={t('chat.edit')}
+              onPress={() => outbox.edit(unsent)}
+            />
             <Button
               small
               variant="soft"

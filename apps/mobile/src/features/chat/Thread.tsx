@@ -81,7 +81,9 @@ export const Thread = observer(function Thread(props: { chat: Conversation; tabl
 
 const NoRows = observer(function NoRows({ history }: { history: History }) {
   if (history.messages) {
-    return <EmptyState art="emptyChat" title={t('chat.emptyTitle')} message={t('chat.emptyHelp')} />;
+    return (
+      <EmptyState art="emptyChat" title={t('chat.emptyTitle')} message={t('chat.emptyHelp')} />
+    );
   }
   if (history.error) return <ErrorState error={history.error} onRetry={history.refresh} />;
   return (

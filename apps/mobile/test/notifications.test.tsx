@@ -1,0 +1,168 @@
+import { startApns } from '@sdt/testkit/stand-ins/apns';
+import { startFcm } from '@sdt/testkit/stand-ins/fcm';
+import { Platform } from 'react-native';
+import {
+  control,
+  createMember,
+  device,
+  freshPlace,
+  gone,
+  hostTable,
+  launch,
+  ok,
+  on,
+  places,
+  press,
+  quit,
+  screen,
+  seatGuests,
+  see,
+  setUpServer,
+  signInAs,
+  switchTo,
+  waitFor,
+} from './harness';
+import { pushPhone, renewPushToken, showsInApp, tapPush } from './harness/notifications';
+
+let fcm;
+let apns;
+const server = setUpServer(async () => {
+  [fcm, apns] = await Promise.all([startFcm(), startApns()]);
+  return { env: { ...fcm.env, ...apns.env } };
+});
+afterAll(() => Promise.all([fcm.close(), apns.close()]));
+
+const provider = () => (Platform.OS === 'ios' ? apns : fcm);
+const say = (member, table, body) => ok(member.api.sendMessage({ ...on(table), body: { body } }));
+
+/** Resolves once the app has told the server about this phone's token. */
+const registered = () => waitFor(() => expect(device.answered).toContain('PUT /v1/me/devices'));
+
+async function signInWithPushes(member, options) {
+  pushPhone.granted = true;
+  await signInAs(member, options);
+  await registered();
+  return pushPhone.token;
+}
+
+test('acceptance check 3: a request reaches the host as a push, and accepting it takes a seat', async () => {
+  const at = freshPlace();
+  const host = await createMember(server);
+  const guest = await createMember(server, { displayName: 'Kenji' });
+  const table = await hostTable(server, host, { at, title: 'Ramen night', approvalMode: 'manual' });
+  const token = 'the-hosts-android-phone';
+  await ok(host.api.registerDevice({ body: { token, platform: 'android' } }));
+
+  await signInAs(guest, { at });
+  await press(/Ramen night/);
+  await see(/5 seats left/);
+  await press('Request to join');
+  const push = await fcm.waitForPush(token);
+  expect(push).toMatchObject({
+    title: 'Kenji would like a seat',
+    data: { type: 'joinRequest', tableId: table.id },
+  });
+
+  await switchTo(host, { at });
+  tapPush(push);
+  await press(/^Accept Kenji/);
+  await waitFor(async () =>
+    expect((await ok(guest.api.getTable(on(table)))).viewer.seatStatus).toBe('confirmed'),
+  );
+  await press('Back');
+  expect(await see(/4 seats left/)).toBeOnTheScreen();
+});
+
+test('acceptance check 7: a new table alerts a member in its city once, and nobody in another', async () => {
+  const alerts = { notifyPrefs: { newInCity: true } };
+  const [local, distant] = [await createMember(server, alerts), await createMember(server, alerts)];
+  await ok(distant.api.setLocation({ body: places.porto }));
+  const token = await signInWithPushes(local, { at: places.lisbon });
+  await see('Lisbon');
+
+  await hostTable(server, await createMember(server), { at: places.lisbon, title: 'Petiscos' });
+  await server.drain();
+  await press('Inbox, 1 unread');
+  await see('A new table near you');
+  expect(provider().pushesTo(token)).toMatchObject([{ data: { type: 'newInCity' } }]);
+  await press(/A new table near you/);
+  await control('Request to join');
+  await waitFor(async () => expect((await ok(local.api.getBadges())).unreadNotifications).toBe(0));
+
+  await switchTo(distant, { at: places.porto });
+  await press('Inbox');
+  expect(await see('Nothing yet')).toBeOnTheScreen();
+});
+
+test('a tap starts the app at its screen, once, and an open chat shows no push of its own', async () => {
+  const [host, me] = [await createMember(server), await createMember(server)];
+  const table = await hostTable(server, host, { at: freshPlace() });
+  await seatGuests(table, me);
+  const token = await signInWithPushes(me, { at: places.porto });
+  await quit();
+  await say(host, table, 'Table for six is booked');
+  const push = await provider().waitForPush(token, 'message');
+
+  tapPush(push);
+  launch();
+  await see('Table for six is booked');
+  expect(await showsInApp(push)).toBe(false);
+  await press('Back');
+  await waitFor(async () => expect(await showsInApp(push)).toBe(true));
+
+  await quit();
+  launch();
+  await see('Porto');
+  expect(screen.queryByText('Table for six is booked')).toBeNull();
+  tapPush({ data: { type: 'fromANewerServer' } });
+  expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
+});
+
+test('permission is asked at the first join, only then, and a No leaves the badges', async () => {
+  const [host, me] = [await createMember(server), await createMember(server)];
+  const at = freshPlace();
+  const manual = { at, approvalMode: 'manual' };
+  const table = await hostTable(server, host, { ...manual, title: 'First supper' });
+  await hostTable(server, host, { ...manual, title: 'Second supper', inHours: 100 });
+  pushPhone.allows = false;
+  await signInAs(me, { at });
+  await see('First supper');
+  expect(pushPhone.timesAsked).toBe(0);
+
+  for (const title of [/First supper/, /Second supper/]) {
+    await press(title);
+    await press('Request to join');
+    await see(/Requested/);
+    await press('Back');
+  }
+  await press('Profile');
+  const params = { id: table.id, userId: me.id };
+  await ok(host.api.decideSeat({ params, body: { status: 'confirmed' } }));
+  await press('Home, 1 waiting');
+  await press('Inbox, 1 unread');
+  await see('You have a seat');
+  await see(/^Notifications are off on this phone/);
+  expect(pushPhone.timesAsked).toBe(1);
+  await press('Mark all as read');
+  await gone('Mark all as read');
+});
+
+test('a new token replaces the old one, and signing out ends the pushes', async () => {
+  const me = await createMember(server);
+  const table = await hostTable(server, me, { at: freshPlace() });
+  const someoneJoins = async () => {
+    await seatGuests(table, await createMember(server));
+    await server.drain();
+  };
+  const old = await signInWithPushes(me, { at: places.porto });
+  renewPushToken();
+  const current = pushPhone.token;
+  await waitFor(() => expect(device.answered).toContain(`DELETE /v1/me/devices/${old}`));
+  await someoneJoins();
+
+  await press('Profile');
+  await press('Sign out');
+  await see('Forgot password');
+  await someoneJoins();
+  expect([old, current].map((token) => provider().pushesTo(token).length)).toEqual([0, 1]);
+});
