@@ -1,4 +1,7 @@
+export { serve } from './cli/serve';
 export type { Clock } from './clock';
 export type { Context } from './context';
-export { startServer, type RunningServer } from './server';
+export type { Feature } from './feature';
 export { setStaff } from './operations/staff';
+export { reportToOperator } from './operator-error';
+export { startServer, type RunningServer } from './server';

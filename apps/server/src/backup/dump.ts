@@ -2,26 +2,28 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { appliedMigrations } from '../db/migrate';
 import type { Db } from '../db/schema';
+import { storedFileKeys } from '../features/photos/stored-files';
 import { listSequences, listTables, quoted, type StoredTable } from './catalogue';
 import { encode, type Entry, type Header } from './format';
+
+/** The header names the migrations, photos follow by themselves, and the rest is a cache. */
+const LEFT_OUT = ['migrations', 'photo_files', 'geocoder_replies', 'geocoder_turns'];
 
 async function* rowsOf(trx: Db, { name, columns: types }: StoredTable): AsyncGenerator<Entry> {
   const columns = Object.keys(types);
   const values = sql.join(columns.map((column) => sql`${quoted(column)}::text`));
-  const batch = sql.lit(Object.values(types).includes('bytea') ? 10 : 1000);
   await sql`declare dump no scroll cursor for
     select to_json(array[${values}]) as fields from ${quoted(name)}`.execute(trx);
   for (;;) {
-    const { rows } = await sql<{ fields: (string | null)[] }>`fetch ${batch} from dump`.execute(
-      trx,
-    );
+    const { rows } = await sql<{ fields: (string | null)[] }>`fetch 1000 from dump`.execute(trx);
     if (rows.length === 0) break;
     yield { table: name, columns, rows: rows.map(({ fields }) => fields) };
   }
   await sql`close dump`.execute(trx);
 }
 
-async function* snapshot({ db, clock }: Context): AsyncGenerator<Header | Entry> {
+/** Every row as of one moment. Returns the keys of the photos of that moment. */
+async function* snapshot({ db, clock }: Context): AsyncGenerator<Header | Entry, string[]> {
   const trx = await db
     .startTransaction()
     .setIsolationLevel('repeatable read')
@@ -32,13 +34,22 @@ async function* snapshot({ db, clock }: Context): AsyncGenerator<Header | Entry>
       set_config('extra_float_digits', '3', true)`.execute(trx);
     yield { createdAt: clock.now().toISOString(), migrations: await appliedMigrations(trx) };
     for (const table of await listTables(trx)) {
-      if (table.logged && table.name !== 'migrations') yield* rowsOf(trx, table);
+      if (table.logged && !LEFT_OUT.includes(table.name)) yield* rowsOf(trx, table);
     }
     yield* await listSequences(trx);
+    return await storedFileKeys(trx);
   } finally {
     await trx.rollback().execute();
   }
 }
 
-/** The lines of a backup, all from one moment. */
-export const dump = (ctx: Context): AsyncGenerator<string> => encode(snapshot(ctx));
+/** Photos never change, so they are read afterwards, while the server goes on answering. */
+async function* everything(ctx: Context): AsyncGenerator<Header | Entry> {
+  for (const photo of yield* snapshot(ctx)) {
+    const bytes = await ctx.photoStore.read(photo);
+    if (bytes) yield { photo, base64: bytes.toString('base64') };
+  }
+}
+
+/** The lines of a backup. */
+export const dump = (ctx: Context): AsyncGenerator<string> => encode(everything(ctx));

@@ -6,7 +6,7 @@ import { createGunzip } from 'node:zlib';
 import * as z from 'zod';
 import { OperatorError } from '../operator-error';
 
-// A backup is gzipped JSON lines: a header, entries, and the SHA-256 of all the lines before.
+// A backup is gzipped JSON lines: a header, rows, photos, and the SHA-256 of all the lines before.
 // Values are in PostgreSQL's text form, which every version and both databases read.
 const FORMAT = 'social-dining-table-backup';
 const VERSION = 1;
@@ -19,6 +19,7 @@ const entry = z.union([
     rows: z.array(z.array(z.string().nullable())),
   }),
   z.object({ sequence: z.string(), value: z.string() }),
+  z.object({ photo: z.string(), base64: z.string() }),
 ]);
 
 export type Header = z.infer<typeof header>;

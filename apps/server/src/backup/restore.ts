@@ -5,6 +5,7 @@ import { APPLICATION_NAME } from '../db/postgres';
 import type { Db } from '../db/schema';
 import { openLog } from '../log';
 import { OperatorError } from '../operator-error';
+import { openPhotoStore } from '../services/photos';
 import { loadSettings } from '../settings';
 import type { Env } from '../settings/read';
 import { listForeignKeys, listTables, quoted } from './catalogue';
@@ -41,6 +42,7 @@ async function load(trx: Db, file: string): Promise<void> {
   await sql`truncate ${sql.join(tables.map(({ name }) => quoted(name)))}`.execute(trx);
 
   for await (const entry of readEntries(file)) {
+    if ('photo' in entry) break;
     if ('sequence' in entry) {
       await sql`select setval(quote_ident(${entry.sequence}), ${entry.value})`.execute(trx);
       continue;
@@ -52,6 +54,14 @@ async function load(trx: Db, file: string): Promise<void> {
       insert into ${quoted(entry.table)} (${sql.join(entry.columns.map(quoted))})
       overriding system value select ${sql.join(values)}
       from jsonb_array_elements(${JSON.stringify(entry.rows)}::text::jsonb) r`.execute(trx);
+  }
+}
+
+/** Into the bucket if one is set, else into the database. */
+async function loadPhotos(trx: Db, env: Env, file: string): Promise<void> {
+  const store = openPhotoStore({ env, db: trx });
+  for await (const entry of readEntries(file)) {
+    if ('photo' in entry) await store.write(entry.photo, Buffer.from(entry.base64, 'base64'));
   }
 }
 
@@ -82,8 +92,12 @@ export async function restore(env: Env, file: string) {
       await applyMigrations(trx, backup.migrations);
       await withoutForeignKeys(trx, () => load(trx, file));
       await applyMigrations(trx);
+      await loadPhotos(trx, env, file);
       for (const { name } of await listTables(trx)) await sql`analyze ${quoted(name)}`.execute(trx);
     });
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+    throw new OperatorError(`Could not restore: ${(error as Error).message}. Nothing was changed.`);
   } finally {
     await db.destroy();
   }

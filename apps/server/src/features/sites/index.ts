@@ -11,6 +11,10 @@ const HASHED_BY_METRO = /[.-][0-9a-f]{32}[.@]/;
 /** Vite puts every hashed file in one folder. */
 const HASHED_BY_VITE = /^assets\//;
 
+const FOR_GOOD = { maxAge: '1y', immutable: true };
+/** Hidden files, ways out of the folder, and names that no build has. */
+const NOT_SERVED = /(^|\/)[./]|[\\\0%]/;
+
 interface Site {
   root: string;
   hashed: RegExp;
@@ -22,19 +26,17 @@ const serve =
   ({ root, hashed, policy }: Site) =>
   (request: FastifyRequest<{ Params: { '*'?: string } }>, reply: FastifyReply) => {
     const path = request.params['*'] ?? '';
-    if (SERVER_PATH.test(path) || /(^|\/)\.|[\\\0%]|\/\/|^\//.test(path))
-      return reply.callNotFound();
+    if (SERVER_PATH.test(path) || NOT_SERVED.test(path)) return reply.callNotFound();
     return reply
       .header('content-security-policy', policy())
-      .header('cache-control', hashed.test(path) ? 'max-age=31536000, immutable' : 'no-cache')
       .header('vary', 'accept-encoding')
-      .sendFile(path.includes('.') ? path : 'index.html', root);
+      .sendFile(path.includes('.') ? path : 'index.html', root, hashed.test(path) ? FOR_GOOD : {});
   };
 
 /** The app's web build at `/` and the staff console at `/console`. */
 export const sites: Feature = {
   async mount(app, { origins }) {
-    await app.register(fastifyStatic, { serve: false, preCompressed: true, cacheControl: false });
+    await app.register(fastifyStatic, { serve: false, preCompressed: true, maxAge: 0 });
     const origin = () => new URL(origins.public).origin;
 
     const staffConsole = serve({

@@ -1,0 +1,69 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { Point } from '@sdt/core';
+import { places, spawnServer, type SpawnedServer, type TestAccount } from '@sdt/testkit';
+
+interface PhoneOptions extends BrowserContextOptions {
+  /** Where the phone is: Lisbon by default. Null denies the permission. */
+  at?: Point | null;
+  /** Signs in through the form first. */
+  as?: Pick<TestAccount, 'email' | 'password'>;
+}
+
+interface Fixtures {
+  /** `test.use({ serverOptions: { at, env } })` */
+  serverOptions: Parameters<typeof spawnServer>[0];
+  /** The real server with the built app, on empty storage. */
+  server: SpawnedServer;
+  /** One person's phone, with the app open. An uncaught error on its page fails the test. */
+  openPhone(options?: PhoneOptions): Promise<Page>;
+  /** Moves the clock of the server and of every phone, and does the work that comes due. */
+  travelTo(instant: Date | string | number): Promise<void>;
+}
+
+async function signIn(page: Page, { email, password }: NonNullable<PhoneOptions['as']>) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  const button = page.getByRole('button', { name: 'Sign in', exact: true });
+  await button.click();
+  await expect(button).toBeHidden();
+}
+
+export const test = base.extend<Fixtures>({
+  serverOptions: [{}, { option: true }],
+
+  async server({ serverOptions }, use) {
+    const server = await spawnServer(serverOptions);
+    await use(server);
+    await server.close();
+  },
+
+  async openPhone({ browser, server }, use) {
+    const pages: Page[] = [];
+    const errors: Error[] = [];
+    await use(async ({ at = places.lisbon, as, ...options } = {}) => {
+      const context = await browser.newContext({
+        baseURL: server.url,
+        ...(at && { geolocation: { latitude: at.lat, longitude: at.lon } }),
+        permissions: at ? ['geolocation'] : [],
+        ...options,
+      });
+      await context.clock.setSystemTime(server.now());
+      const page = await context.newPage();
+      pages.push(page.on('pageerror', (error) => errors.push(error)));
+      await page.goto('/');
+      if (as) await signIn(page, as);
+      return page;
+    });
+    for (const page of pages) await page.context().close();
+    expect(errors).toEqual([]);
+  },
+
+  async travelTo({ browser, server }, use) {
+    await use(async (instant) => {
+      await server.travelTo(instant);
+      for (const context of browser.contexts()) await context.clock.setSystemTime(server.now());
+    });
+  },
+});
+
+export { expect };

@@ -1,0 +1,28 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { defineConfig } from '@playwright/test';
+import { phone } from './e2e/phone';
+
+const chromium =
+  process.env.CHROMIUM ??
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)))
+    .find((path) => existsSync(path));
+if (!chromium) throw new Error('Put chromium on the PATH, or set CHROMIUM to a browser’s path.');
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/global-setup.ts',
+  forbidOnly: true,
+  workers: 1,
+  reporter: 'list',
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  use: {
+    ...phone,
+    actionTimeout: 60_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromium, args: ['--disable-gpu', '--disable-quic'] },
+  },
+});

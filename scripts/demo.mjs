@@ -1,0 +1,5 @@
+import './lib/settings.mjs';
+import { reportToOperator } from '@sdt/server';
+import { runDemo } from '@sdt/testkit/demo/index';
+
+await runDemo(process.env).catch(reportToOperator);
