@@ -74,6 +74,9 @@ test('a venue search that times out keeps the text, and the place can be added f
   await type('Map link or coordinates (optional)', 'https://maps.app.goo.gl/abc');
   await press('Use this place');
   await see(/A short link/);
+  await press('Close');
+  await press('Choose a venue');
+  await press(/Add a place/);
   await type('Map link or coordinates (optional)', 'https://maps.apple.com/?ll=38.7105,-9.1432');
   await press('Use this place');
   await gone('Use this place');

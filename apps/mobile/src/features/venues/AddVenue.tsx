@@ -19,23 +19,24 @@ const schema = newVenue
     return z.NEVER;
   });
 
-interface AddVenueProps {
-  /** What was searched for in vain. */
-  name: string;
-  cityId?: string;
-  onAdded: (venue: Venue) => void;
-  onBack: () => void;
-}
-
-export function AddVenue({ name, cityId, onAdded, onBack }: AddVenueProps) {
+/** Kept outside the sheet, so that closing that loses nothing typed. */
+export function useNewVenueForm(cityId: string | undefined, onAdded: (venue: Venue) => void) {
   const { api } = useStores();
-  const [noFix, setNoFix] = useState<'denied' | 'unavailable' | null>(null);
-  const form = useSchemaForm({
+  return useSchemaForm({
     schema,
-    defaults: { name, address: '', position: '' },
+    defaults: { name: '', address: '', position: '' },
     toInput: (values) => ({ ...values, cityId }),
     submit: (body) => api.addVenue({ body }).andTee(onAdded),
   });
+}
+
+interface AddVenueProps {
+  form: ReturnType<typeof useNewVenueForm>;
+  onBack: () => void;
+}
+
+export function AddVenue({ form, onBack }: AddVenueProps) {
+  const [noFix, setNoFix] = useState<'denied' | 'unavailable' | null>(null);
   const read = parsePosition(form.values.position);
 
   // The phone is asked only on this word, so that nobody publishes their home by accident.

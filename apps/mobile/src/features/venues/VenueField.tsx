@@ -16,7 +16,7 @@ import {
   Text,
   Touchable,
 } from '../../ui';
-import { AddVenue } from './AddVenue';
+import { AddVenue, useNewVenueForm } from './AddVenue';
 import { VenueSearch } from './VenueSearch';
 
 interface VenueFieldProps {
@@ -44,6 +44,15 @@ export const VenueField = observer(function VenueField({
   const choose = (venue: Venue) => {
     onChange(venue);
     setStep('closed');
+  };
+  const cityId = (nearVenue ? nearVenue.cityId : location.city?.id) ?? undefined;
+  const newVenue = useNewVenueForm(cityId, (venue) => {
+    choose(venue);
+    newVenue.reset();
+  });
+  const add = () => {
+    if (!newVenue.values.address) newVenue.set('name', text);
+    setStep('add');
   };
   const changeCity = () => {
     setStep('closed');
@@ -87,18 +96,11 @@ export const VenueField = observer(function VenueField({
               place={place}
               area={area}
               onChoose={choose}
-              onAdd={() => setStep('add')}
+              onAdd={add}
               onChangeCity={changeCity}
             />
           )}
-          {step === 'add' && (
-            <AddVenue
-              name={text}
-              cityId={(nearVenue ? nearVenue.cityId : location.city?.id) ?? undefined}
-              onAdded={choose}
-              onBack={() => setStep('search')}
-            />
-          )}
+          {step === 'add' && <AddVenue form={newVenue} onBack={() => setStep('search')} />}
         </Sheet>
       )}
     </Field>
