@@ -1,4 +1,4 @@
-// Redraws the pictures in assets/ from the logo: npx tsx scripts/draw-icons.mts
+// Redraws the pictures in assets/ from the logo.
 import { logoArt, palettes, type LogoOptions } from '@sdt/design';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';

@@ -71,7 +71,7 @@ export function ChipRow({ label, role = 'group', scroll, children }: ChipRowProp
   );
 }
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   icon?: IconName;

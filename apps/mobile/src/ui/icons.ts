@@ -15,7 +15,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -90,7 +89,6 @@ export const icons = {
   lock: Lock,
   mail: Mail,
   minus: Minus,
-  more: Ellipsis,
   offline: WifiOff,
   original: Sparkles,
   people: Users,

@@ -8,7 +8,8 @@ import { Text } from './Text';
 import { makeStyles } from './theme';
 
 const SHOWN_FOR_MS = 5000;
-const BELOW_HEADER = 64;
+/** Clear of the tab bar and of a pinned button above it. */
+const LIFT = 148;
 
 type Kind = 'done' | 'error';
 type ShowToast = (message: string, kind?: Kind) => void;
@@ -22,7 +23,7 @@ export const useToast = (): ShowToast => use(ToastContext);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: string; kind: Kind } | null>(null);
   const show = useCallback<ShowToast>((message, kind = 'done') => setToast({ message, kind }), []);
 
@@ -37,7 +38,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={show}>
       {children}
-      <View role="status" aria-live="polite" style={[styles.frame, { top: top + BELOW_HEADER }]}>
+      <View role="status" aria-live="polite" style={[styles.frame, { bottom: bottom + LIFT }]}>
         {toast && (
           <Row style={[styles.toast, toast.kind === 'error' && styles.error]}>
             <Icon name={toast.kind === 'error' ? 'alert' : 'check'} size={18} color="onStrong" />

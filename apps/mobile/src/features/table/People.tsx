@@ -89,7 +89,7 @@ export function HostCard({ host, tableId }: { host: Person; tableId: string }) {
 export const isNamed = (guest: Guest): guest is Guest & { id: string; displayName: string } =>
   guest.id !== null && guest.displayName !== null;
 
-export function ArrivalBadge({ arrival }: Pick<Guest, 'arrival'>) {
+function ArrivalBadge({ arrival }: Pick<Guest, 'arrival'>) {
   if (!arrival) return null;
   return (
     <Badge

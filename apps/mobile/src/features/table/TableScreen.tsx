@@ -48,7 +48,9 @@ export const TableScreen = observer(function TableScreen({ route }: ScreenProps<
           ) : null}
           <KnowBeforeYouGo table={table} />
           <Guests table={table} />
-          {table.venue && <GettingThere table={table} venue={table.venue} />}
+          {table.venue && table.status !== 'cancelled' && (
+            <GettingThere table={table} venue={table.venue} />
+          )}
           <TableOptions table={table} entry={entry} />
         </>
       ) : (
