@@ -7,6 +7,8 @@ export type PushChannel = (typeof pushChannels)[number];
 const specialChannels: Partial<Record<NotificationType, PushChannel>> = {
   message: 'chat',
   newInCity: 'nearby',
+  wishMatched: 'nearby',
+  tableForming: 'nearby',
 };
 
 export const pushChannelOf = (type: NotificationType): PushChannel =>

@@ -5,6 +5,7 @@ import { pageFonts } from '../pages/fonts';
 import { afterTheMeal } from './after-the-meal';
 import { chat } from './chat';
 import { deployment } from './deployment';
+import { invites } from './invites';
 import { notifications } from './notifications';
 import { originals } from './originals';
 import { people } from './people';
@@ -18,6 +19,8 @@ import { seats } from './seats';
 import { sites } from './sites';
 import { staff } from './staff';
 import { tables } from './tables';
+import { trips } from './trips';
+import { wishes } from './wishes';
 
 export const features: Feature[] = [
   deployment,
@@ -30,6 +33,9 @@ export const features: Feature[] = [
   plans,
   originals,
   staff,
+  wishes,
+  trips,
+  invites,
   places,
   photos,
   sites,

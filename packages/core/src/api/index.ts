@@ -7,6 +7,8 @@ import { peopleEndpoints } from './people';
 import { placeEndpoints } from './places';
 import { seatEndpoints } from './seats';
 import { tableEndpoints } from './tables';
+import { tripEndpoints } from './trips';
+import { wishEndpoints } from './wishes';
 
 export * from './chat';
 export * from './config';
@@ -20,6 +22,8 @@ export * from './places';
 export * from './seats';
 export * from './table-shapes';
 export * from './tables';
+export * from './trips';
+export * from './wishes';
 
 /** Every route that members' apps call. */
 export const api = {
@@ -32,4 +36,6 @@ export const api = {
   ...chatEndpoints,
   ...hostOfferEndpoints,
   ...notificationEndpoints,
+  ...wishEndpoints,
+  ...tripEndpoints,
 };

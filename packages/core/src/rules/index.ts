@@ -1,6 +1,7 @@
 export * from './geo';
 export * from './languages';
 export * from './limits';
+export * from './meals';
 export * from './position';
 export * from './reputation';
 export * from './seat-status';

@@ -6,6 +6,7 @@ import notifications from './005-notifications';
 import signIn from './006-sign-in';
 import places from './008-places';
 import staff from './010-staff';
+import wishes from './020-wishes';
 
 /** Plain SQL that imports no application code. Once released, a migration never changes. */
 export const migrations: Record<string, string> = {
@@ -17,4 +18,5 @@ export const migrations: Record<string, string> = {
   '006-sign-in': signIn,
   '008-places': places,
   '010-staff': staff,
+  '020-wishes': wishes,
 };

@@ -7,6 +7,7 @@ import type { PlumbingSchema } from './plumbing';
 import type { SignInSchema } from './sign-in';
 import type { StaffSchema } from './staff';
 import type { TablesSchema } from './tables';
+import type { WishesSchema } from './wishes';
 
 export type Schema = PlumbingSchema &
   SignInSchema &
@@ -14,6 +15,7 @@ export type Schema = PlumbingSchema &
   TablesSchema &
   StaffSchema &
   PlacesSchema &
+  WishesSchema &
   AfterTheMealSchema &
   NotificationsSchema;
 

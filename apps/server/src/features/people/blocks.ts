@@ -8,6 +8,7 @@ import { changeTablesOf } from '../seats/change';
 import { giveUpSeat } from '../seats/leave';
 import type { LockedTable } from '../seats/locked-table';
 import { releaseSeat } from '../seats/seat-writes';
+import { reviewWishesOf } from '../wishes/review';
 import { hasBlocked } from './block-sql';
 import { nameOf } from './present';
 
@@ -17,6 +18,7 @@ export const block = route(api.block, async (ctx, { viewer, params: { userId } }
     changeTablesOf(work, [viewer.id, userId], async (tables) => {
       if (!(await recordBlock(work, viewer.id, userId))) return;
       for (const locked of tables) await separate(locked, viewer.id, userId);
+      await reviewWishesOf(work, viewer.id);
       nudge(work, [viewer.id], null);
     }),
   );
@@ -65,6 +67,7 @@ export const unblock = route(api.unblock, async (ctx, { viewer, params: { userId
         .returning('blockedId')
         .executeTakeFirst();
       if (!removed) return;
+      await reviewWishesOf(work, viewer.id);
       for (const locked of tables) {
         locked.blocks = locked.blocks.filter(
           (b) => b.blockerId !== viewer.id || b.blockedId !== userId,

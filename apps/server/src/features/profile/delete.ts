@@ -5,6 +5,7 @@ import { transact, type Work } from '../../work';
 import { removeMessages } from '../chat/post-message';
 import { retirePhoto } from '../photos/photos';
 import { changeTablesOf } from '../seats/change';
+import { withdrawWishes } from '../wishes/review';
 import { withdrawFrom } from './withdraw';
 
 const deleteSignIn = job<{ accountId: string }>('delete-sign-in');
@@ -26,6 +27,7 @@ export const deleteMe = route(api.deleteMe, (ctx, { account: { id } }) =>
         await removeMessages(locked, id);
         await withdrawFrom(locked, id);
       }
+      await withdrawWishes(work, id);
       await eraseProfile(work, id);
       await eraseBelongings(work, id);
     });
@@ -73,6 +75,7 @@ async function eraseProfile(work: Work, id: string): Promise<void> {
 
 async function eraseBelongings({ db }: Work, id: string): Promise<void> {
   await db.deleteFrom('messages').where('senderId', '=', id).execute();
+  await db.deleteFrom('trips').where('memberId', '=', id).execute();
   await db.deleteFrom('devices').where('memberId', '=', id).execute();
   await db.deleteFrom('notifications').where('memberId', '=', id).execute();
   await db

@@ -78,6 +78,16 @@ export const exportMe = route(
         .select(['name', 'address', 'lat', 'lon'])
         .where('addedBy', '=', id)
         .execute(),
+      trips: await db
+        .selectFrom('trips')
+        .select(['cityId', 'firstDay as from', 'lastDay as to'])
+        .where('memberId', '=', id)
+        .execute(),
+      wishes: await db
+        .selectFrom('wishes')
+        .select(['cityId', 'date', 'meal', 'womenOnly', 'createdAt'])
+        .where('memberId', '=', id)
+        .execute(),
       devices: await db
         .selectFrom('devices')
         .select(['platform', 'registeredAt'])

@@ -3,6 +3,7 @@ import type { Work } from '../../work';
 import { changeTablesOf } from '../seats/change';
 import { dropGuest } from '../seats/leave';
 import { cancel } from '../tables/cancel';
+import { reviewWishesOf } from '../wishes/review';
 
 /** Women-only tables have been open to her from the start. */
 export const ALWAYS = new Date(0);
@@ -27,6 +28,7 @@ export function changeGender(work: Work, memberId: string, gender: Gender): Prom
       .set({ gender, womenOnlyFrom: gender === 'woman' ? opensAt : null })
       .where('id', '=', memberId)
       .execute();
+    await reviewWishesOf(work, memberId);
 
     for (const locked of tables) {
       const { table } = locked;

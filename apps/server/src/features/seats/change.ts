@@ -11,6 +11,7 @@ import { sharedChannel } from '../chat/channels';
 import { nudge } from '../notifications/notify';
 import { loadTable } from '../tables/load';
 import { visibleTo } from '../tables/visibility';
+import { reviewWishesAfter } from '../wishes/review';
 import { idsOf, type LockedTable } from './locked-table';
 import { assertActive, INVOLVED, lockTables } from './locking';
 import { serveWaitlist } from './serve-waitlist';
@@ -109,6 +110,7 @@ async function save(locked: LockedTable): Promise<void> {
     .execute();
 
   if (changed.every((column) => column === 'lastMessageSeq')) return;
+  await reviewWishesAfter(work, was, table);
   work.emit({
     channels: [seatsChannel(table.id), sharedChannel(was)],
     name: 'seats.changed',

@@ -1,6 +1,7 @@
-import { isSeated, type SeatStatus } from '@sdt/core';
+import { isPending, isSeated, type SeatStatus } from '@sdt/core';
 import type { SeatRow } from '../../db/schema/tables';
 import { nudge } from '../notifications/notify';
+import { reviewWishesOf } from '../wishes/review';
 import { heldRange, withdrawClashes } from './held-time';
 import type { LockedTable } from './locked-table';
 
@@ -57,6 +58,7 @@ export async function moveSeat(
 ): Promise<void> {
   await writeSeat(locked, memberId, { ...cleanSlate, status, ...changes });
   nudge(locked.work, [memberId, locked.table.hostId], locked.table.id);
+  if (!isPending(status)) await reviewWishesOf(locked.work, memberId);
 }
 
 export const releaseSeat = (

@@ -1,17 +1,19 @@
-import { before, DAY, isUpcoming } from '@sdt/core';
+import { before, dateOf, DAY, eveningOf, isUpcoming, type WallTime } from '@sdt/core';
 import { sql } from 'kysely';
 import { job, worker } from '../../background/jobs';
+import type { Db } from '../../db/schema';
 import { anyOf } from '../../db/sql';
 import { transact } from '../../work';
 import { notify } from '../notifications/notify';
-import { mayBeToldOf, oncePerTable } from './audience';
+import { wishesFor } from '../wishes/fit';
+import { mayBeToldOf, oncePerTable, takeTurnToTell } from './audience';
 
 const ALERTS_A_DAY = 3;
 const BATCH = 250;
 
 export const announceTable = job<{ tableId: string; afterMemberId: string }>('announce-table');
 
-/** Tells the members in a new table's city, a batch at a time. */
+/** Tells the members who are in a new table's city, or will be that day, a batch at a time. */
 export const announceTables = worker(announceTable, (ctx, { tableId, afterMemberId }) =>
   transact(ctx, async (work) => {
     const { db, now } = work;
@@ -22,22 +24,14 @@ export const announceTables = worker(announceTable, (ctx, { tableId, afterMember
       .executeTakeFirst();
     if (!table?.cityId || !isUpcoming(table, now)) return undefined;
 
-    // Announcements take turns, so that the daily cap holds. Members' rows stay free for joins.
-    await sql`select pg_advisory_xact_lock(hashtext('announce-table'))`.execute(db);
-    const batch = await db
-      .selectFrom('members')
-      .select('id')
-      .where('currentCityId', '=', table.cityId)
-      .where(sql<boolean>`notify_new_in_city`)
-      .where('id', '>', afterMemberId)
-      .orderBy('id')
-      .limit(BATCH)
-      .execute();
+    await takeTurnToTell(db);
+    const batch = await nextListeners(db, table.cityId, table.startLocal, afterMemberId);
     const audience = await db
       .selectFrom('members as m')
       .select('id')
       .where('id', '=', anyOf(batch.map((member) => member.id)))
       .where(mayBeToldOf(table, now))
+      .where((eb) => eb.not(wishesFor(tableId, now)))
       .where(
         sql<number>`(select count(*) from notifications
                      where member_id = m.id and type = 'newInCity' and created_at > ${before(now, DAY)})`,
@@ -57,3 +51,30 @@ export const announceTables = worker(announceTable, (ctx, { tableId, afterMember
     return last && { tableId, afterMemberId: last.id };
   }),
 );
+
+function nextListeners(db: Db, cityId: string, startLocal: WallTime, afterMemberId: string) {
+  const residents = db
+    .selectFrom('members')
+    .select('id')
+    .where('currentCityId', '=', cityId)
+    .where(sql<boolean>`notify_new_in_city`)
+    .where('id', '>', afterMemberId)
+    .orderBy('id')
+    .limit(BATCH);
+  const visitors = db
+    .selectFrom('trips')
+    .select('memberId as id')
+    .distinct()
+    .where('cityId', '=', cityId)
+    .where('firstDay', '<=', dateOf(startLocal))
+    .where('lastDay', '>=', eveningOf(startLocal))
+    .where('memberId', '>', afterMemberId)
+    .orderBy('memberId')
+    .limit(BATCH);
+  return db
+    .selectFrom(sql<{ id: string }>`(${residents} union ${visitors})`.as('listeners'))
+    .select('id')
+    .orderBy('id')
+    .limit(BATCH)
+    .execute();
+}

@@ -8,7 +8,7 @@ import { inviteGuestsOf } from './invite';
 import { loadTable } from './load';
 import { openTable } from './open-table';
 
-const TABLES = { name: 'tables', max: 40, perMs: DAY };
+export const TABLES = { name: 'tables', max: 40, perMs: DAY };
 
 export const hostTable = route(
   api.hostTable,

@@ -6,6 +6,7 @@ import type { Work } from '../../work';
 import { canUseWomenOnly } from '../people/women-only';
 import { busyMembers, heldRange, withdrawClashes } from '../seats/held-time';
 import type { LockedMember } from '../seats/locked-table';
+import { reviewWishesFor } from '../wishes/review';
 import { announceTable } from './announce';
 import { milestoneAfter } from './milestones';
 import { countPublicUse, findVenue, placementOf, timingOf } from './where-and-when';
@@ -75,5 +76,6 @@ export async function openTable(work: Work, host: LockedMember, draft: Draft): P
   await withdrawClashes(work, [host.id], table);
   if (!womenOnly) await countPublicUse(db, venue.id);
   await announceTable.enqueue(work, { tableId: id, afterMemberId: '' });
+  await reviewWishesFor(work, table);
   return table;
 }

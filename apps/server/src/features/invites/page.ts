@@ -1,0 +1,86 @@
+import { uuid } from '@sdt/core';
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../../context';
+import { formatWallTime } from '../../geo/format-wall-time';
+import { html } from '../../pages/html';
+import { PRODUCT, sendPage, type Page } from '../../pages/page';
+import { PREVIEW, previewPath } from './preview-image';
+
+const APP_SCHEME = 'socialdiningtable';
+
+// Relative links, so that the page without a preview is the same for every id, byte for byte.
+const waysIn = html`
+  <a class="button" href="?open=web">See the table</a>
+  <a class="button quiet" href="?open=app">I have the app</a>
+  <p class="muted small note">
+    ${PRODUCT} seats travellers and newcomers at small hosted tables, for company and not for
+    dating. New here? You sign up first, and then land on this table.
+  </p>
+`;
+
+const withoutPreview: Page = {
+  title: 'You are invited to a table',
+  body: html`<p>Sign in to see whether it is still on and has a seat for you.</p>
+    ${waysIn}`,
+};
+
+export function mountInvitePage(app: FastifyInstance, ctx: Context): void {
+  app.get<{ Params: { id: string }; Querystring: { open?: unknown } }>(
+    '/t/:id',
+    async (request, reply) => {
+      const id = uuid.safeParse(request.params.id).data;
+      const screen = id ? `tables/${id}` : '';
+      if (request.query.open === 'web') return reply.redirect(`/${screen}`);
+      if (request.query.open === 'app') return reply.redirect(`${APP_SCHEME}://${screen}`);
+
+      const table = id && (await findPublicTable(ctx, id));
+      reply.header('x-robots-tag', 'noindex');
+      return sendPage(reply, table ? previewOf(ctx, table) : withoutPreview);
+    },
+  );
+}
+
+/** It reads no column that names a person or a place more exact than the city. */
+const findPublicTable = ({ db, clock }: Context, id: string) =>
+  db
+    .selectFrom('tables')
+    .select(['id', 'title', 'cityId', 'startLocal', 'seats', 'seatsTaken', 'seatsReserved'])
+    .where('id', '=', id)
+    .where('womenOnly', '=', false)
+    .where('cancelledAt', 'is', null)
+    .where('startAt', '>', clock.now())
+    .executeTakeFirst();
+
+type PublicTable = NonNullable<Awaited<ReturnType<typeof findPublicTable>>>;
+
+function previewOf({ gazetteer, origins }: Context, table: PublicTable): Page {
+  const left = table.seats - table.seatsTaken - table.seatsReserved;
+  const seatsLeft = left === 0 ? 'Full' : `${left} ${left === 1 ? 'seat' : 'seats'} left`;
+  const city = table.cityId && gazetteer.byId(table.cityId)?.name;
+  const whereAndWhen = [city, formatWallTime(table.startLocal, 'en')].filter(Boolean).join(' · ');
+  const picture = previewPath(table.seats, left);
+  const graph = {
+    type: 'website',
+    site_name: PRODUCT,
+    url: `${origins.public}/t/${table.id}`,
+    title: table.title,
+    description: `${whereAndWhen} · ${seatsLeft}`,
+    image: `${origins.public}${picture}`,
+    'image:width': PREVIEW.width,
+    'image:height': PREVIEW.height,
+    'image:alt': `A round table for ${table.seats}`,
+  };
+  return {
+    title: table.title,
+    head: html`${Object.entries(graph).map(
+        ([name, value]) => html`<meta property="og:${name}" content="${value}" />`,
+      )} <meta name="twitter:card" content="summary_large_image" />`,
+    body: html`
+      <div class="card">
+        <img class="picture" src="${picture}" alt="" />
+        <p><strong>${whereAndWhen}</strong><br />${seatsLeft}</p>
+      </div>
+      ${waysIn}
+    `,
+  };
+}

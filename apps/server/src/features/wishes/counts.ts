@@ -1,0 +1,71 @@
+import {
+  addDays,
+  api,
+  eveningOf,
+  limits,
+  meals,
+  staffWishEndpoints,
+  type WishCount,
+} from '@sdt/core';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { anyOf } from '../../db/sql';
+import { cellsAround } from '../../geo/cells';
+import { isNear } from '../../geo/near-sql';
+import { readCursor, toPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { canUseWomenOnly } from '../people/women-only';
+import { isLive, isUnmet } from './fit';
+import { cityMeantBy, clockIn, likelyTime, storedCity } from './occasion';
+
+/** Of the viewer, only whether she is a woman counts: a block would give away who is free. */
+export const countWishes = route(api.countWishes, async (ctx, { viewer, query }) => {
+  const now = ctx.clock.now();
+  const city = cityMeantBy(ctx, query.cityId, now);
+  const first = query.from ?? eveningOf(clockIn(city, now));
+  const dates = Array.from({ length: 7 }, (_, index) => addDays(first, index));
+  const kinds = canUseWomenOnly(viewer, now) ? [false, true] : [false];
+
+  const { rows } = await sql<WishCount>`
+    select day.date, meal.meal, kind.women_only, counted.people
+    from unnest(${dates}::text[]) day (date),
+      unnest(${meals}::text[]) with ordinality meal (meal, rank),
+      unnest(${kinds}::boolean[]) kind (women_only),
+      lateral (
+        select count(distinct member_id)::int as people from (
+          select w.member_id from wishes w
+          cross join lateral (select * from members where id = w.member_id offset 0) m
+          where w.cell = ${anyOf(cellsAround(city))} and w.date = day.date and w.meal = meal.meal
+            and w.women_only = kind.women_only and ${isNear('w', city)}
+            and ${isLive(now)} and ${isUnmet}
+          limit ${limits.wishCount.max}) found) counted
+    where counted.people > 0
+    order by day.date, meal.rank, kind.women_only`.execute(ctx.db);
+  return { items: rows, nextCursor: null };
+});
+
+export const listUnmetWishes = route(staffWishEndpoints.listUnmetWishes, async (ctx, { query }) => {
+  const now = ctx.clock.now();
+  const skipped = readCursor(query.cursor, z.int().nonnegative()) ?? 0;
+  const rows = await ctx.db
+    .selectFrom('wishes as w')
+    .innerJoin('members as m', 'm.id', 'w.memberId')
+    .select(['w.cityId', 'w.date', 'w.meal', 'w.womenOnly'])
+    .select(sql<number>`count(*)::int`.as('people'))
+    .where(isLive(now))
+    .where(isUnmet)
+    .groupBy(['w.cityId', 'w.date', 'w.meal', 'w.womenOnly'])
+    .orderBy(sql`people desc, w.date, w.city_id, w.meal, w.women_only`)
+    .offset(skipped)
+    .limit(query.limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    query.limit,
+    () => skipped + query.limit,
+    ({ cityId, ...row }) => {
+      const city = storedCity(ctx, cityId, now);
+      return { ...row, city, startLocal: likelyTime(row, city, now).startLocal };
+    },
+  );
+});

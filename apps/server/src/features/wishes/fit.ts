@@ -1,0 +1,53 @@
+import { NEARBY_KM } from '@sdt/core';
+import { sql } from 'kysely';
+import { areNear } from '../../geo/near-sql';
+import { mayBeToldOf } from '../tables/audience';
+
+// All of these are about a wish `w`, its member `m` and a table `t`.
+
+/** As far as the largest city reaches from its centre. */
+export const CITY_REACH_KM = 25;
+
+export const isLive = (now: Date) => sql<boolean>`(
+  w.lapses_at > ${now} and m.deleted_at is null and m.suspended_at is null
+  and (not w.women_only or coalesce(m.women_only_from <= ${now}, false)))`;
+
+/** The table is the wished meal, at the wished place. */
+export const isTheMeal = sql<boolean>`(
+  t.cell = any(w.reach) and t.cancelled_at is null
+  and t.start_at >= w.opens_at and t.start_at < w.lapses_at
+  and ${areNear('t', 'w', sql`case when t.city_id = w.city_id then ${sql.lit(CITY_REACH_KM)} else ${sql.lit(NEARBY_KM)} end`)})`;
+
+/** The member could take a seat at the table, and it would grant the wish. */
+export const fits = (now: Date) => sql<boolean>`(
+  ${isTheMeal} and t.start_at > ${now}
+  and t.seats_taken + t.seats_reserved < t.seats
+  and (t.women_only or not w.women_only)
+  and ${mayBeToldOf({ id: sql.ref('t.id'), womenOnly: sql.ref('t.womenOnly') }, now)}
+  and not exists (
+    select from seats where member_id = m.id and held && tstzrange(t.start_at, t.end_at)))`;
+
+/** The tables that fit, newest first, so that the limit never hides one that was just posted. */
+export const fittingTables = (now: Date) => sql<string[]>`array(
+  select t.id::text from tables t where ${fits(now)} order by t.created_at desc limit 20)`;
+
+const seatsForTheMeal = sql`
+  seats s join tables t on t.id = s.table_id
+  where s.member_id = w.member_id and t.cancelled_at is null
+    and t.start_at >= w.opens_at and t.start_at < w.lapses_at`;
+
+/** The table where the member has, or has asked for, a seat for this meal. */
+export const ownTable = sql<string | null>`(
+  select t.id from ${seatsForTheMeal}
+    and s.status in ('confirmed', 'attended', 'requested')
+  order by s.status = 'requested' limit 1)`;
+
+/** For counts, which men see too: a seat at a women-only table does not meet an open wish. */
+export const isUnmet = sql<boolean>`not exists (
+  select from ${seatsForTheMeal}
+    and s.status in ('confirmed', 'attended') and (w.women_only or not t.women_only) offset 0)`;
+
+/** Member `m` is about to hear of this table because of a wish. */
+export const wishesFor = (tableId: string, now: Date) => sql<boolean>`exists (
+  select from wishes w join tables t on t.id = ${tableId}
+  where w.member_id = m.id and ${isLive(now)} and ${fits(now)} and ${ownTable} is null offset 0)`;

@@ -1,0 +1,154 @@
+import { api, mealWindow, type Point } from '@sdt/core';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import type { Db } from '../../db/schema';
+import type { TableRow } from '../../db/schema/tables';
+import { anyOf } from '../../db/sql';
+import { cellsAround } from '../../geo/cells';
+import { isNear } from '../../geo/near-sql';
+import { route } from '../../http/route';
+import { invalid, Refusal } from '../../refusal';
+import { transact, type Work } from '../../work';
+import { assertFriendly } from '../moderation/assert-friendly';
+import { notify } from '../notifications/notify';
+import { presentVenue } from '../places/present';
+import { assertVerified } from '../profile/verification';
+import { assertActive, lockMembers } from '../seats/locking';
+import { oncePerTable } from '../tables/audience';
+import { TABLES } from '../tables/host';
+import { loadTable } from '../tables/load';
+import { openTable } from '../tables/open-table';
+import { fits, isLive, isTheMeal } from './fit';
+import { likelyTime, storedCity } from './occasion';
+
+const TABLES_CONSIDERED = 200;
+
+type OwnGroup = Awaited<ReturnType<typeof findOwnGroup>>;
+
+/** To anyone who is not in it, a group does not exist. */
+async function findOwnGroup({ db, now }: Pick<Work, 'db' | 'now'>, id: string, memberId: string) {
+  const group = await db
+    .selectFrom('wishes as w')
+    .innerJoin('members as m', 'm.id', 'w.memberId')
+    .innerJoin('groups as g', 'g.id', 'w.groupId')
+    .leftJoin('tables as t', (join) =>
+      join.onRef('t.id', '=', 'g.tableId').on('t.cancelledAt', 'is', null),
+    )
+    .select(['g.id', 'g.cityId', 'g.womenOnly', 'w.date', 'w.meal', 't.id as tableId'])
+    .select(['w.id as wishId', 'w.opensAt', 'w.lapsesAt'])
+    .where('w.groupId', '=', id)
+    .where('w.memberId', '=', memberId)
+    .where(isLive(now))
+    .where(sql<boolean>`(not g.women_only or m.women_only_from <= ${now})`)
+    .executeTakeFirst();
+  if (!group) throw new Refusal('not_found');
+  return group;
+}
+
+/** Where guests have sat down most often of late. Women-only tables never count. */
+function provenVenue(db: Db, centre: Point, now: Date) {
+  const recent = db
+    .selectFrom('tables as t')
+    .select(['venueId', 'startAt'])
+    .where('cell', '=', anyOf(cellsAround(centre)))
+    .where('startAt', '<', now)
+    .where(sql<boolean>`cancelled_at is null and not women_only and seats_taken > 1`)
+    .where(isNear('t', centre))
+    .orderBy('startAt', 'desc')
+    .limit(TABLES_CONSIDERED);
+  return db
+    .selectFrom(recent.as('recent'))
+    .innerJoin('venues', 'venues.id', 'recent.venueId')
+    .selectAll('venues')
+    .groupBy('venues.id')
+    .orderBy(sql`count(*) desc, max(start_at) desc`)
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export const getGroup = route(api.getGroup, async (ctx, { viewer, params }) => {
+  const now = ctx.clock.now();
+  const group = await findOwnGroup({ db: ctx.db, now }, params.id, viewer.id);
+  const city = storedCity(ctx, group.cityId, now);
+  const venue = await provenVenue(ctx.db, city, now);
+  return {
+    ...group,
+    city,
+    startLocal: likelyTime(group, city, now).startLocal,
+    venue: venue ? presentVenue(venue, now) : null,
+  };
+});
+
+export const hostGroup = route(
+  api.hostGroup,
+  async (ctx, { account, viewer, params, body }) => {
+    assertVerified(ctx, account);
+    assertFriendly({ title: body.title, description: body.description });
+    const tableId = await transact(ctx, async (work) => {
+      const { db } = work;
+      const host = (await lockMembers(db, [viewer.id])).get(viewer.id);
+      assertActive(host);
+      await db
+        .selectFrom('groups')
+        .select('id')
+        .where('id', '=', params.id)
+        .forNoKeyUpdate()
+        .execute();
+      const group = await findOwnGroup(work, params.id, viewer.id);
+      if (group.tableId) return group.tableId;
+
+      const table = await openTable(work, host, { womenOnly: group.womenOnly, ...body });
+      await assertSuits(ctx, work, group, table);
+      await db
+        .updateTable('groups')
+        .set({ tableId: table.id })
+        .where('id', '=', group.id)
+        .execute();
+      await inviteGroup(work, group.id, table);
+      return table.id;
+    });
+    return loadTable(ctx, viewer, tableId);
+  },
+  TABLES,
+);
+
+/** The table must be what the group wished for, since it takes the group's one chance. */
+async function assertSuits(ctx: Context, { db, now }: Work, group: OwnGroup, table: TableRow) {
+  if (table.womenOnly !== group.womenOnly) {
+    throw invalid('womenOnly', group.womenOnly ? 'groupIsWomenOnly' : 'groupIsOpen');
+  }
+  if (table.startAt < group.opensAt || table.startAt >= group.lapsesAt) {
+    const { from, until } = mealWindow(group);
+    const values = { date: group.date, from: from.slice(-5), until: until.slice(-5) };
+    throw invalid('startLocal', 'groupTime', values);
+  }
+  const inReach = await db
+    .selectFrom(['wishes as w', 'tables as t'])
+    .select('t.id')
+    .where('w.id', '=', group.wishId)
+    .where('t.id', '=', table.id)
+    .where(isTheMeal)
+    .executeTakeFirst();
+  if (!inReach) {
+    throw invalid('venueId', 'groupPlace', { city: storedCity(ctx, group.cityId, now).name });
+  }
+}
+
+/** Each still takes their own seat. */
+async function inviteGroup(work: Work, groupId: string, table: TableRow): Promise<void> {
+  const others = await work.db
+    .selectFrom(['wishes as w', 'members as m', 'tables as t'])
+    .select('m.id')
+    .whereRef('m.id', '=', 'w.memberId')
+    .where('w.groupId', '=', groupId)
+    .where('t.id', '=', table.id)
+    .where(isLive(work.now))
+    .where(fits(work.now))
+    .execute();
+  await notify(work, 'invited', {
+    to: others.map((member) => member.id),
+    table,
+    actorId: table.hostId,
+    onceKey: oncePerTable(table.id),
+  });
+}

@@ -1,0 +1,104 @@
+import * as z from 'zod';
+import { limits, meals } from '../rules';
+import { endpoint } from './endpoint';
+import { cityId, date, idParams, pageOf, pageQuery } from './fields';
+import { city, venue } from './places';
+import { table } from './table-shapes';
+import { newTable } from './tables';
+
+const occasion = z.object({ date: z.string(), meal: z.enum(meals), womenOnly: z.boolean() });
+
+const wish = occasion.extend({
+  id: z.string(),
+  cityId: z.string(),
+  city,
+  /** `seated` covers a request that awaits the host. It and `offered` come with a `tableId`. */
+  status: z.enum(['waiting', 'forming', 'offered', 'seated']),
+  tableId: z.string().nullable(),
+  groupId: z.string().nullable(),
+});
+export type Wish = z.output<typeof wish>;
+
+const newWish = z.object({ cityId, date, meal: z.enum(meals), womenOnly: z.boolean().optional() });
+export type NewWish = z.output<typeof newWish>;
+
+const wishCount = occasion.extend({ people: z.number() });
+export type WishCount = z.output<typeof wishCount>;
+
+/** It names nobody and has no size, which would show the effect of a block. */
+const group = occasion.extend({
+  id: z.string(),
+  city,
+  startLocal: z.string(),
+  /** One where a table open to all has worked before. */
+  venue: venue.nullable(),
+  /** Set once someone hosts. */
+  tableId: z.string().nullable(),
+});
+export type Group = z.output<typeof group>;
+
+const unmetWishes = wishCount.extend({ city, startLocal: z.string() });
+export type UnmetWishes = z.output<typeof unmetWishes>;
+
+export const wishEndpoints = {
+  addWish: endpoint({
+    method: 'POST',
+    path: '/v1/me/wishes',
+    access: 'member',
+    summary: 'Say that you are free for a meal; saying it twice is harmless',
+    body: newWish,
+    reply: wish,
+    creates: true,
+  }),
+  listWishes: endpoint({
+    method: 'GET',
+    path: '/v1/me/wishes',
+    access: 'member',
+    summary: 'Your wishes that have not lapsed, soonest first',
+    query: pageQuery,
+    reply: pageOf(wish),
+  }),
+  withdrawWish: endpoint({
+    method: 'DELETE',
+    path: '/v1/me/wishes/:id',
+    access: 'member',
+    summary: 'Withdraw a wish',
+    params: idParams,
+  }),
+  countWishes: endpoint({
+    method: 'GET',
+    path: '/v1/wish-counts',
+    access: 'member',
+    summary: `How many want each meal near a city in a week, counted up to ${limits.wishCount.max}`,
+    query: z.object({ cityId, from: date.optional() }),
+    reply: pageOf(wishCount),
+  }),
+  getGroup: endpoint({
+    method: 'GET',
+    path: '/v1/groups/:id',
+    access: 'member',
+    summary: 'A group of yours that is forming, with what to fill the Host form with',
+    params: idParams,
+    reply: group,
+  }),
+  hostGroup: endpoint({
+    method: 'POST',
+    path: '/v1/groups/:id/table',
+    access: 'member',
+    summary: 'Host the group’s table. If someone else was first, the reply is their table',
+    params: idParams,
+    body: newTable.omit({ inviteGuestsOf: true }),
+    reply: table,
+  }),
+};
+
+export const staffWishEndpoints = {
+  listUnmetWishes: endpoint({
+    method: 'GET',
+    path: '/v1/staff/wishes',
+    access: 'staff',
+    summary: 'Wishes that have no seat yet, by city, day and meal, most wanted first',
+    query: pageQuery,
+    reply: pageOf(unmetWishes),
+  }),
+};
