@@ -14,11 +14,13 @@ export function PersonIntro({ person, heading }: { person: Person; heading: 1 | 
     <Column gap="md">
       <Row gap="lg">
         <Avatar name={person.displayName} photoUrl={person.photoUrl} size={88} />
-        <Column grow gap="xs" align="flex-start">
+        <Column grow gap="xs">
           <Text variant="title" heading={heading}>
             {person.displayName}
           </Text>
-          <Badge tone="accent" label={t('common.level', { level: person.level })} />
+          <Row>
+            <Badge tone="accent" label={t('common.level', { level: person.level })} />
+          </Row>
         </Column>
       </Row>
       {person.bio ? <Text>{person.bio}</Text> : null}

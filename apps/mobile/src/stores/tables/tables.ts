@@ -7,6 +7,9 @@ import { Signal } from '../base/signal';
 import type { Services } from '../services';
 import { TableEntry, tick } from './table-entry';
 
+/** The cards on a screen subscribe one after another, and can catch up in one request. */
+const GATHER_MS = 100;
+
 /** One object for each table, so that a change shows everywhere and redraws only that table. */
 export class TablesStore {
   /** The member did something at the table with this id. */
@@ -65,6 +68,7 @@ export class TablesStore {
   }
 
   private fetchWanted = merged(async () => {
+    await new Promise((resolve) => setTimeout(resolve, GATHER_MS));
     const ids = [...this.wanted].slice(0, limits.page.max);
     if (ids.length === 0) return;
     for (const id of ids) this.wanted.delete(id);
