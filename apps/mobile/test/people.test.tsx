@@ -1,3 +1,4 @@
+import { createCurator } from '@sdt/testkit/staff';
 import {
   createMember,
   device,
@@ -153,4 +154,18 @@ test('Profile saves a notification toggle, and exports the member’s data', asy
     expect((await ok(member.api.getMe())).notifyPrefs.joinRequests).toBe(false);
     expect(device.files.get('social-dining-table.json')).toContain('Collects hot sauces');
   });
+});
+
+test('a member suspended with the app open is cut off at once, and can still export', async () => {
+  const curator = await createCurator(server);
+  const member = await createMember(server, { bio: 'Never on time' });
+  await signInAs(member, { at: freshPlace() });
+  await see('No tables here yet');
+
+  await ok(curator.staff.suspend({ ...on(member), body: { note: 'Sample reason' } }));
+  await see('Your account is suspended');
+  await press('Export my data');
+  await waitFor(() =>
+    expect(device.files.get('social-dining-table.json')).toContain('Never on time'),
+  );
 });

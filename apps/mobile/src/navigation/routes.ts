@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Fills in the Host form. All of it is text, since it also travels in a URL. */
-export interface HostPrefill {
+interface HostPrefill {
   /** A group that is forming from wishes. */
   group?: string;
   title?: string;
