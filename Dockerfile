@@ -10,6 +10,8 @@ FROM node:24-bookworm-slim
 COPY --from=build /app/node_modules /app/node_modules
 RUN install -d -o node -g node -m 700 /data
 ENV PATH=/app/node_modules/.bin:$PATH NODE_ENV=production HOST=0.0.0.0 PORT=3000 DATA_DIR=/data
+# Lets the allocator give back the memory that decoding photos has freed.
+ENV MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072
 USER node
 WORKDIR /data
 VOLUME /data

@@ -30,13 +30,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const served = [...(options.extraFeatures ?? []), ...features];
 
     const app = await buildApp(context, served);
-    lifetime.own(closeGracefully(app));
+    const stopListening = closeGracefully(app);
+    lifetime.own(stopListening);
     origins.local = localOrigin(settings, await listen(app, settings));
     origins.public = settings.publicUrl ?? origins.local;
 
     if (!settings.databaseUrl) lifetime.own(await listenForCommands(context));
     const background = startBackground(context, served);
-    lifetime.own(background.stop);
+    // A slow provider must not keep the port open, so the two stop side by side.
+    lifetime.own(() => Promise.all([stopListening(), background.stop()]));
     return { url: origins.local, context, drain: background.drain, close: lifetime.close };
   } catch (error) {
     await lifetime.close();

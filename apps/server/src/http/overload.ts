@@ -1,9 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@sdt/core';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { Refusal } from '../refusal';
 
 /** A busy server must not look dead, or go unmeasured. */
 const NEVER_SHED = new Set<string | undefined>(['/livez', '/metrics']);
+/** Work goes on after its client has left, but Fastify does not always say when it ends. */
+const ABANDONED_MS = 30 * SECOND;
+const SHUTDOWN_POLLS = 75;
+const POLL_MS = 20;
 
 /**
  * Answers 503 at once while `max` requests are being worked on. A request does not count while
@@ -11,18 +16,22 @@ const NEVER_SHED = new Set<string | undefined>(['/livez', '/metrics']);
  */
 export function shedOverload(app: FastifyInstance, max: number): void {
   const working = new Set<FastifyReply>();
+  const forgetLater = (reply: FastifyReply) => {
+    if (working.has(reply)) setTimeout(() => working.delete(reply), ABANDONED_MS).unref();
+  };
 
   app.addHook('onRequest', (request, reply, done) => {
     if (working.size >= max && !NEVER_SHED.has(request.routeOptions.url)) {
       return done(new Refusal('unavailable', { retryAfterMs: 2 * SECOND }));
     }
     working.add(reply);
-    reply.raw.once('close', () => working.delete(reply));
+    reply.raw.once('close', () => forgetLater(reply));
     done();
   });
   app.addHook('preValidation', (request, reply, done) => {
     // A WebSocket is never answered, so it would keep its place for good.
-    if (!reply.raw.closed && !request.headers.upgrade) working.add(reply);
+    if (!request.headers.upgrade) working.add(reply);
+    if (reply.raw.closed) forgetLater(reply);
     done();
   });
   for (const hook of ['preParsing', 'onSend'] as const) {
@@ -31,4 +40,9 @@ export function shedOverload(app: FastifyInstance, max: number): void {
       done();
     });
   }
+
+  // Abandoned requests hold no connection open, and still need the database.
+  app.addHook('onClose', async () => {
+    for (let poll = 0; working.size > 0 && poll < SHUTDOWN_POLLS; poll++) await sleep(POLL_MS);
+  });
 }

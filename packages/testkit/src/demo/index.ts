@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { serve, startServer } from '@sdt/server';
+import { serve, setStaff, startServer } from '@sdt/server';
 import { TestClock } from '../clock';
 import { SAMPLE_PASSWORD } from '../members';
 import { demo } from './feature';
@@ -34,11 +34,7 @@ export async function runDemo(given: NodeJS.ProcessEnv): Promise<void> {
     extraFeatures: [demo],
   });
   const [curator] = await gather({ url, now: () => new Date() }, 1);
-  await context.db
-    .updateTable('members')
-    .set({ isStaff: true })
-    .where('id', '=', curator?.id ?? '')
-    .execute();
+  await setStaff(context, { id: curator?.id }, true);
 
   console.log(`This is the demo: sample tables appear around whichever place you look at.
 Create an account, or sign in as a sample member, who may also use the console:

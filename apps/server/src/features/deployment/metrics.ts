@@ -37,6 +37,7 @@ export function mountMetrics(app: FastifyInstance, ctx: Context): void {
     registers,
   });
   const databaseUp = new Gauge({ name: 'sdt_database_up', help: '1 if it answers', registers });
+  const sockets = new Gauge({ name: 'sdt_open_sockets', help: 'On this process', registers });
   const queueDelay = new Gauge({
     name: 'sdt_queue_delay_seconds',
     help: 'How long the oldest due item has waited',
@@ -56,6 +57,7 @@ export function mountMetrics(app: FastifyInstance, ctx: Context): void {
       throw new Refusal('unauthenticated');
     }
     const waited = await delays(ctx).catch(() => null);
+    sockets.set(ctx.realtime.socketServer?.openSockets() ?? 0);
     databaseUp.set(waited ? 1 : 0);
     for (const [queue, seconds] of Object.entries(waited ?? {})) queueDelay.set({ queue }, seconds);
     return reply.type(register.contentType).send(await register.metrics());

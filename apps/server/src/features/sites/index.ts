@@ -2,6 +2,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { builtSites } from '../../built-sites';
 import type { Feature } from '../../feature';
+import { mountAppLinks } from './app-links';
 import { appPolicy, consolePolicy } from './policies';
 
 /** An unknown address under one of these is an error, not a screen of the app. */
@@ -35,7 +36,8 @@ const serve =
 
 /** The app's web build at `/` and the staff console at `/console`. */
 export const sites: Feature = {
-  async mount(app, { origins }) {
+  async mount(app, { env, origins }) {
+    mountAppLinks(app, env);
     await app.register(fastifyStatic, { serve: false, preCompressed: true, maxAge: 0 });
     const origin = () => new URL(origins.public).origin;
 
