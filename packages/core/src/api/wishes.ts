@@ -22,7 +22,7 @@ export type Wish = z.output<typeof wish>;
 const newWish = z.object({ cityId, date, meal: z.enum(meals), womenOnly: z.boolean().optional() });
 export type NewWish = z.output<typeof newWish>;
 
-const wishCount = occasion.extend({ people: z.number() });
+export const wishCount = occasion.extend({ people: z.number() });
 export type WishCount = z.output<typeof wishCount>;
 
 /** It names nobody and has no size, which would show the effect of a block. */
@@ -36,9 +36,6 @@ const group = occasion.extend({
   tableId: z.string().nullable(),
 });
 export type Group = z.output<typeof group>;
-
-const unmetWishes = wishCount.extend({ city, startLocal: z.string() });
-export type UnmetWishes = z.output<typeof unmetWishes>;
 
 export const wishEndpoints = {
   addWish: endpoint({
@@ -89,16 +86,5 @@ export const wishEndpoints = {
     params: idParams,
     body: newTable.omit({ inviteGuestsOf: true }),
     reply: table,
-  }),
-};
-
-export const staffWishEndpoints = {
-  listUnmetWishes: endpoint({
-    method: 'GET',
-    path: '/v1/staff/wishes',
-    access: 'staff',
-    summary: 'Wishes that have no seat yet, by city, day and meal, most wanted first',
-    query: pageQuery,
-    reply: pageOf(unmetWishes),
   }),
 };

@@ -1,12 +1,5 @@
-import {
-  addDays,
-  api,
-  eveningOf,
-  limits,
-  meals,
-  staffWishEndpoints,
-  type WishCount,
-} from '@sdt/core';
+import { addDays, api, eveningOf, limits, meals, type WishCount } from '@sdt/core';
+import { staffApi } from '@sdt/core/staff';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { anyOf } from '../../db/sql';
@@ -44,7 +37,7 @@ export const countWishes = route(api.countWishes, async (ctx, { viewer, query })
   return { items: rows, nextCursor: null };
 });
 
-export const listUnmetWishes = route(staffWishEndpoints.listUnmetWishes, async (ctx, { query }) => {
+export const listUnmetWishes = route(staffApi.listUnmetWishes, async (ctx, { query }) => {
   const now = ctx.clock.now();
   const skipped = readCursor(query.cursor, z.int().nonnegative()) ?? 0;
   const rows = await ctx.db
