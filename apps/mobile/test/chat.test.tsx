@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import {
   control,
   createMember,
@@ -137,6 +138,22 @@ test('what was said while the socket was down arrives when it subscribes again',
   await say(host, table, 'Missed');
   device.drops = () => false;
   expect(await see('Missed')).toBeOnTheScreen();
+});
+
+test('without a socket, the chat is polled every 30 seconds, and a link in it opens', async () => {
+  const { host, table, openChat } = await dinner();
+  const intervals = jest.spyOn(globalThis, 'setInterval');
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  device.drops = (request) => request.startsWith('GET /app/');
+  await openChat();
+  await see('Say hello');
+  await say(host, table, 'The menu (https://example.com/menu).');
+
+  for (const [run, every] of intervals.mock.calls) if (every === 30_000) run();
+  intervals.mockRestore();
+  await press(/The menu/);
+  await press('Open example.com');
+  expect(openURL).toHaveBeenCalledWith('https://example.com/menu');
 });
 
 test('the chat follows its channel when someone is removed, and closes for whoever is', async () => {

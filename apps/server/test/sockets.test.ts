@@ -7,8 +7,8 @@ import { serverForFile } from '@sdt/testkit/vitest';
 import fc from 'fast-check';
 import Pusher from 'pusher';
 import { expect, onTestFinished, test } from 'vitest';
-import { WebSocket } from 'ws';
-import { socketLimits } from '../src/embedded/sockets/hub';
+import { WebSocket, WebSocketServer } from 'ws';
+import { Hub, socketLimits } from '../src/embedded/sockets/hub';
 import { isSubscriptionSigned, isTriggerSigned } from '../src/embedded/sockets/signatures';
 
 const server = await serverForFile({ env: { RATE_LIMITS: 'on' } });
@@ -167,6 +167,27 @@ test('a client that stops reading is dropped instead of filling memory', async (
     await realtime.flush();
   }
   expect(realtime.socketServer.openSockets()).toBe(0);
+});
+
+test('the heartbeat drops a socket that has gone silent, and keeps one that answers', async () => {
+  const hub = new Hub(realtime.socketServer.credentials, true);
+  const own = new WebSocketServer({ host: '127.0.0.1', port: 0 });
+  onTestFinished(() => own.close());
+  await once(own, 'listening');
+  async function connect(autoPong) {
+    const client = new WebSocket(`ws://127.0.0.1:${own.address().port}`, { autoPong });
+    onTestFinished(() => client.terminate());
+    const [ws] = await once(own, 'connection');
+    hub.accept(ws, { key: realtime.clientConfig.key, protocol: '7', address: '' });
+    return ws;
+  }
+  const [answering, silent] = [await connect(true), await connect(false)];
+
+  hub.checkAlive();
+  await once(answering, 'pong');
+  hub.checkAlive();
+  await once(silent, 'close');
+  expect([hub.size, answering.readyState]).toEqual([1, WebSocket.OPEN]);
 });
 
 test('a request that offers another upgrade is served as usual, body and all', async () => {

@@ -48,7 +48,7 @@ export const Tabs = observer(function Tabs() {
             <Icon name={icon} size={24} color={focused ? 'accent' : 'muted'} />
           ),
           tabBarAccessibilityLabel: count > 0 ? t('common.tabWaiting', { title, count }) : title,
-          tabBarBadge: count || undefined,
+          tabBarBadge: count > 99 ? '99+' : count || undefined,
           tabBarBadgeStyle: { ...fontStyle('caption'), color: colors.onStrong },
           tabBarInactiveTintColor: colors.muted,
           tabBarLabelPosition: 'below-icon',

@@ -109,7 +109,7 @@ export const UnsentRow = observer(function UnsentRow(props: { unsent: Unsent; ou
   const { offline } = useStores().connectivity;
   const styles = useStyles();
   return (
-    <View testID="message" style={[styles.row, styles.unsent]}>
+    <View testID="message" style={[styles.row, styles.unsent, unsent.failed && styles.apart]}>
       <View style={[styles.bubble, styles.mine, unsent.failed && styles.failed]}>
         <Words body={unsent.body} aside={unsent.failed ? null : t('chat.sending')} />
       </View>
@@ -125,7 +125,7 @@ export const UnsentRow = observer(function UnsentRow(props: { unsent: Unsent; ou
             />
             <Button
               small
-              variant="soft"
+              variant="secondary"
               label={t('chat.sendAgain')}
               disabled={offline}
               onPress={() => outbox.deliver(unsent)}

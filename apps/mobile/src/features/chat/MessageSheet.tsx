@@ -3,8 +3,10 @@ import type { Message } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import { copyText } from '../../platform/clipboard';
+import { openUrl } from '../../platform/links';
 import { useMe } from '../../stores';
 import { ListCard, ListRow, Sheet, Text, useToast } from '../../ui';
+import { linksIn } from './links';
 
 /** What can be done with one message. */
 export const MessageSheet = observer(function MessageSheet(props: {
@@ -26,6 +28,14 @@ export const MessageSheet = observer(function MessageSheet(props: {
         {body}
       </Text>
       <ListCard>
+        {linksIn(body).map(({ url, host }) => (
+          <ListRow
+            key={url}
+            icon="external"
+            title={t('chat.openLink', { host })}
+            onPress={closeAnd(() => openUrl(url))}
+          />
+        ))}
         <ListRow
           icon="copy"
           title={t('chat.copy')}

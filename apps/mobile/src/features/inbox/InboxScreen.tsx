@@ -1,10 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useCallback } from 'react';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { push } from '../../platform/push';
-import { useFresh, useStores } from '../../stores';
+import { useStores } from '../../stores';
 import { Banner, Button, EmptyState } from '../../ui';
 import { PagedView } from '../shared/PagedView';
 import { PushedScreen } from '../shared/PushedScreen';
@@ -14,9 +13,7 @@ import { NotificationRow } from './NotificationRow';
 export const InboxScreen = observer(function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const { inbox, pushes } = useStores();
   const showError = useErrorToast();
-  useFresh(inbox.refresh);
-  // What is new stays marked for as long as the member is looking at it.
-  useFocusEffect(useCallback(() => inbox.markListedRead, [inbox]));
+  useFocusEffect(inbox.show);
 
   const markAllRead = () => inbox.markRead().orTee(showError);
   const goHome = () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });

@@ -25,6 +25,7 @@ export const chat = {
   arrivals: { here: '{{name}} has arrived', late: '{{name}} is running late' },
   ownArrivals: { here: 'You have arrived', late: 'You are running late' },
   withTime: '{{text}} · {{time}}',
+  openLink: 'Open {{host}}',
   copy: 'Copy text',
   copied: 'Copied',
   viewProfile: 'View profile',

@@ -109,12 +109,15 @@ export class Conversation {
   }
 
   private markRead = merged(async () => {
-    const readSeq = this.history.messages?.at(-1)?.seq ?? 0;
+    const { api, realtime, session } = this.services;
+    const theirs = this.history.messages?.filter(({ senderId }) => senderId !== session.me?.id);
+    const readSeq = theirs?.at(-1)?.seq ?? 0;
     if (readSeq <= this.readUpTo || !this.isShown || !isInFront()) return;
     const params = { id: this.table.id };
-    const result = await this.services.api.updateChat({ params, body: { readSeq } });
+    const result = await api.updateChat({ params, body: { readSeq } });
     if (result.isErr()) return;
     this.readUpTo = readSeq;
-    await this.table.load();
+    // The badges are refetched on this event, which otherwise comes over the socket.
+    if (!realtime.connected) await realtime.inboxChanged.emit({ tableId: params.id });
   });
 }

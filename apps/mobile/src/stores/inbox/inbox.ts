@@ -10,6 +10,7 @@ import type { Services } from '../services';
 export class InboxStore {
   readonly list: PagedList<Notification>;
   unread: number;
+  private isShown = false;
 
   constructor(private services: Services) {
     const { api, cache, connectivity, lifetime, realtime, session } = services;
@@ -25,11 +26,14 @@ export class InboxStore {
     );
   }
 
+  /** Unseen, the list is fetched only when its count has changed. */
   refresh = merged(async () => {
     const { api, session } = this.services;
     if (session.phase !== 'member') return;
+    const before = this.unread;
     const count = action((badges: Badges) => (this.unread = badges.unreadNotifications));
-    await Promise.all([api.getBadges().map(count), this.list.refresh()]);
+    await api.getBadges().map(count);
+    if (this.isShown || this.unread !== before || !this.list.items) await this.list.refresh();
   });
 
   /** Those listed, those of one table, or else all. */
@@ -37,9 +41,14 @@ export class InboxStore {
     return this.services.api.readNotifications({ body }).map(this.refresh);
   }
 
-  /** For when the member leaves the inbox: what it listed has been seen. */
-  markListedRead = (): void => {
-    const ids = (this.list.items ?? []).filter(({ readAt }) => !readAt).map(({ id }) => id);
-    while (ids.length > 0) void this.markRead({ ids: ids.splice(0, limits.page.max) });
+  /** What is new stays marked while the inbox is in view. The returned function marks it read. */
+  show = (): (() => void) => {
+    this.isShown = true;
+    void this.list.refresh();
+    return () => {
+      this.isShown = false;
+      const ids = (this.list.items ?? []).filter(({ readAt }) => !readAt).map(({ id }) => id);
+      while (ids.length > 0) void this.markRead({ ids: ids.splice(0, limits.page.max) });
+    };
   };
 }

@@ -41,7 +41,7 @@ export class PushesStore {
       session.signingOut.on(this.unregister),
       // This also stops pushes when the server could not be told, as after signing out offline.
       session.ended.on(push.forgetDevice),
-      push.onNewToken(this.useDevice),
+      push.onNewToken((device) => this.device && this.useDevice(device)),
       push.onTap(this.open),
       push.showInAppIf(this.isNews),
     );

@@ -5,5 +5,5 @@ import { sendPushes } from './outbox';
 
 export const notifications: Feature = {
   routes: [listNotifications, getBadges, readNotifications, registerDevice, unregisterDevice],
-  sweeps: [sendPushes, forgetOldNotifications],
+  sweeps: [sendPushes('personal'), sendPushes('alerts'), forgetOldNotifications],
 };

@@ -5,6 +5,9 @@ import { actorName, isVisible } from './visible';
 
 const BATCH = sql.lit(200);
 
+/** Alerts to a whole city wait in their own queue, so that no answer or message waits for them. */
+export type Queue = 'personal' | 'alerts';
+
 export type Claimed = Awaited<ReturnType<typeof claim>>[number];
 
 /** What is left to do for a row. With no `dueAt`, nothing is. */
@@ -19,9 +22,10 @@ const devices = sql<{ token: string; platform: DevicePlatform }[]>`(
   from devices where member_id = n.member_id and token <> all(n.pushed_to))`;
 
 /** Takes due rows for this process until `leaseEnd`, with the devices that each has yet to reach. */
-export function claim(db: Db, now: Date, leaseEnd: Date) {
+export function claim(db: Db, queue: Queue, now: Date, leaseEnd: Date) {
   const due = sql<string>`any(array(
-    select id from notifications where push_due_at <= ${now}
+    select id from notifications
+    where (type = 'newInCity') = ${queue === 'alerts'} and push_due_at <= ${now}
     order by push_due_at limit ${BATCH} for no key update skip locked))`;
   return db
     .updateTable('notifications as n')

@@ -3,7 +3,7 @@ import type { Sweep } from '../../background/sweep';
 import type { Context } from '../../context';
 import { anyOf } from '../../db/sql';
 import type { Outcome, Push } from '../../services/push';
-import { claim, settle, type Claimed, type Progress } from './outbox-rows';
+import { claim, settle, type Claimed, type Progress, type Queue } from './outbox-rows';
 import { wordNotification } from './wording';
 
 /** Longer than a batch can take. If its process dies, another takes the rows up after this. */
@@ -16,12 +16,12 @@ const MAX_ATTEMPTS = 150;
 type Attempt = Outcome & { token: string; platform: DevicePlatform };
 
 /** Pushes the notifications that are due. No transaction is open while a provider is called. */
-export const sendPushes: Sweep = {
-  name: 'send-pushes',
+export const sendPushes = (queue: Queue): Sweep => ({
+  name: `push-${queue}`,
   async run(ctx) {
     const now = ctx.clock.now();
     const leaseEnd = after(now, LEASE);
-    const rows = await claim(ctx.db, now, leaseEnd);
+    const rows = await claim(ctx.db, queue, now, leaseEnd);
     if (rows.length === 0) return false;
 
     const tried = await Promise.all(
@@ -35,7 +35,7 @@ export const sendPushes: Sweep = {
     logFailures(ctx, all);
     return true;
   },
-};
+});
 
 function isWorthPushing(row: Claimed, now: Date): boolean {
   // Whoever has the chat open, or has been in the app during an outage, has seen it already.
