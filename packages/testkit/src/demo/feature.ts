@@ -1,5 +1,5 @@
 import { api, check, distanceKm, type Point } from '@sdt/core';
-import type { Context, Feature } from '@sdt/server';
+import { setStaff, type Context, type Feature } from '@sdt/server';
 import { ok } from '../results';
 import { gather, stageWeek } from './stage';
 
@@ -17,7 +17,11 @@ async function upcomingSamples({ db, clock }: Context) {
 
 async function furnish(ctx: Context, centre: Point): Promise<void> {
   if ((await upcomingSamples(ctx)).some((table) => distanceKm(table, centre) < NEAR_KM)) return;
-  const server = { url: ctx.origins.local, now: () => ctx.clock.now() };
+  const server = {
+    url: ctx.origins.local,
+    now: () => ctx.clock.now(),
+    makeStaff: async (id: string) => void (await setStaff(ctx, { id }, true)),
+  };
   for (let troupe = 1; ; troupe++) {
     const members = await gather(server, troupe);
     const plans = await Promise.all(

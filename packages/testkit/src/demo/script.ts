@@ -1,5 +1,4 @@
-import type { ProfileFields } from '@sdt/core';
-import type { TableOptions } from '../tables';
+import type { NewTable, ProfileFields } from '@sdt/core';
 
 // Everyone and everything here is made up, and says so in its name.
 const member = (name: string, gender: ProfileFields['gender'], bio: string, other: string) => ({
@@ -32,7 +31,9 @@ export interface Scene {
   /** Days from today. */
   day: number;
   time: string;
-  table: TableOptions & { title: string };
+  /** Makes it an Original, which its host publishes as staff. */
+  themeId?: string;
+  table: Partial<NewTable> & { title: string };
 }
 
 export const scenes: Scene[] = [
@@ -115,6 +116,28 @@ export const scenes: Scene[] = [
       description: 'Pancakes, a big pot of coffee and no hurry.',
       seats: 8,
       dietary: ['vegetarian', 'alcoholFree'],
+    },
+  },
+  {
+    venue: 'Cantina',
+    host: 7,
+    guests: [1, 2, 4],
+    day: 2,
+    time: '19:00',
+    themeId: 'taco-tuesday',
+    table: { title: 'Tacos all round', description: 'Five fillings, one long table.', seats: 8 },
+  },
+  {
+    venue: 'Rooftop',
+    host: 6,
+    guests: [2, 4],
+    day: 4,
+    time: '20:00',
+    themeId: 'girls-night',
+    table: {
+      title: 'Dinner on the roof',
+      description: 'Sunset first, then dessert.',
+      womenOnly: true,
     },
   },
 ];

@@ -1,8 +1,9 @@
-import { addDays, DAY, dateOf, HOUR, wallTimeAt, type Point } from '@sdt/core';
+import { addDays, DAY, dateOf, HOUR, wallTimeAt, type NewTable, type Point } from '@sdt/core';
 import type { ServerHandle } from '../handle';
 import { createMember, signIn, type TestAccount } from '../members';
 import { places } from '../places';
 import { ok } from '../results';
+import { staffClient } from '../staff';
 import { hostTable, on, seatGuests } from '../tables';
 import { cast, scenes, type Scene } from './script';
 
@@ -29,7 +30,15 @@ function castOf(members: TestAccount[], scene: Scene) {
   return { host: at(scene.host), guests: scene.guests.map(at) };
 }
 
-async function stage(server: Server, members: TestAccount[], scene: Scene, centre: Point) {
+type Stage = Server & Pick<ServerHandle, 'makeStaff'>;
+
+async function publish(server: Stage, host: TestAccount, body: NewTable & { themeId: string }) {
+  await server.makeStaff(host.id);
+  const staff = staffClient(server, host);
+  return ok(staff.publishOriginal(on(await ok(staff.draftOriginal({ body })))));
+}
+
+async function stage(server: Stage, members: TestAccount[], scene: Scene, centre: Point) {
   const { host, guests } = castOf(members, scene);
   const angle = scenes.indexOf(scene) + 1;
   const lat = Math.max(-90, Math.min(90, centre.lat + angle * STEP_DEGREES * Math.sin(angle)));
@@ -50,13 +59,16 @@ async function stage(server: Server, members: TestAccount[], scene: Scene, centr
     venueId: venue.id,
     startLocal: `${addDays(today, scene.day)}T${scene.time}`,
   };
-  const table = await ok(host.api.hostTable({ body }));
+  const { themeId } = scene;
+  const table = themeId
+    ? await publish(server, host, { ...body, themeId })
+    : await ok(host.api.hostTable({ body }));
   await seatGuests(table, ...guests);
   await ok(host.api.sendMessage({ ...on(table), body: { body: 'Welcome! See you there.' } }));
 }
 
 /** A week of tables around a point, made through the API as members would. */
-export async function stageWeek(server: Server, members: TestAccount[], centre: Point) {
+export async function stageWeek(server: Stage, members: TestAccount[], centre: Point) {
   for (const scene of scenes) await stage(server, members, scene, centre);
 }
 
