@@ -4,4 +4,4 @@ export type { Context } from './context';
 export type { Feature } from './feature';
 export { setStaff } from './operations/staff';
 export { reportToOperator } from './operator-error';
-export { startServer, type RunningServer } from './server';
+export { startServer, type RunningServer, type ServerOptions } from './server';

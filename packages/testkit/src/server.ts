@@ -1,4 +1,4 @@
-import { setStaff, startServer, type Context } from '@sdt/server';
+import { setStaff, startServer, type Context, type ServerOptions } from '@sdt/server';
 import { TestClock } from './clock';
 import { createStorage } from './database';
 import { testEnv, type ServerHandle } from './handle';
@@ -8,19 +8,18 @@ export interface TestServer extends ServerHandle {
   clock: TestClock;
 }
 
-interface Options {
+interface Options extends Pick<ServerOptions, 'logTo' | 'extraFeatures'> {
   env?: Record<string, string>;
   /** Where the clock starts. */
   at?: string;
-  logTo?: { write(line: string): void };
 }
 
 /** The real server, in this process, on a free port and empty storage. */
-export async function bootServer({ env, at, logTo }: Options = {}): Promise<TestServer> {
+export async function bootServer({ env, at, ...rest }: Options = {}): Promise<TestServer> {
   const storage = await createStorage();
   const clock = new TestClock();
   if (at) clock.set(at);
-  const server = await startServer({ env: { ...testEnv, ...storage.env, ...env }, clock, logTo });
+  const server = await startServer({ env: { ...testEnv, ...storage.env, ...env }, clock, ...rest });
   return {
     ...server,
     clock,

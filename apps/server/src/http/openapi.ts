@@ -18,28 +18,39 @@ function parametersOf(schema: z.ZodType | undefined, place: 'path' | 'query') {
   }));
 }
 
-function operationOf({
-  summary,
-  access,
-  params,
-  query,
-  body,
-  upload,
-  reply,
-  file,
-  creates,
-}: Endpoint) {
-  const sent = upload ? { 'image/*': {} } : body && json(schemaOf(body, 'input'));
+function requestBodyOf({ body, form, upload }: Endpoint) {
+  if (upload) return { required: true, content: { 'image/*': {} } };
+  if (!body) return undefined;
+  const schema = schemaOf(body, 'input');
+  return {
+    required: !body.safeParse({}).success,
+    content: { ...json(schema), ...(form && { 'application/x-www-form-urlencoded': { schema } }) },
+  };
+}
+
+const refused = {
+  description: 'Refused',
+  headers: {
+    'Retry-After': {
+      description: 'Seconds to wait, with 429 and 503',
+      schema: { type: 'integer' },
+    },
+  },
+  content: json({ $ref: '#/components/schemas/Error' }),
+};
+
+function operationOf(endpoint: Endpoint) {
+  const { summary, access, params, query, reply, file, creates } = endpoint;
   const answered = file ? { [file]: {} } : reply && json(schemaOf(reply, 'output'));
   return {
     summary,
     'x-access': access,
     security: access === 'public' ? [] : [{ idToken: [] }],
     parameters: [...parametersOf(params, 'path'), ...parametersOf(query, 'query')],
-    requestBody: sent && { required: true, content: sent },
+    requestBody: requestBodyOf(endpoint),
     responses: {
       [answered ? (creates ? 201 : 200) : 204]: { description: 'Done', content: answered },
-      default: { description: 'Refused', content: json({ $ref: '#/components/schemas/Error' }) },
+      default: { $ref: '#/components/responses/Refused' },
     },
   };
 }
@@ -56,6 +67,7 @@ export function openApiDocument(endpoints: Endpoint[]) {
     paths,
     components: {
       schemas: { Error: schemaOf(errorReply, 'output') },
+      responses: { Refused: refused },
       securitySchemes: { idToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
     },
   };

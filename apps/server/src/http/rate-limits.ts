@@ -1,4 +1,4 @@
-import { after, MINUTE } from '@sdt/core';
+import { after, DAY, HOUR, MINUTE } from '@sdt/core';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Feature } from '../feature';
@@ -14,6 +14,12 @@ export interface Allowance {
 export const READS: Allowance = { name: 'reads', max: 1200, perMs: MINUTE };
 export const WRITES: Allowance = { name: 'writes', max: 300, perMs: MINUTE };
 
+export const isDaily = ({ perMs }: Allowance): boolean => perMs >= DAY;
+
+type Counter = Pick<Foundation, 'db' | 'clock' | 'settings'>;
+
+const keyOf = (allowance: Allowance, who: string) => `${allowance.name}:${who}`;
+
 interface Window {
   hits: number;
   resetsAt: Date;
@@ -21,12 +27,14 @@ interface Window {
 
 function refuseIfSpent({ hits, resetsAt }: Window, allowance: Allowance, now: Date): void {
   if (hits <= allowance.max) return;
-  throw new Refusal('rate_limited', { retryAfterMs: resetsAt.getTime() - now.getTime() });
+  const retryAfterMs = resetsAt.getTime() - now.getTime();
+  const problem = retryAfterMs > HOUR ? 'dailyLimit' : undefined;
+  throw new Refusal('rate_limited', { problem, retryAfterMs });
 }
 
 /** Counts one use in the database, so that the limit holds across replicas. */
 export async function spend(
-  { db, clock, settings }: Pick<Foundation, 'db' | 'clock' | 'settings'>,
+  { db, clock, settings }: Counter,
   allowance: Allowance,
   who: string,
 ): Promise<void> {
@@ -35,7 +43,7 @@ export async function spend(
   const lapsed = sql`rate_limits.resets_at <= ${now}`;
   const window = await db
     .insertInto('rateLimits')
-    .values({ key: `${allowance.name}:${who}`, hits: 1, resetsAt: after(now, allowance.perMs) })
+    .values({ key: keyOf(allowance, who), hits: 1, resetsAt: after(now, allowance.perMs) })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         hits: sql`case when ${lapsed} then 1 else rate_limits.hits + 1 end`,
@@ -45,6 +53,29 @@ export async function spend(
     .returning(['hits', 'resetsAt'])
     .executeTakeFirstOrThrow();
   refuseIfSpent(window, allowance, now);
+}
+
+/** Gives the use back if the work is refused, so that correcting a form costs none of a day's share. */
+export async function spendOnSuccess<Result>(
+  counter: Counter,
+  allowance: Allowance,
+  who: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  if (!counter.settings.rateLimits) return work();
+  try {
+    await spend(counter, allowance, who);
+    return await work();
+  } catch (error) {
+    if (error instanceof Refusal) {
+      await counter.db
+        .updateTable('rateLimits')
+        .set({ hits: sql`greatest(hits - 1, 0)` })
+        .where('key', '=', keyOf(allowance, who))
+        .execute();
+    }
+    throw error;
+  }
 }
 
 /** Counts uses in this process alone, which costs a read nothing. */

@@ -1,42 +1,54 @@
-import { check, limits, pickLocale, type Endpoint } from '@sdt/core';
+import { pickLocale } from '@sdt/core';
 import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
-import { Refusal } from '../refusal';
 import { authenticate } from './authenticate';
-import { localLimiter, READS, spend, WRITES } from './rate-limits';
+import { isDaily, localLimiter, READS, spend, spendOnSuccess, WRITES } from './rate-limits';
+import { readInput } from './read-input';
 import type { Route } from './route';
+import { acceptUploads } from './uploads';
 
 type Caller = Awaited<ReturnType<typeof authenticate>>;
 
 /** Serves each route in one order: token, rights, rate, input, handler, reply schema. */
 export function registerRoutes(app: FastifyInstance, ctx: Context, routes: Route[]): void {
   const countRead = localLimiter(ctx, READS);
+  const uploads = acceptUploads(app);
   app.decorateRequest('caller', null);
 
-  for (const { endpoint, handle, allowance } of routes) {
+  for (const { endpoint, handle, allowance: own } of routes) {
     const { method, access } = endpoint;
+    const daily = own && isDaily(own) ? own : undefined;
+    const perAttempt = (daily ? undefined : own) ?? (method === 'GET' ? READS : WRITES);
     let serialize: ((reply: unknown) => string) | undefined;
+
+    async function admit(request: FastifyRequest): Promise<void> {
+      if (access === 'public') return;
+      const caller = await authenticate(ctx, access, request.headers.authorization);
+      request.setDecorator('caller', caller);
+      if (perAttempt === READS) countRead(caller.account.id);
+      else await spend(ctx, perAttempt, caller.account.id);
+    }
+
+    function perform(request: FastifyRequest): Promise<unknown> {
+      const caller = request.getDecorator<Caller | null>('caller');
+      const locale = pickLocale(request.headers['accept-language']);
+      const call = { ...caller, ...readInput(endpoint, request), locale };
+      const run = () =>
+        endpoint.upload
+          ? uploads.withBytes(request, (bytes) => handle(ctx, { ...call, bytes }))
+          : handle(ctx, call);
+      return daily && caller ? spendOnSuccess(ctx, daily, caller.account.id, run) : run();
+    }
 
     app.route({
       method,
       url: endpoint.path,
-      ...(endpoint.upload && { bodyLimit: limits.photoBytes.max }),
-      // This hook runs before the body is read.
-      async onRequest(request) {
-        if (access === 'public') return;
-        const caller = await authenticate(ctx, access, request.headers.authorization);
-        request.setDecorator('caller', caller);
-        if (method === 'GET' && !allowance) countRead(caller.account.id);
-        else await spend(ctx, allowance ?? WRITES, caller.account.id);
-      },
+      // These hooks run before the body is read.
+      onRequest: endpoint.upload ? [admit, uploads.skipParsing] : admit,
       async handler(request, reply) {
-        const result = await handle(ctx, {
-          ...request.getDecorator<Caller | null>('caller'),
-          ...readInput(endpoint, request),
-          locale: pickLocale(request.headers['accept-language']),
-        });
+        const result = await perform(request);
         reply.header('cache-control', 'no-store');
         if (endpoint.file) return reply.type(`${endpoint.file}; charset=utf-8`).send(result);
         if (!endpoint.reply) return reply.status(204).send();
@@ -53,21 +65,3 @@ export function registerRoutes(app: FastifyInstance, ctx: Context, routes: Route
 /** Writes only the fields that the schema lists. */
 const serializerOf = (schema: z.ZodType) =>
   fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema);
-
-function readInput(endpoint: Endpoint, request: FastifyRequest) {
-  const params = endpoint.params && check(endpoint.params, request.params);
-  // An id of the wrong form is an id that does not exist.
-  if (params && !params.ok) throw new Refusal('not_found');
-  return {
-    params: params?.value,
-    query: endpoint.query && parse(endpoint.query, request.query),
-    body: endpoint.body && parse(endpoint.body, request.body ?? {}),
-    bytes: endpoint.upload && (Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0)),
-  };
-}
-
-function parse(schema: z.ZodType, input: unknown): unknown {
-  const result = check(schema, input);
-  if (!result.ok) throw new Refusal('invalid', { fields: result.fields });
-  return result.value;
-}

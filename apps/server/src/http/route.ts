@@ -27,7 +27,7 @@ type Handler<E extends Endpoint> = (
 export interface Route {
   endpoint: Endpoint;
   handle(ctx: Context, call: object): Promise<unknown>;
-  /** For writes. Without one, they share the general allowance. */
+  /** Without one, it shares `READS` or `WRITES`. One for a day counts only successes. */
   allowance?: Allowance;
 }
 

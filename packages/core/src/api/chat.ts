@@ -56,6 +56,7 @@ export const chatEndpoints = {
     path: '/v1/pusher/auth',
     access: 'member',
     summary: 'Sign a subscription to a private channel; takes a form or JSON',
+    form: true,
     body: z.object({
       socket_id: z.string().regex(/^\d{1,20}\.\d{1,20}$/),
       channel_name: z.string().regex(/^[\w\-=@,.;]{1,164}$/),

@@ -18,6 +18,8 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The body may be a URL-encoded form as well as JSON. */
+  form?: true;
   /** The body is an image's bytes instead of JSON. */
   upload?: true;
   /** Lists all that may leave the server. With neither this nor `file`, the answer is 204. */

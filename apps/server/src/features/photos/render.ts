@@ -1,33 +1,20 @@
-import { SECOND } from '@sdt/core';
 import pLimit from 'p-limit';
 import type { Metadata } from 'sharp';
-import { invalid, Refusal } from '../../refusal';
+import { invalid } from '../../refusal';
 import { shapes, type Shape } from './shapes';
+import { openSharp } from './sharp';
 
 const MAX_SIDE = 16_384;
 const MAX_PIXELS = 110e6;
 /** For files that must be held whole. A 12-megapixel photo fits in any 8-bit format. */
 const MAX_HELD_BYTES = 75e6;
 const PNG_ROWS_HELD = 2000;
-const MAX_WAITING = 50;
 
 /** One at a time, so that uploads cannot add up past the process's memory. */
 const inTurn = pLimit(1);
 
-let loading: ReturnType<typeof loadSharp> | undefined;
-
-/** Loaded with the first upload, since it is large and most processes seldom need it. */
-async function loadSharp() {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.concurrency(1);
-  // Only these decoders ever see an upload: no SVG, TIFF or other format that can do more.
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({
-    operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}Buffer`),
-  });
-  return sharp;
-}
+/** JPEG, PNG, GIF and WebP, in hexadecimal. No decoder that can do more ever sees an upload. */
+const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|47494638|52494646.{8}57454250)/;
 
 /** What decoding holds at once. Most JPEGs and PNGs are decoded a few rows at a time. */
 function heldBytes(image: Metadata): number {
@@ -52,14 +39,11 @@ function refuseUnreadable(): never {
 
 /** A JPEG in each of the shape's widths: upright, cropped, in sRGB and with no metadata. */
 export async function render(upload: Buffer, shape: Shape): Promise<Map<number, Buffer>> {
-  if (upload.length === 0) refuseUnreadable();
-  const sharp = await (loading ??= loadSharp());
+  if (!SIGNATURES.test(upload.toString('hex', 0, 12))) refuseUnreadable();
+  const sharp = await openSharp();
   const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   if (isTooLarge(await image.metadata().catch(refuseUnreadable))) {
     throw invalid('photo', 'photoTooManyPixels');
-  }
-  if (inTurn.pendingCount >= MAX_WAITING) {
-    throw new Refusal('unavailable', { retryAfterMs: 5 * SECOND });
   }
 
   const { aspect, widths } = shapes[shape];

@@ -35,6 +35,7 @@ export const general = {
   unstorableText: 'This has a character that we can’t save. Type it again.',
   objectionableText: 'Please reword this. Keep it friendly.',
   unreadableBody: 'Send the request’s body as JSON.',
+  dailyLimit: 'You have reached the limit for one day. Try again tomorrow.',
   badCursor: 'This list has moved on. Load it again from the top.',
   idTaken: 'This id is already in use.',
   diskFull: 'The server’s disk is full, so nothing was saved.',
