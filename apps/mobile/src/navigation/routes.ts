@@ -3,8 +3,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Fills in the Host form. All of it is text, since it also travels in a URL. */
 interface HostPrefill {
-  /** A group that is forming from wishes. */
-  group?: string;
   title?: string;
   startLocal?: string;
 }
@@ -30,6 +28,11 @@ export type MemberParams = {
   /** With the table where they were met, a report about them names it. */
   Person: { id: string; tableId?: string };
   Report: { targetUserId?: string; tableId?: string; messageId?: string };
+  Group: { id: string };
+  HostGroup: { id: string };
+  Trips: undefined;
+  AddTrip: undefined;
+  Trip: { id: string };
   CitySearch: undefined;
   EditProfile: undefined;
   Blocked: undefined;
@@ -60,6 +63,11 @@ export const paths = {
   Inbox: 'inbox',
   Person: 'people/:id',
   Report: 'report',
+  Group: 'groups/:id',
+  HostGroup: 'groups/:id/host',
+  Trips: 'trips',
+  AddTrip: 'trips/new',
+  Trip: 'trips/:id',
   CitySearch: 'cities',
   EditProfile: 'profile/edit',
   Blocked: 'profile/blocked',

@@ -19,6 +19,11 @@ import { EditProfileScreen } from '../features/profile/EditProfileScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { RateScreen } from '../features/rate/RateScreen';
 import { TableScreen } from '../features/table/TableScreen';
+import { AddTripScreen } from '../features/trips/AddTripScreen';
+import { TripScreen } from '../features/trips/TripScreen';
+import { TripsScreen } from '../features/trips/TripsScreen';
+import { GroupScreen } from '../features/wishes/GroupScreen';
+import { HostGroupScreen } from '../features/wishes/HostGroupScreen';
 import type { MemberParams, ScreenProps, TabParams } from './routes';
 
 /** In the order of the tab bar. */
@@ -33,18 +38,23 @@ export const tabs: {
 
 export const screens: { [Name in keyof MemberParams]?: ComponentType<ScreenProps<Name>> } = {
   About: AboutScreen,
+  AddTrip: AddTripScreen,
   Attendance: AttendanceScreen,
   Blocked: BlockedScreen,
   Chat: ChatScreen,
   CitySearch: CitySearchScreen,
   EditProfile: EditProfileScreen,
   EditTable: EditTableScreen,
+  Group: GroupScreen,
   HandOver: HandOverScreen,
   HostAgain: HostAgainScreen,
+  HostGroup: HostGroupScreen,
   Inbox: InboxScreen,
   Manage: ManageScreen,
   Person: PersonScreen,
   Rate: RateScreen,
   Report: ReportScreen,
   Table: TableScreen,
+  Trip: TripScreen,
+  Trips: TripsScreen,
 };

@@ -1,10 +1,10 @@
-import type { FeedQuery, Page, TableCard } from '@sdt/core';
+import type { FeedQuery } from '@sdt/core';
 import { action, actionBound, computed, makeObservable, observableStruct, reaction } from 'mobx';
 import { PagedList } from './base/paged-list';
 import type { LocationStore } from './location';
 import type { Services } from './services';
 import { restoreEntries, snapshotsOf } from './tables/snapshots';
-import { tick, type TableEntry, type TableSnapshot } from './tables/table-entry';
+import type { TableEntry, TableSnapshot } from './tables/table-entry';
 import type { TablesStore } from './tables/tables';
 
 export type Filters = Omit<FeedQuery, 'lat' | 'lon' | 'cityId' | 'cursor' | 'limit'>;
@@ -79,19 +79,11 @@ export class FeedStore {
   }
 
   private addList(key: string, cached: TableEntry[] | null): PagedList<TableEntry> {
-    const list = new PagedList((page) => {
-      const asOf = tick();
-      return this.services.api
-        .listTables({ query: { ...this.location.place, ...this.filters, ...page } })
-        .map(action((found: Page<TableCard>) => this.take(found, asOf)));
-    }, cached);
+    const list = new PagedList(
+      (page) => this.tables.browse({ ...this.location.place, ...this.filters, ...page }),
+      cached,
+    );
     this.lists.set(key, list);
     return list;
-  }
-
-  private take({ items, nextCursor }: Page<TableCard>, asOf: number): Page<TableEntry> {
-    for (const card of items) this.tables.entry(card.id).putCard(card, asOf);
-    this.tables.prefetch(items.map((card) => card.id));
-    return { items: items.map((card) => this.tables.entry(card.id)), nextCursor };
   }
 }

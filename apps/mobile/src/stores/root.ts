@@ -9,6 +9,8 @@ import { LocationStore } from './location';
 import { MyTablesStore } from './my-tables';
 import { createServices } from './services';
 import { TablesStore } from './tables/tables';
+import { TripsStore } from './trips';
+import { WishesStore } from './wishes';
 
 export type Stores = ReturnType<typeof createStores>;
 
@@ -28,6 +30,8 @@ export function createStores(cache: Cache, lifetime: Lifetime) {
     feed: new FeedStore(services, location, tables),
     links,
     myTables,
+    trips: new TripsStore(services, tables),
+    wishes: new WishesStore(services),
     chats,
     inbox,
     pushes: new PushesStore(services, { chats, inbox, links }),

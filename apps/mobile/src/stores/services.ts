@@ -8,7 +8,13 @@ import { Identity } from './session/identity';
 import { SessionStore } from './session/session';
 import { VerificationGate } from './session/verification';
 
-const COMMITMENTS: (keyof Api)[] = ['askForSeat', 'joinWaitlist', 'hostTable'];
+const COMMITMENTS: (keyof Api)[] = [
+  'askForSeat',
+  'joinWaitlist',
+  'hostTable',
+  'hostGroup',
+  'addWish',
+];
 
 /** What every feature's store stands on. */
 export type Services = ReturnType<typeof createServices>;

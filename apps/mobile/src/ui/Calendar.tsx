@@ -13,6 +13,8 @@ import { Touchable } from './Touchable';
 /** Dates are written `2027-03-12`. */
 interface CalendarProps {
   value: string | null;
+  /** Marks the days from `value` to this one. */
+  through?: string;
   onChange: (date: string) => void;
   min: string;
   max: string;
@@ -26,7 +28,7 @@ function weeksAround(first: string): string[] {
   return Array.from({ length: 42 }, (_, index) => addDays(first, index - sinceMonday));
 }
 
-export function Calendar({ value, onChange, min, max }: CalendarProps) {
+export function Calendar({ value, through = '', onChange, min, max }: CalendarProps) {
   const styles = useStyles();
   const [month, setMonth] = useState(firstOfMonth(value ?? min));
   const days = weeksAround(month);
@@ -62,7 +64,8 @@ export function Calendar({ value, onChange, min, max }: CalendarProps) {
         {days.map((day) => {
           if (firstOfMonth(day) !== month)
             return <View key={day} style={[styles.cell, styles.day]} />;
-          const [chosen, closed] = [day === value, day < min || day > max];
+          const [chosen, closed] = [day === value || day === through, day < min || day > max];
+          const between = value !== null && day > value && day < through;
           return (
             <Touchable
               key={day}
@@ -71,7 +74,13 @@ export function Calendar({ value, onChange, min, max }: CalendarProps) {
               aria-checked={chosen}
               disabled={closed}
               onPress={() => onChange(day)}
-              style={[styles.cell, styles.day, chosen && styles.chosen, closed && styles.closed]}
+              style={[
+                styles.cell,
+                styles.day,
+                between && styles.between,
+                chosen && styles.chosen,
+                closed && styles.closed,
+              ]}
             >
               <Text
                 variant="strong"
@@ -99,5 +108,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.md,
   },
   chosen: { backgroundColor: colors.ink },
+  between: { backgroundColor: colors.accentSoft },
   closed: { opacity: 0.3 },
 }));

@@ -3,10 +3,11 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import { useStores } from '../../stores';
 import { Banner, Button, Column } from '../../ui';
+import { WishesCard } from '../wishes/WishesCard';
 
 /** All that comes before the list of tables, and scrolls away with it. */
 export const HomeSections = observer(function HomeSections() {
-  const { location } = useStores();
+  const { feed, location } = useStores();
   return (
     <Column gap="lg" style={{ paddingBottom: space.xs }}>
       {location.browsed && location.position && (
@@ -22,6 +23,9 @@ export const HomeSections = observer(function HomeSections() {
             />
           }
         />
+      )}
+      {location.city && !feed.isFiltered && (
+        <WishesCard city={location.city} roomy={feed.list?.items?.length === 0} />
       )}
     </Column>
   );

@@ -58,6 +58,7 @@ export const TableForm = observer(function TableForm(props: TableFormProps) {
         />
         <VenueField
           value={values.venue}
+          city={form.city}
           error={errors.venueId}
           onChange={(venue) => form.set('venue', venue)}
         />

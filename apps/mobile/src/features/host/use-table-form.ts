@@ -1,4 +1,4 @@
-import { defaultStart, tableFields, type TableFields } from '@sdt/core';
+import { defaultStart, tableFields, type City, type TableFields } from '@sdt/core';
 
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { t } from '../../i18n';
@@ -7,10 +7,11 @@ import { fieldsOf, nowAtVenue, type Draft } from './draft';
 
 type Submit = Parameters<typeof useSchemaForm<Draft, TableFields>>[0]['submit'];
 
-/** The state of a TableForm. Call it in an observer: it follows the city on show. */
-export function useTableForm(initial: Draft, submit: Submit) {
+/** The state of a TableForm. Call it in an observer: without a `city`, it follows the one on show. */
+export function useTableForm(initial: Draft, submit: Submit, city?: City) {
+  const { location } = useStores();
   const deviceOffsetMin = -new Date().getTimezoneOffset();
-  const cityOffsetMin = useStores().location.city?.utcOffsetMin ?? deviceOffsetMin;
+  const cityOffsetMin = (city ?? location.city)?.utcOffsetMin ?? deviceOffsetMin;
   const form = useSchemaForm({
     schema: tableFields,
     defaults: initial,
@@ -21,6 +22,7 @@ export function useTableForm(initial: Draft, submit: Submit) {
   const now = nowAtVenue(form.values, cityOffsetMin);
   return {
     ...form,
+    city,
     now,
     start: form.values.startLocal ?? defaultStart(now),
     isOnAnotherClock: (form.values.venue?.utcOffsetMin ?? cityOffsetMin) !== deviceOffsetMin,

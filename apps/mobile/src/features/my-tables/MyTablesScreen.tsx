@@ -23,7 +23,20 @@ export const MyTablesScreen = observer(function MyTablesScreen() {
   useFresh(list.refresh);
 
   return (
-    <AppScreen inTabs scroll={false} title={t('common.tabs.myTables')}>
+    <AppScreen
+      inTabs
+      scroll={false}
+      title={t('common.tabs.myTables')}
+      actions={
+        <Button
+          small
+          variant="quiet"
+          icon="trip"
+          label={t('trips.title')}
+          onPress={() => navigation.navigate('Trips')}
+        />
+      }
+    >
       <View style={{ paddingHorizontal: GUTTER, paddingTop: space.xs, paddingBottom: space.lg }}>
         <Segmented
           tabs

@@ -69,6 +69,11 @@ export const ProfileScreen = observer(function ProfileScreen() {
       <Section title={t('profile.account')}>
         <ListCard>
           <ListRow
+            icon="trip"
+            title={t('trips.title')}
+            onPress={() => navigation.navigate('Trips')}
+          />
+          <ListRow
             icon="block"
             title={t('people.blockedUsers')}
             onPress={() => navigation.navigate('Blocked')}

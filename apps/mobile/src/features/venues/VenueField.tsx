@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Venue } from '@sdt/core';
+import type { City, Venue } from '@sdt/core';
 import { radius, space } from '@sdt/design';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
@@ -23,6 +23,8 @@ interface VenueFieldProps {
   value: Venue | null;
   onChange: (venue: Venue) => void;
   error?: string;
+  /** Where the table has to be, if that is settled. */
+  city?: City;
 }
 
 /** Shows the chosen venue, and opens a sheet to search for one or add one. */
@@ -30,6 +32,7 @@ export const VenueField = observer(function VenueField({
   value,
   onChange,
   error,
+  city,
 }: VenueFieldProps) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -38,14 +41,15 @@ export const VenueField = observer(function VenueField({
   const [text, setText] = useState('');
   // A table in another city is edited near its own venue, unless the host is browsing elsewhere.
   const nearVenue = value && !location.browsed && value.cityId !== location.city?.id ? value : null;
-  const place = nearVenue ? { lat: nearVenue.lat, lon: nearVenue.lon } : location.place;
-  const area = nearVenue ? nearVenue.name : location.city?.name;
+  const near = city ?? nearVenue;
+  const place = near ? { lat: near.lat, lon: near.lon } : location.place;
+  const area = (near ?? location.city)?.name;
 
   const choose = (venue: Venue) => {
     onChange(venue);
     setStep('closed');
   };
-  const cityId = (nearVenue ? nearVenue.cityId : location.city?.id) ?? undefined;
+  const cityId = city?.id ?? (nearVenue ? nearVenue.cityId : location.city?.id) ?? undefined;
   const newVenue = useNewVenueForm(cityId, (venue) => {
     choose(venue);
     newVenue.reset();
@@ -97,7 +101,7 @@ export const VenueField = observer(function VenueField({
               area={area}
               onChoose={choose}
               onAdd={add}
-              onChangeCity={changeCity}
+              onChangeCity={city ? undefined : changeCity}
             />
           )}
           {step === 'add' && <AddVenue form={newVenue} onBack={() => setStep('search')} />}

@@ -25,7 +25,7 @@ interface VenueSearchProps {
   area?: string;
   onChoose: (venue: Venue) => void;
   onAdd: () => void;
-  onChangeCity: () => void;
+  onChangeCity?: () => void;
 }
 
 export const VenueSearch = observer(function VenueSearch(props: VenueSearchProps) {
@@ -58,7 +58,9 @@ export const VenueSearch = observer(function VenueSearch(props: VenueSearchProps
           <Text variant="small" color="muted">
             {area ? t('venues.near', { city: area }) : t('venues.nearYou')}
           </Text>
-          <Button small variant="quiet" label={t('venues.changeCity')} onPress={onChangeCity} />
+          {onChangeCity && (
+            <Button small variant="quiet" label={t('venues.changeCity')} onPress={onChangeCity} />
+          )}
         </Row>
       </Column>
       {failed && (

@@ -10,6 +10,7 @@ import { profile } from './profile';
 import { signIn } from './sign-in';
 import { table } from './table';
 import { ui } from './ui';
+import { trips, wishes } from './wishes';
 
 export const en = {
   attendance,
@@ -25,6 +26,8 @@ export const en = {
   rate,
   signIn,
   table,
+  trips,
   ui,
   venues,
+  wishes,
 };

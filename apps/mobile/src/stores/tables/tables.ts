@@ -1,5 +1,12 @@
 import type { ApiError } from '@sdt/client';
-import { limits, seatsChannel, type NewTable, type Table } from '@sdt/core';
+import {
+  limits,
+  seatsChannel,
+  type FeedQuery,
+  type NewTable,
+  type Page,
+  type Table,
+} from '@sdt/core';
 import { runInAction } from 'mobx';
 import type { ResultAsync } from 'neverthrow';
 import { merged } from '../base/merged';
@@ -27,6 +34,18 @@ export class TablesStore {
     const entry = this.entries.get(id) ?? new TableEntry(id, this.services.api, this.changed);
     this.entries.set(id, entry);
     return entry;
+  }
+
+  /** One page of the tables around a place. */
+  browse(query: FeedQuery): ResultAsync<Page<TableEntry>, ApiError> {
+    const asOf = tick();
+    return this.services.api.listTables({ query }).map(({ items, nextCursor }) => {
+      runInAction(() => {
+        for (const card of items) this.entry(card.id).putCard(card, asOf);
+      });
+      this.prefetch(items.map((card) => card.id));
+      return { items: items.map((card) => this.entry(card.id)), nextCursor };
+    });
   }
 
   host(body: NewTable): ResultAsync<Table, ApiError> {

@@ -1,0 +1,93 @@
+import { meals, type City } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { errorText } from '../../i18n/errors';
+import { formatDay, todayAt } from '../../i18n/format';
+import { useMe, useStores } from '../../stores';
+import {
+  Button,
+  Card,
+  ChipGroup,
+  FieldError,
+  Segmented,
+  Sheet,
+  Text,
+  Toggle,
+  useToast,
+} from '../../ui';
+import { daysFor, type Plan } from './occasions';
+
+interface FreeSheetProps {
+  city: City;
+  days: string[];
+  /** Already chosen, so that one more tap is enough. By default, the next dinner. */
+  plan?: Plan;
+  onClose: () => void;
+}
+
+export const FreeSheet = observer(function FreeSheet(props: FreeSheetProps) {
+  const { city, days, plan, onClose } = props;
+  const { connectivity, wishes } = useStores();
+  const { canUseWomenOnly } = useMe();
+  const toast = useToast();
+  const [meal, setMeal] = useState(plan?.meal ?? 'dinner');
+  const [picked, setPicked] = useState(plan ? [plan.date] : daysFor(meal, days, city).slice(0, 1));
+  const [womenOnly, setWomenOnly] = useState(plan?.womenOnly ?? false);
+  const [failure, setFailure] = useState<string>();
+  const possible = daysFor(meal, days, city);
+  const dates = picked.filter((date) => possible.includes(date));
+
+  const submit = () =>
+    wishes.add(dates.map((date) => ({ cityId: city.id, date, meal, womenOnly }))).match(
+      () => {
+        onClose();
+        toast(t('wishes.added'));
+      },
+      (error) => setFailure(Object.values(error.fields)[0] ?? errorText(error)),
+    );
+
+  const footer = (
+    <>
+      {failure ? <FieldError message={failure} /> : null}
+      <Button
+        label={t('wishes.submit')}
+        disabled={connectivity.offline || dates.length === 0}
+        onPress={submit}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t('wishes.free')} onClose={onClose} footer={footer}>
+      <Segmented
+        label={t('wishes.meal')}
+        options={meals.map((value) => ({ value, label: t(`wishes.meals.${value}`) }))}
+        value={meal}
+        onChange={setMeal}
+      />
+      <ChipGroup
+        mode="many"
+        label={t('wishes.days')}
+        options={possible.map((value) => ({
+          value,
+          label: formatDay(value, todayAt(city.utcOffsetMin)),
+        }))}
+        value={dates}
+        onChange={(chosen: string[]) => setPicked(chosen)}
+      />
+      {canUseWomenOnly && (
+        <Card>
+          <Toggle
+            label={t('wishes.womenOnly')}
+            hint={t('wishes.womenOnlyHint')}
+            value={womenOnly}
+            onChange={setWomenOnly}
+          />
+        </Card>
+      )}
+      <Text variant="small" color="muted">
+        {t('wishes.privacy', { city: city.name })}
+      </Text>
+    </Sheet>
+  );
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { GROUP_TABLE, type Group } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { formatWeekday } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { useLeaveGuard } from '../../navigation/use-leave-guard';
+import { newId } from '../../platform/ids';
+import { useStores } from '../../stores';
+import { Banner, useToast } from '../../ui';
+import { blankDraft, type Draft } from '../host/draft';
+import { TableForm } from '../host/TableForm';
+import { useTableForm } from '../host/use-table-form';
+import { WithGroup } from './WithGroup';
+
+export function HostGroupScreen({ route }: ScreenProps<'HostGroup'>) {
+  return <WithGroup id={route.params.id}>{(group) => <HostGroup group={group} />}</WithGroup>;
+}
+
+/** The others join with one tap, except that a women-only table keeps its safer defaults. */
+const draftFor = ({ date, meal, startLocal, venue, womenOnly }: Group): Draft => ({
+  ...blankDraft,
+  ...GROUP_TABLE,
+  title: t(`wishes.group.tableTitle.${meal}`, { weekday: formatWeekday(date) }),
+  startLocal,
+  venue,
+  womenOnly,
+  hideVenue: womenOnly,
+  approvalMode: womenOnly ? 'manual' : 'auto',
+});
+
+const HostGroup = observer(function HostGroup({ group }: { group: Group }) {
+  const navigation = useNavigation();
+  const { api, tables } = useStores();
+  const toast = useToast();
+  const [id] = useState(() => newId());
+  const form = useTableForm(
+    draftFor(group),
+    (fields) =>
+      api.hostGroup({ params: { id: group.id }, body: { ...fields, id } }).andTee((table) => {
+        tables.put(table);
+        leave();
+        // Back leads Home, past the group, which is over.
+        navigation.reset({
+          routes: [{ name: 'Tabs' }, { name: 'Table', params: { id: table.id } }],
+        });
+        const isOwn = table.viewer.action === 'manage';
+        toast(t(isOwn ? 'wishes.group.hosted' : 'wishes.group.someoneWasFirst'));
+      }),
+    group.city,
+  );
+  const leave = useLeaveGuard(form.dirty);
+  return (
+    <TableForm form={form} title={t('wishes.hostIt')} submitLabel={t('host.submit')}>
+      <Banner icon="people" message={t('wishes.group.hint')} />
+    </TableForm>
+  );
+});

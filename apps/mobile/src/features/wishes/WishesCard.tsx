@@ -1,0 +1,99 @@
+import type { City, Trip, Wish } from '@sdt/core';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { useStores } from '../../stores';
+import { Button, ListCard, ListRow } from '../../ui';
+import { FreeSheet } from './FreeSheet';
+import { countText, daysIn, isSamePlan, type Plan } from './occasions';
+import { useWeek } from './use-week';
+import { WishRow } from './WishRow';
+
+/** Beside its first row, until the member asks for all. */
+const ROWS_SHOWN = 2;
+
+const needsAnswer = (wish: Wish) => Number(wish.status !== 'waiting');
+
+interface WishesCardProps {
+  city: City;
+  trip?: Trip;
+  /** With no tables to crowd, more counts are shown. */
+  roomy: boolean;
+}
+
+/** What others want, "I'm free", and the member's own wishes. */
+export function WishesCard(props: WishesCardProps) {
+  const days = daysIn(props.city, props.trip);
+  return days[0] ? <Rows {...props} days={days} from={days[0]} /> : null;
+}
+
+const Rows = observer(function Rows(props: WishesCardProps & { days: string[]; from: string }) {
+  const { city, trip, roomy, days, from } = props;
+  const { wishes } = useStores();
+  const { counts, refresh } = useWeek(city.id, from);
+  const [sheet, setSheet] = useState<{ plan?: Plan } | null>(null);
+  const [expanded, setExpanded] = useState(false);
+
+  const isHere = (wish: Wish) => wish.cityId === city.id;
+  const all = wishes.mine.items ?? [];
+  const own = all
+    .filter((wish) => wish.status !== 'seated')
+    .filter((wish) => !trip || (isHere(wish) && wish.date >= trip.from && wish.date <= trip.to))
+    .sort((a, b) => needsAnswer(b) - needsAnswer(a));
+  const [top, ...others] = counts
+    .filter((count) => days.includes(count.date))
+    .filter((count) => !all.some((wish) => isHere(wish) && isSamePlan(wish, count)))
+    .sort((a, b) => b.people - a.people);
+
+  const rows = [
+    ...own.map((wish) => (
+      <WishRow
+        key={wish.id}
+        wish={wish}
+        count={isHere(wish) ? counts.find((count) => isSamePlan(count, wish)) : undefined}
+        elsewhere={!isHere(wish)}
+        onWithdrawn={refresh}
+      />
+    )),
+    ...(roomy ? others : []).map((plan) => (
+      <ListRow
+        key={[plan.date, plan.meal, plan.womenOnly].join()}
+        title={countText(plan, city)}
+        onPress={() => setSheet({ plan })}
+      />
+    )),
+  ];
+  const close = () => {
+    setSheet(null);
+    void refresh();
+  };
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title={top ? countText(top, city) : t('wishes.prompt')}
+          subtitle={roomy && own.length === 0 ? t('wishes.promptHelp') : undefined}
+          action={
+            <Button
+              small
+              variant="soft"
+              label={t('wishes.free')}
+              onPress={() => setSheet({ plan: top })}
+            />
+          }
+        />
+        {expanded ? rows : rows.slice(0, ROWS_SHOWN)}
+        {rows.length > ROWS_SHOWN && (
+          <Button
+            small
+            variant="quiet"
+            label={expanded ? t('wishes.showFewer') : t('wishes.showAll', { count: rows.length })}
+            onPress={() => setExpanded(!expanded)}
+          />
+        )}
+      </ListCard>
+      {sheet && <FreeSheet city={city} days={days} plan={sheet.plan} onClose={close} />}
+    </>
+  );
+});

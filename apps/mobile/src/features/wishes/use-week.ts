@@ -1,0 +1,17 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { useFresh, useStores } from '../../stores';
+
+/** Keeps a week's counts and the member's wishes fresh while the screen is in view. */
+export function useWeek(cityId: string, from: string) {
+  const { realtime, tables, wishes } = useStores();
+  const refresh = useMemo(() => wishes.refresherFor({ cityId, from }), [wishes, cityId, from]);
+  useFresh(refresh);
+  useFocusEffect(
+    useCallback(() => {
+      const stops = [realtime.inboxChanged.on(refresh), tables.changed.on(refresh)];
+      return () => stops.forEach((stop) => stop());
+    }, [realtime, tables, refresh]),
+  );
+  return { counts: wishes.countsIn({ cityId, from }), refresh };
+}
