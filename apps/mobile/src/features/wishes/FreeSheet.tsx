@@ -65,7 +65,7 @@ export const FreeSheet = observer(function FreeSheet(props: FreeSheetProps) {
         value={meal}
         onChange={setMeal}
       />
-      <ChipGroup
+      <ChipGroup<string>
         mode="many"
         label={t('wishes.days')}
         options={possible.map((value) => ({
@@ -73,7 +73,7 @@ export const FreeSheet = observer(function FreeSheet(props: FreeSheetProps) {
           label: formatDay(value, todayAt(city.utcOffsetMin)),
         }))}
         value={dates}
-        onChange={(chosen: string[]) => setPicked(chosen)}
+        onChange={setPicked}
       />
       {canUseWomenOnly && (
         <Card>
