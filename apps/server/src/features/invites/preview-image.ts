@@ -1,7 +1,7 @@
 import { limits } from '@sdt/core';
 import { layOutRoundTable, palettes } from '@sdt/design';
 import type { FastifyInstance } from 'fastify';
-import sharp from 'sharp';
+import { openSharp } from '../photos/sharp';
 
 export const PREVIEW = { width: 1200, height: 630 };
 const TABLE_SIZE = 530;
@@ -11,7 +11,7 @@ export const previewPath = (seats: number, left: number): string =>
   `/invite-art/${left}-of-${seats}.png`;
 
 /** The round table, with its free chairs as outlines. Chat apps set the words beside it. */
-function draw(seats: number, left: number): Promise<Buffer> {
+async function draw(seats: number, left: number): Promise<Buffer> {
   const { paper, surface, accent, accentSoft } = palettes.light;
   const { tableRadius, chairRadius, plateRadius, places } = layOutRoundTable(seats, TABLE_SIZE);
   const circle = ({ x, y }: { x: number; y: number }, radius: number, paint: string) =>
@@ -29,6 +29,7 @@ function draw(seats: number, left: number): Promise<Buffer> {
     <g transform="translate(${(width - TABLE_SIZE) / 2} ${(height - TABLE_SIZE) / 2})">
       ${circle(centre, tableRadius, `fill="${accentSoft}"`)}${settings.join('')}
     </g></svg>`;
+  const sharp = await openSharp();
   return sharp(Buffer.from(picture)).png().toBuffer();
 }
 
