@@ -1,0 +1,106 @@
+import { languageName } from '@sdt/core';
+import type { MemberFile } from '@sdt/core/staff';
+import { Fragment } from 'react';
+import { staff } from '../../data/clients';
+import { Badge } from '../../ui/controls';
+import { counted, formatInstant, formatStart } from '../../ui/format';
+import { Section } from '../../ui/Page';
+import { CancelTable, NotedAction } from './actions';
+import { MemberLink } from './MemberLink';
+
+export function Profile({ file }: { file: MemberFile }) {
+  const { member, otherAccounts } = file;
+  const facts = {
+    Bio: member.bio,
+    'Home base': member.homeBase,
+    Speaks: member.languages.map((language) => languageName(language)).join(', '),
+    Joined: formatInstant(file.joinedAt),
+    Level: member.level,
+    Reputation:
+      member.reputation === null
+        ? 'New'
+        : `${member.reputation.toFixed(1)} from ${counted(member.ratingsCount, 'rating')}`,
+    Tables: `${member.tablesAttended} attended, ${member.tablesHosted} hosted`,
+    Marks: `${counted(member.noShowCount, 'no-show')}, ${counted(member.lateLeaveCount, 'late leave')}`,
+    'Same address': otherAccounts.length > 0 && (
+      <ul>
+        {otherAccounts.map((account) => (
+          <li key={account.id}>
+            <MemberLink {...account} />
+          </li>
+        ))}
+      </ul>
+    ),
+    Id: member.id,
+  };
+  return (
+    <Section card title="Profile">
+      {member.photoUrl && (
+        <div className="row spread">
+          <img alt="Their photo" className="portrait" src={member.photoUrl} />
+          <NotedAction
+            danger
+            label="Remove photo"
+            title="Remove this photo?"
+            about="The member is told, and can add another. Reports keep their copy."
+            done="The photo is removed."
+            run={(body) => staff.removeMemberPhoto({ params: { id: member.id }, body })}
+          />
+        </div>
+      )}
+      <dl className="facts">
+        {Object.entries(facts)
+          .filter(([, value]) => value)
+          .map(([name, value]) => (
+            <Fragment key={name}>
+              <dt>{name}</dt>
+              <dd dir="auto" className="words">
+                {value}
+              </dd>
+            </Fragment>
+          ))}
+      </dl>
+    </Section>
+  );
+}
+
+export const Marks = ({ file: { marks, member } }: { file: MemberFile }) =>
+  marks.length > 0 && (
+    <Section card title="Marks">
+      {marks.map((mark) => (
+        <div key={mark.id} className="row spread">
+          <div>
+            <strong>{mark.kind === 'noShow' ? 'No-show' : 'Late leave'}</strong>{' '}
+            {mark.disputed && <Badge tone="gold">Disputed</Badge>}
+            <p className="muted">{formatInstant(mark.createdAt)}</p>
+          </div>
+          {mark.clearedAt ? (
+            <Badge tone="success">Cleared</Badge>
+          ) : (
+            <NotedAction
+              label="Clear mark"
+              title="Clear this mark?"
+              about="It stops counting, for good, and the member is told. Its dispute is closed."
+              done="The mark is cleared."
+              run={(body) => staff.clearMark({ params: { id: member.id, markId: mark.id }, body })}
+            />
+          )}
+        </div>
+      ))}
+    </Section>
+  );
+
+export const Hosting = ({ file: { hosting } }: { file: MemberFile }) =>
+  hosting.length > 0 && (
+    <Section card title="Hosting">
+      {hosting.map((table) => (
+        <div key={table.id} className="row spread">
+          <div className="words">
+            <strong dir="auto">{table.title}</strong>
+            <p className="muted">{formatStart(table.startLocal)}</p>
+          </div>
+          <CancelTable {...table} />
+        </div>
+      ))}
+    </Section>
+  );

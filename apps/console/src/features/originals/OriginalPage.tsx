@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useNavigate, useParams, useSearchParams } from 'react-router';
+import { staff } from '../../data/clients';
+import { queries, useReply } from '../../data/queries';
+import { Page } from '../../ui/Page';
+import { Loaded } from '../../ui/states';
+import { HostPanel } from './HostPanel';
+import { OriginalActions } from './OriginalActions';
+import { OriginalForm } from './OriginalForm';
+import { valuesFromLink, valuesOf } from './prefill';
+import { canChange, OriginalBadges } from './status';
+
+export function NewOriginalPage() {
+  const navigate = useNavigate();
+  const [search] = useSearchParams();
+  return (
+    <Page title="New Original" about="Members see nothing of it until you publish it.">
+      <OriginalForm
+        saved={valuesFromLink(search)}
+        submitLabel="Save draft"
+        save={(body) => staff.draftOriginal({ body })}
+        onSaved={({ id }) => navigate(`/originals/${id}`, { replace: true })}
+      />
+    </Page>
+  );
+}
+
+export function OriginalPage() {
+  const { id = '' } = useParams();
+  const params = { id };
+  const query = useReply(['original', id], () => staff.getOriginal({ params }));
+  const [unsaved, setUnsaved] = useState(false);
+  const { data } = query;
+  return (
+    <Page
+      key={id}
+      title={data?.title ?? 'Original'}
+      about={data && <OriginalBadges original={data} />}
+      actions={data && <OriginalActions original={data} unsaved={unsaved} />}
+    >
+      <Loaded query={query}>
+        {(original) => (
+          <OriginalForm
+            saved={valuesOf(original)}
+            seatsTaken={original.seatsTaken}
+            submitLabel={canChange(original) ? 'Save changes' : null}
+            save={(_, body) => staff.editOriginal({ params, body })}
+            onSaved={(edited) => queries.setQueryData(['original', id], edited)}
+            onUnsaved={setUnsaved}
+            aside={<HostPanel original={original} />}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Theme } from '@sdt/core/staff';
+import { ResultAsync } from 'neverthrow';
+import { staff } from '../../data/clients';
+import { useAction, useReply } from '../../data/queries';
+import { useAnnounce } from '../../ui/announce';
+import { Cover } from '../../ui/art';
+import { Input, Refusal } from '../../ui/controls';
+import { Action } from '../../ui/Dialog';
+import { Page } from '../../ui/Page';
+import { Loaded } from '../../ui/states';
+
+export function ThemesPage() {
+  const themes = useReply(['themes'], () => staff.listThemes());
+  return (
+    <Page
+      title="Themes"
+      about="A cover is cut to a wide strip, so keep its subject in the middle. 1280 × 720 is plenty."
+      actions={
+        <Action
+          primary
+          label="Add theme"
+          title="Add a theme"
+          about="It has a general drawing until you upload its cover."
+          done="The theme is added."
+          fields={(errors) => <Input label="Name" name="name" error={errors.name} />}
+          run={({ name = '' }) => staff.addTheme({ body: { name } })}
+        />
+      }
+    >
+      <Loaded query={themes}>
+        {({ items }) => (
+          <ul className="grid">
+            {items.map((theme) => (
+              <ThemeTile key={theme.id} {...theme} />
+            ))}
+          </ul>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+function ThemeTile({ id, name, coverUrl }: Theme) {
+  const announce = useAnnounce();
+  const upload = useAction(
+    (file: File) =>
+      ResultAsync.fromSafePromise(file.arrayBuffer()).andThen((buffer) =>
+        staff.setCover({
+          params: { id },
+          upload: { bytes: new Uint8Array(buffer), contentType: file.type },
+        }),
+      ),
+    () => announce('The cover is saved.'),
+  );
+  return (
+    <li className="tile">
+      <Cover id={id} coverUrl={coverUrl} />
+      <div className="stack">
+        <h2 dir="auto">{name}</h2>
+        <label className="button">
+          {upload.isPending ? 'Uploading…' : 'Upload cover'}
+          <span className="visually-hidden"> for {name}</span>
+          <input
+            type="file"
+            accept="image/jpeg,image/png,image/webp,image/avif"
+            className="visually-hidden"
+            onChange={({ target }) => {
+              if (target.files?.[0]) upload.mutate(target.files[0]);
+              target.value = '';
+            }}
+          />
+        </label>
+        <Refusal error={upload.error} />
+      </div>
+    </li>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { signIn } from '../../data/identity';
+import { useAction } from '../../data/queries';
+import { endSession, useSession } from '../../data/session';
+import { Logo } from '../../ui/art';
+import { Button, Input, Refusal } from '../../ui/controls';
+import { Page } from '../../ui/Page';
+import { Placeholder } from '../../ui/states';
+import { Shell } from './Shell';
+
+/** Lets staff in. The address stays as it is, so that a link works through signing in. */
+export function Gate() {
+  const { data: session, error, refetch } = useSession();
+  if (typeof session === 'object') return <Shell curator={session} />;
+  if (session === 'signedOut') return <SignIn />;
+  if (session === 'notStaff') return <NotStaff />;
+  return (
+    <Door title="Console">
+      <Placeholder error={error} retry={refetch} />
+    </Door>
+  );
+}
+
+const Door = ({ title, children }: { title: string; children: ReactNode }) => (
+  <main className="door stack">
+    <p className="row muted">
+      <Logo /> Social Dining Table
+    </p>
+    <Page title={title}>{children}</Page>
+  </main>
+);
+
+function SignIn() {
+  const attempt = useAction(signIn);
+  return (
+    <Door title="Sign in to the console">
+      <form
+        className="stack"
+        onSubmit={(event) => {
+          event.preventDefault();
+          const entered = new FormData(event.currentTarget);
+          attempt.mutate({
+            email: String(entered.get('email')),
+            password: String(entered.get('password')),
+          });
+        }}
+      >
+        <Input label="E-mail" name="email" type="email" autoComplete="username" required />
+        <Input
+          label="Password"
+          name="password"
+          type="password"
+          autoComplete="current-password"
+          required
+        />
+        <Refusal error={attempt.error} />
+        <Button type="submit" primary busy={attempt.isPending}>
+          Sign in
+        </Button>
+        <p className="muted">
+          Use the account that you have in <a href="/">the app</a>, where you can also reset its
+          password.
+        </p>
+      </form>
+    </Door>
+  );
+}
+
+const NotStaff = () => (
+  <Door title="For staff only">
+    <p>
+      This account isn’t staff. Whoever runs the server can change that with{' '}
+      <code>social-dining-table staff add</code>.
+    </p>
+    <Button onClick={endSession}>Sign out</Button>
+  </Door>
+);

@@ -1,0 +1,41 @@
+import type { Me } from '@sdt/core';
+import { NavLink, Outlet } from 'react-router';
+import { endSession } from '../../data/session';
+import { Announcer } from '../../ui/announce';
+import { Logo } from '../../ui/art';
+import { Button } from '../../ui/controls';
+
+const sections = {
+  '/': 'Queue',
+  '/originals': 'Originals',
+  '/themes': 'Themes',
+  '/cities': 'City health',
+  '/audit': 'Audit log',
+};
+
+export const Shell = ({ curator }: { curator: Me }) => (
+  <div className="shell">
+    <header className="stack">
+      <a className="skip" href="#content">
+        Skip to the content
+      </a>
+      <p className="row serif">
+        <Logo /> Console
+      </p>
+      <nav aria-label="Sections" className="sections">
+        {Object.entries(sections).map(([to, name]) => (
+          <NavLink key={to} to={to}>
+            {name}
+          </NavLink>
+        ))}
+      </nav>
+      <bdi className="muted">{curator.displayName}</bdi>
+      <Button onClick={endSession}>Sign out</Button>
+    </header>
+    <main id="content" tabIndex={-1}>
+      <Announcer>
+        <Outlet context={curator} />
+      </Announcer>
+    </main>
+  </div>
+);

@@ -1,0 +1,46 @@
+import { createBrowserRouter, Link } from 'react-router';
+import { AuditPage } from './features/audit/AuditPage';
+import { CitiesPage } from './features/cities/CitiesPage';
+import { CityPage } from './features/cities/CityPage';
+import { MemberPage } from './features/moderation/MemberPage';
+import { QueuePage } from './features/moderation/QueuePage';
+import { NewOriginalPage, OriginalPage } from './features/originals/OriginalPage';
+import { OriginalsPage } from './features/originals/OriginalsPage';
+import { ThemesPage } from './features/originals/ThemesPage';
+import { Gate } from './features/shell/Gate';
+import { Page } from './ui/Page';
+import { Empty } from './ui/states';
+
+const notFound = (
+  <Page title="Not found">
+    <Empty art="notFound" title="There is no page at this address">
+      <Link to="/">Go to the queue</Link>
+    </Empty>
+  </Page>
+);
+
+const broken = (
+  <Page title="Something went wrong">
+    <Empty art="error" title="This page could not be drawn">
+      Reload it to try again.
+    </Empty>
+  </Page>
+);
+
+const pages = [
+  { index: true, Component: QueuePage },
+  { path: 'members/:id', Component: MemberPage },
+  { path: 'originals', Component: OriginalsPage },
+  { path: 'originals/new', Component: NewOriginalPage },
+  { path: 'originals/:id', Component: OriginalPage },
+  { path: 'themes', Component: ThemesPage },
+  { path: 'cities', Component: CitiesPage },
+  { path: 'cities/:id', Component: CityPage },
+  { path: 'audit', Component: AuditPage },
+  { path: '*', element: notFound },
+];
+
+export const router = createBrowserRouter(
+  [{ Component: Gate, children: [{ errorElement: broken, children: pages }] }],
+  { basename: '/console' },
+);
