@@ -51,5 +51,10 @@ function explain(cause: unknown): ApiError {
     code === 'auth/too-many-requests'
       ? 'Too many attempts. Wait a little, then try again.'
       : 'That e-mail address and password don’t match.';
-  return { code: code.includes('network') ? 'network' : 'invalid', message, fields: {}, status: null };
+  return {
+    code: code.includes('network') ? 'network' : 'invalid',
+    message,
+    fields: {},
+    status: null,
+  };
 }

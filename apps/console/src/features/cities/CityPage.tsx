@@ -18,9 +18,11 @@ const measures = [
 
 const columns: Column<CityWeek>[] = [
   { title: 'Week of', className: 'nowrap', cell: ({ week }) => formatDay(week) },
-  ...measures.map(
-    ({ key, title }): Column<CityWeek> => ({ title, className: 'number', cell: (row) => row[key] }),
-  ),
+  ...measures.map(({ key, title }): Column<CityWeek> => ({
+    title,
+    className: 'number',
+    cell: (row) => row[key],
+  })),
   {
     title: 'Share of seats filled',
     className: 'number',

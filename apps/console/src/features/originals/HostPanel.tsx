@@ -16,9 +16,7 @@ export function HostPanel({ original }: { original: Original }) {
   const mayHost = curator.canUseWomenOnly || !original.womenOnly;
   return (
     <Section card title="Host">
-      {host && (
-        <p>{host.id === curator.id ? 'You are hosting.' : <MemberLink {...host} />}</p>
-      )}
+      {host && <p>{host.id === curator.id ? 'You are hosting.' : <MemberLink {...host} />}</p>}
       {offer && <p dir="auto">{describeOffer(offer)}.</p>}
       {!host && !offer && (
         <p>{mayHost ? 'You, unless you ask a member.' : 'Ask a woman to host it.'}</p>

@@ -55,7 +55,9 @@ export function OriginalForm({ saved, submitLabel, onUnsaved, ...props }: FormPr
     },
   );
   const errors = saving.error?.fields ?? {};
-  const bind = (name: 'title' | 'description' | 'themeId' | 'startLocal' | 'durationMin' | 'seats') => ({
+  const bind = (
+    name: 'title' | 'description' | 'themeId' | 'startLocal' | 'durationMin' | 'seats',
+  ) => ({
     value: values[name],
     onChange: ({ target }: ChangeEvent<{ value: string }>) => set({ [name]: target.value }),
   });
