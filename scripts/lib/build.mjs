@@ -69,4 +69,5 @@ export async function build() {
     make: bundleServer,
   });
   await buildSite('Building the app', 'apps/mobile', 'build:web', 'apps/mobile/dist/web');
+  await buildSite('Building the console', 'apps/console', 'build', 'apps/console/dist');
 }

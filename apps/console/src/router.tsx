@@ -2,6 +2,7 @@ import { createBrowserRouter, Link } from 'react-router';
 import { AuditPage } from './features/audit/AuditPage';
 import { CitiesPage } from './features/cities/CitiesPage';
 import { CityPage } from './features/cities/CityPage';
+import { WishesPage } from './features/cities/WishesPage';
 import { MemberPage } from './features/moderation/MemberPage';
 import { QueuePage } from './features/moderation/QueuePage';
 import { NewOriginalPage, OriginalPage } from './features/originals/OriginalPage';
@@ -36,6 +37,7 @@ const pages = [
   { path: 'themes', Component: ThemesPage },
   { path: 'cities', Component: CitiesPage },
   { path: 'cities/:id', Component: CityPage },
+  { path: 'wishes', Component: WishesPage },
   { path: 'audit', Component: AuditPage },
   { path: '*', element: notFound },
 ];

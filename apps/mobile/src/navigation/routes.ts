@@ -24,6 +24,7 @@ export type MemberParams = {
   Attendance: { id: string };
   Rate: { id: string };
   Chat: { id: string };
+  HostOffer: { id: string };
   Inbox: undefined;
   /** With the table where they were met, a report about them names it. */
   Person: { id: string; tableId?: string };
@@ -60,6 +61,7 @@ export const paths = {
   Attendance: 'tables/:id/attendance',
   Rate: 'tables/:id/rate',
   Chat: 'tables/:id/chat',
+  HostOffer: 'host-offers/:id',
   Inbox: 'inbox',
   Person: 'people/:id',
   Report: 'report',

@@ -11,6 +11,7 @@ import { InboxScreen } from '../features/inbox/InboxScreen';
 import { HandOverScreen } from '../features/manage/HandOverScreen';
 import { ManageScreen } from '../features/manage/ManageScreen';
 import { MyTablesScreen } from '../features/my-tables/MyTablesScreen';
+import { HostOfferScreen } from '../features/originals/HostOfferScreen';
 import { BlockedScreen } from '../features/people/BlockedScreen';
 import { PersonScreen } from '../features/people/PersonScreen';
 import { ReportScreen } from '../features/people/ReportScreen';
@@ -49,6 +50,7 @@ export const screens: { [Name in keyof MemberParams]?: ComponentType<ScreenProps
   HandOver: HandOverScreen,
   HostAgain: HostAgainScreen,
   HostGroup: HostGroupScreen,
+  HostOffer: HostOfferScreen,
   Inbox: InboxScreen,
   Manage: ManageScreen,
   Person: PersonScreen,

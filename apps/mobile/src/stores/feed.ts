@@ -16,7 +16,7 @@ interface Saved {
 
 const isSet = (value: unknown) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
 
-/** Home's list: the upcoming tables around the place on show. */
+/** One of Home's lists of the upcoming tables around the place on show. */
 export class FeedStore {
   /** Holds only those that are switched on. */
   filters: Filters = {};
@@ -26,6 +26,9 @@ export class FeedStore {
     private services: Services,
     private location: LocationStore,
     private tables: TablesStore,
+    cacheKey = 'feed',
+    /** Filters that the member cannot switch off. */
+    private fixed: Filters = {},
   ) {
     makeObservable(this, {
       filters: observableStruct,
@@ -33,11 +36,11 @@ export class FeedStore {
       filter: action,
       clearFilters: actionBound,
     });
-    const saved = services.cache.read<Saved>('feed');
+    const saved = services.cache.read<Saved>(cacheKey);
     const upcoming = saved?.tables.filter(({ card }) => Date.parse(card.startAt) > Date.now());
     if (saved) this.addList(saved.key, restoreEntries(tables, upcoming));
     // What a launch opens on: the member's own city, unfiltered.
-    services.cache.keep('feed', (): Saved | undefined => {
+    services.cache.keep(cacheKey, (): Saved | undefined => {
       const isOwnCity = (location.city?.id ?? null) === services.session.me?.currentCityId;
       const items = isOwnCity && !this.isFiltered && this.list?.items;
       return items ? { key: this.key, tables: snapshotsOf(items) } : undefined;
@@ -80,7 +83,8 @@ export class FeedStore {
 
   private addList(key: string, cached: TableEntry[] | null): PagedList<TableEntry> {
     const list = new PagedList(
-      (page) => this.tables.browse({ ...this.location.place, ...this.filters, ...page }),
+      (page) =>
+        this.tables.browse({ ...this.location.place, ...this.filters, ...this.fixed, ...page }),
       cached,
     );
     this.lists.set(key, list);

@@ -28,6 +28,7 @@ export function createStores(cache: Cache, lifetime: Lifetime) {
     location,
     tables,
     feed: new FeedStore(services, location, tables),
+    originals: new FeedStore(services, location, tables, 'originals', { originals: true }),
     links,
     myTables,
     trips: new TripsStore(services, tables),

@@ -1,5 +1,7 @@
 import type { Context } from '../context';
+import { audit } from '../features/staff/audit';
 import { OperatorError } from '../operator-error';
+import { transact } from '../work';
 
 export interface Who {
   email?: string;
@@ -21,15 +23,18 @@ async function idOf(ctx: Context, { email, id }: Who, mustBeVerified: boolean): 
 /** Takes effect with the member's next request. */
 export async function setStaff(ctx: Context, who: Who, isStaff: boolean): Promise<string> {
   const id = await idOf(ctx, who, isStaff);
-  const member = await ctx.db
-    .updateTable('members')
-    .set({ isStaff })
-    .where('id', '=', id)
-    .where('deletedAt', 'is', null)
-    .returning('id')
-    .executeTakeFirst();
   const name = who.email ?? id;
-  if (!member) throw new OperatorError(`There is no member ${name} with a profile.`);
+  await transact(ctx, async (work) => {
+    const member = await work.db
+      .updateTable('members')
+      .set({ isStaff })
+      .where('id', '=', id)
+      .where('deletedAt', 'is', null)
+      .returning('id')
+      .executeTakeFirst();
+    if (!member) throw new OperatorError(`There is no member ${name} with a profile.`);
+    await audit(work, isStaff ? 'addStaff' : 'removeStaff', { staffId: null, memberId: id });
+  });
   return isStaff
     ? `${name} is staff now, and can sign in at ${ctx.origins.public}/console`
     : `${name} is not staff any more.`;

@@ -42,3 +42,9 @@ test('nor a curator who was suspended', async () => {
   await ok(one.staff.suspend({ params: { id: other.id } }));
   expect(await answersTo(other)).toEqual(['403 suspended']);
 });
+
+test('becoming staff is logged', async () => {
+  const { id, staff } = await createCurator(server);
+  const [latest] = (await ok(staff.listAuditLog())).items;
+  expect(latest).toMatchObject({ action: 'addStaff', staff: null, member: { id } });
+});

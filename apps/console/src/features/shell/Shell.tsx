@@ -10,6 +10,7 @@ const sections = {
   '/originals': 'Originals',
   '/themes': 'Themes',
   '/cities': 'City health',
+  '/wishes': 'Unmet wishes',
   '/audit': 'Audit log',
 };
 

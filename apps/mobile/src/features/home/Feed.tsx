@@ -36,8 +36,9 @@ const keyOf = (rows: FeedRow[] | null) =>
   rows?.map((row) => ('today' in row ? row.id + row.today : row.id)).join();
 
 export const Feed = observer(function Feed({ list }: { list: PagedList<TableEntry> }) {
-  const { connectivity } = useStores();
+  const { connectivity, originals } = useStores();
   useFresh(list.refresh);
+  useFresh(originals.list?.refresh);
   // A seat change leaves the rows as they were, so only its own card is drawn again.
   const rows = useMemo(
     () => computed(() => list.items && rowsOf(list.items), { equals: sameRows }),

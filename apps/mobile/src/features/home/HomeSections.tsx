@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import { useStores } from '../../stores';
 import { Banner, Button, Column } from '../../ui';
+import { TeaserRow } from '../originals/TeaserRow';
 import { WishesCard } from '../wishes/WishesCard';
 
 /** All that comes before the list of tables, and scrolls away with it. */
@@ -24,6 +25,7 @@ export const HomeSections = observer(function HomeSections() {
           }
         />
       )}
+      <TeaserRow />
       {location.city && !feed.isFiltered && (
         <WishesCard city={location.city} roomy={feed.list?.items?.length === 0} />
       )}

@@ -5,6 +5,7 @@ import { home } from './home';
 import { host, venues } from './host';
 import { manage } from './manage';
 import { myTables } from './my-tables';
+import { originals } from './originals';
 import { people } from './people';
 import { profile } from './profile';
 import { signIn } from './sign-in';
@@ -21,6 +22,7 @@ export const en = {
   inbox,
   manage,
   myTables,
+  originals,
   people,
   profile,
   rate,

@@ -13,6 +13,7 @@ const special: Partial<Record<NotificationType, (subject: Subject) => string>> =
   joinRequest: ({ tableId }) => `/tables/${tableId}/manage`,
   tableForming: ({ subjectId }) => `/groups/${subjectId}`,
   message: ({ tableId }) => `/tables/${tableId}/chat`,
+  originalOffered: ({ subjectId }) => `/host-offers/${subjectId}`,
 };
 
 /** Where a tap on an inbox row or on a push leads. Null when its words are all there is. */

@@ -1,0 +1,76 @@
+import { createCurator, draftOriginal, publishOriginal } from '@sdt/testkit/staff';
+import {
+  createMember,
+  freshPlace,
+  gone,
+  hostTable,
+  launch,
+  ok,
+  on,
+  press,
+  quit,
+  screen,
+  see,
+  setAirplaneMode,
+  setUpServer,
+  signInAs,
+  within,
+} from './harness';
+
+const server = setUpServer();
+const teasers = async () => within(await screen.findByTestId('teasers'));
+
+test('acceptance check 9: a published Original is a teaser card on Home, with its badge', async () => {
+  const at = freshPlace();
+  const curator = await createCurator(server);
+  await hostTable(server, curator, { at, title: 'Plain supper', inHours: 5 });
+  const draft = await draftOriginal(server, curator, { at, title: 'Tacos on the roof' });
+  await signInAs(await createMember(server), { at });
+  await see('Plain supper');
+  expect(screen.queryByTestId('teasers')).toBeNull();
+
+  await ok(curator.staff.publishOriginal(on(draft)));
+  await quit();
+  launch();
+  const row = await teasers();
+  expect(row.getByText('Tacos on the roof')).toBeOnTheScreen();
+  expect(row.getByText('Original')).toBeOnTheScreen();
+  expect(row.queryByText('Plain supper')).toBeNull();
+});
+
+test('the teaser row is there offline, and its cards open', async () => {
+  const at = freshPlace();
+  await publishOriginal(server, await createCurator(server), { at, title: 'Midnight noodles' });
+  await signInAs(await createMember(server), { at });
+  await teasers();
+
+  await quit();
+  await setAirplaneMode(true);
+  launch();
+  expect((await teasers()).getByText('Midnight noodles')).toBeOnTheScreen();
+  await press(/Midnight noodles/);
+  await see('Taco Tuesday');
+});
+
+test('a member accepts hosting from the notification, and can still back out', async () => {
+  const at = freshPlace();
+  const [curator, member] = [await createCurator(server), await createMember(server)];
+  const draft = await draftOriginal(server, curator, { at });
+  await ok(curator.staff.nameHost({ ...on(draft), body: { memberId: member.id } }));
+  const answer = async () => (await ok(curator.staff.getOriginal(on(draft)))).offer.status;
+
+  await signInAs(member, { at });
+  await press('Inbox, 1 unread');
+  await press(/Would you host an Original/);
+  await see('Sample Cantina');
+  await press('Accept and host');
+  await see('You said yes');
+  expect(await answer()).toBe('accepted');
+
+  await press('I can’t host after all');
+  await press('Decline');
+  await gone('You said yes');
+  expect(await answer()).toBe('declined');
+  await press(/Would you host an Original/);
+  await see('This offer no longer stands');
+});
