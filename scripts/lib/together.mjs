@@ -3,8 +3,20 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { root } from './steps.mjs';
 
+/** A file of a package, wherever npm put it for this workspace. */
+export function programOf(workspace, name, file) {
+  const manifest = createRequire(join(root, workspace, 'package.json')).resolve(
+    `${name}/package.json`,
+  );
+  return join(manifest, '..', file);
+}
+
 const children = new Set();
-const stopAll = () => children.forEach((child) => child.kill());
+function stopAll() {
+  for (const child of children) child.kill();
+  children.clear();
+}
+
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stopAll);
 
 /** Starts a Node program that lives as long as the others do: when one ends, all end. */
@@ -26,9 +38,15 @@ export const metroPort = process.env.METRO_PORT || '8081';
 
 /** Metro, without letting Expo's command line call out. */
 export function launchMetro(env) {
-  const expo = createRequire(join(root, 'apps/mobile/package.json')).resolve('expo/bin/cli');
+  const expo = programOf('apps/mobile', 'expo', 'bin/cli');
   launch([expo, 'start', '--go', '--port', metroPort], {
     cwd: 'apps/mobile',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', PORT: apiPort, ...env },
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      PORT: apiPort,
+      ...env,
+    },
   });
 }
