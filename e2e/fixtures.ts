@@ -5,6 +5,8 @@ import { places, spawnServer, type SpawnedServer, type TestAccount } from '@sdt/
 interface PhoneOptions extends BrowserContextOptions {
   /** Where the phone is: Lisbon by default. Null denies the permission. */
   at?: Point | null;
+  /** The link that opens the app. Home by default. */
+  path?: string;
   /** Signs in through the form first. */
   as?: Pick<TestAccount, 'email' | 'password'>;
 }
@@ -40,7 +42,7 @@ export const test = base.extend<Fixtures>({
   async openPhone({ browser, server }, use) {
     const pages: Page[] = [];
     const errors: Error[] = [];
-    await use(async ({ at = places.lisbon, as, ...options } = {}) => {
+    await use(async ({ at = places.lisbon, path = '/', as, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: server.url,
         ...(at && { geolocation: { latitude: at.lat, longitude: at.lon } }),
@@ -50,7 +52,7 @@ export const test = base.extend<Fixtures>({
       await context.clock.setSystemTime(server.now());
       const page = await context.newPage();
       pages.push(page.on('pageerror', (error) => errors.push(error)));
-      await page.goto('/');
+      await page.goto(path);
       if (as) await signIn(page, as);
       return page;
     });

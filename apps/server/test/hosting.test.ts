@@ -31,6 +31,11 @@ describe('time', () => {
     );
   });
 
+  test('the end is on the venue’s clock too, across a clock change', async () => {
+    const table = await hostAnew({ startLocal: '2027-03-27T23:00', durationMin: 180 });
+    expect(table.endLocal).toBe('2027-03-28T03:00');
+  });
+
   test.each([
     ['skipped by a clock change', '2027-03-28T01:30', /clocks go forward/],
     ['past', '2027-01-10T11:59', /future/],

@@ -1,4 +1,12 @@
-import { addToWallTime, DAY, DAY_ENDS_AT_HOUR, HOUR, MINUTE, type WallTime } from '@sdt/core';
+import {
+  addToWallTime,
+  DAY,
+  DAY_ENDS_AT_HOUR,
+  HOUR,
+  MINUTE,
+  wallTimeAt,
+  type WallTime,
+} from '@sdt/core';
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 
@@ -16,6 +24,10 @@ export function utcOffsetMin(timeZone: string, at: Date): number {
   }
   return offset;
 }
+
+/** What a zone's clocks show at an instant. */
+export const wallTimeIn = (timeZone: string, at: Date): WallTime =>
+  wallTimeAt(at.getTime(), utcOffsetMin(timeZone, at));
 
 /**
  * When a zone's clocks show a time. One that occurs twice means the first; for one that a clock

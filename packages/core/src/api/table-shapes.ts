@@ -111,6 +111,8 @@ const viewer = cardViewer.extend({
 export const table = tableCard.extend({
   description: z.string().nullable(),
   endAt: instant,
+  /** On the venue's clock, which may change during the meal. */
+  endLocal: z.string(),
   venue: venue.nullable(),
   host: person.nullable(),
   guests: z.array(guest),
@@ -119,6 +121,8 @@ export const table = tableCard.extend({
   /** For the host and confirmed guests. */
   meetingNote: z.string().nullable(),
   repeatWeekly: z.boolean(),
+  /** For the host: each week's guests are invited to the next. */
+  inviteBack: z.boolean(),
   mapUrl: z.string().nullable(),
   /** The viewer's Pusher channel for the chat. It changes whenever someone loses access. */
   channel: z.string().nullable(),

@@ -51,7 +51,7 @@ export const draftOf = (table: Table): Draft => ({
   dietary: table.dietary,
   meetingNote: table.meetingNote ?? '',
   repeatWeekly: table.repeatWeekly,
-  inviteBack: false,
+  inviteBack: table.inviteBack,
 });
 
 /** The same table on the same weekday, in the first later week that is still to come. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { PARTICIPATING, PENDING } from '@sdt/core';
+import { PARTICIPATING, PENDING, type Table } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { t } from '../../i18n';
@@ -26,13 +26,16 @@ import { Requests } from './Requests';
 import { SeatsPlaceholder } from './SeatsPlaceholder';
 import { useSeats } from './use-seats';
 
+/** A host is on this screen when a guest takes over, so it says what became of the table. */
+function refusal({ viewer, status, host }: Table): string | false {
+  if (viewer.action === 'manage') return false;
+  if (status === 'cancelled') return t('table.closed.cancelled');
+  return host ? t('manage.hostedBy', { name: host.displayName }) : t('manage.hostOnly');
+}
+
 export function ManageScreen({ route }: ScreenProps<'Manage'>) {
   return (
-    <WithTable
-      id={route.params.id}
-      title={t('manage.title')}
-      refusal={({ viewer }) => viewer.action !== 'manage' && t('manage.hostOnly')}
-    >
+    <WithTable id={route.params.id} title={t('manage.title')} refusal={refusal}>
       {(props) => <Manage {...props} />}
     </WithTable>
   );

@@ -14,6 +14,7 @@ export function Notices({ table, entry }: TableProps) {
   const { viewer, guests } = table;
   const act = useAct(entry);
   const leave = useLeave(entry);
+  const freeSeat = useLeave(entry, { oneTap: true });
   const [disputing, setDisputing] = useState(false);
   const announce = (arrival: Arrival) => () =>
     act((api, params) => api.announceArrival({ params, body: { arrival } }));
@@ -61,7 +62,13 @@ export function Notices({ table, entry }: TableProps) {
           title={t('table.reconfirm.title')}
           message={t('table.reconfirm.body')}
         >
-          <Button small grow variant="secondary" label={t('table.reconfirm.no')} onPress={leave} />
+          <Button
+            small
+            grow
+            variant="secondary"
+            label={t('table.reconfirm.no')}
+            onPress={freeSeat}
+          />
           <Button
             small
             grow

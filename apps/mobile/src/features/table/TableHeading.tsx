@@ -1,12 +1,4 @@
-import {
-  addDays,
-  addToWallTime,
-  dateOf,
-  MINUTE,
-  utcOffsetOf,
-  type Table,
-  type TableCard,
-} from '@sdt/core';
+import { addDays, dateOf, utcOffsetOf, type Table, type TableCard } from '@sdt/core';
 import { radius } from '@sdt/design';
 import { View } from 'react-native';
 import { t } from '../../i18n';
@@ -21,9 +13,10 @@ function dayOf(card: TableCard): string {
   return t('table.dayAndDate', { day, date: formatDayOfMonth(date) });
 }
 
-function hoursOf(card: TableCard): string {
+function hoursOf(card: TableCard, table: Table | null): string {
   const start = formatTime(card.startLocal);
-  const end = formatTime(addToWallTime(card.startLocal, card.durationMin * MINUTE));
+  // Only the server can tell the end: the clocks may change during the meal.
+  const end = table ? formatTime(table.endLocal) : '…';
   const isOnAnotherClock = utcOffsetOf(card) !== -new Date(card.startAt).getTimezoneOffset();
   return isOnAnotherClock
     ? t('table.timeSpanIn', { start, end, city: card.cityName ?? card.timeZone })
@@ -56,7 +49,7 @@ export function TableHeading({ card, table }: { card: TableCard; table: Table | 
         <ListRow
           leading={<IconTile name="calendar" />}
           title={dayOf(card)}
-          subtitle={hoursOf(card)}
+          subtitle={hoursOf(card, table)}
         />
         <ListRow
           leading={<IconTile name={card.venue ? 'pin' : 'lock'} />}

@@ -21,18 +21,21 @@ export function useAct(entry: TableEntry) {
 const isLate = (table: Table | null) =>
   table?.viewer.lateLeaveAfter != null && Date.now() > Date.parse(table.viewer.lateLeaveAfter);
 
-/** Gives up a seat, after saying what that costs. */
-export function useLeave(entry: TableEntry) {
+/** Gives up a seat, after saying what that costs. With `oneTap`, it asks only if there is a cost. */
+export function useLeave(entry: TableEntry, { oneTap = false } = {}) {
   const act = useAct(entry);
   const confirm = useConfirm();
   return async () => {
-    const agreed = await confirm({
-      title: t('table.leave.title'),
-      message: t(isLate(entry.detail) ? 'table.leave.late' : 'table.leave.free'),
-      confirmLabel: t('table.leave.confirm'),
-      cancelLabel: t('table.leave.stay'),
-      destructive: true,
-    });
+    const late = isLate(entry.detail);
+    const agreed =
+      (oneTap && !late) ||
+      (await confirm({
+        title: t('table.leave.title'),
+        message: t(late ? 'table.leave.late' : 'table.leave.free'),
+        confirmLabel: t('table.leave.confirm'),
+        cancelLabel: t('table.leave.stay'),
+        destructive: true,
+      }));
     if (agreed) await act((api, params) => api.leaveSeat({ params }), t('table.leave.done'));
   };
 }

@@ -1,6 +1,7 @@
 export const manage = {
   title: 'Manage table',
   hostOnly: 'Only the host can manage this table.',
+  hostedBy: '{{name}} is hosting this table.',
   requests: 'Requests',
   noRequests: 'Nobody is waiting for an answer.',
   moreRequests: 'Show more requests',

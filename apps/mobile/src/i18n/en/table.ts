@@ -84,7 +84,7 @@ export const table = {
     title: 'Still coming?',
     body: 'Let your host know, or free the seat for someone else.',
     yes: 'I’m coming',
-    no: 'I can’t make it',
+    no: 'Free my seat',
     done: 'Your host knows you’re coming',
   },
   takeOver: {

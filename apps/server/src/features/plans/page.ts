@@ -1,8 +1,7 @@
-import { wallTimeAt } from '@sdt/core';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { formatWallTime } from '../../geo/format-wall-time';
-import { utcOffsetMin } from '../../geo/zones';
+import { wallTimeIn } from '../../geo/zones';
 import { html } from '../../pages/html';
 import { sendPage, type Page } from '../../pages/page';
 import { isPlanLive } from './plan';
@@ -36,8 +35,7 @@ async function findPlan(ctx: Context, token: string) {
 }
 
 function pageOf(plan: NonNullable<Awaited<ReturnType<typeof findPlan>>>): Page {
-  const local = (at: Date) =>
-    formatWallTime(wallTimeAt(at.getTime(), utcOffsetMin(plan.timeZone, at)), 'en');
+  const local = (at: Date) => formatWallTime(wallTimeIn(plan.timeZone, at), 'en');
   return {
     title: `${plan.displayName}’s plan`,
     body: html`

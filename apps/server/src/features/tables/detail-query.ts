@@ -14,6 +14,7 @@ const tableColumns = [
   'description',
   'meetingNote',
   'repeatWeekly',
+  'inviteBack',
   'chatEpoch',
   'revision',
 ] as const;

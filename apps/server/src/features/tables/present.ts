@@ -12,6 +12,7 @@ import {
   type TableCard,
 } from '@sdt/core';
 import type { Context } from '../../context';
+import { wallTimeIn } from '../../geo/zones';
 import type { Viewer } from '../../http/authenticate';
 import { channelFor } from '../chat/channels';
 import { nameOf, presentPerson } from '../people/present';
@@ -80,12 +81,14 @@ export function presentTable(ctx: Context, viewer: Viewer, row: DetailRow): Tabl
     ...presentCard(ctx, viewer, row, now),
     description: sight.details ? row.description : null,
     endAt: row.endAt.toISOString(),
+    endLocal: wallTimeIn(row.timeZone, row.endAt),
     venue: sight.venue ? presentVenue(row.venue, now) : null,
     host: sight.details ? presentPerson(ctx, row.host) : null,
     guests: presentGuests(ctx, row, sight),
     hideVenue: row.hideVenue,
     meetingNote: seated ? row.meetingNote : null,
     repeatWeekly: sight.details && row.repeatWeekly,
+    inviteBack: row.hostId === viewer.id && row.inviteBack,
     mapUrl: sight.venue && !row.venue.approximate ? ctx.maps.urlFor(row.venue) : null,
     channel: state.canChat ? channelFor(row, viewer.id, blocksSomeone) : null,
     inviteUrl: seated && isUpcoming(row, now) ? `${ctx.origins.public}/t/${row.id}` : null,
