@@ -1,7 +1,8 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
+import { CamelCase } from './camel-case';
 import { embeddedPool } from './embedded';
 import { migrate } from './migrate';
 import { postgresPool } from './postgres';
@@ -14,7 +15,7 @@ export async function connect(settings: Settings, log: Logger): Promise<Db> {
     : await embeddedPool(settings.dataDir);
   const db: Db = new Kysely({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new CamelCase()],
   });
   await orClose(db, 'Cannot reach the database at DATABASE_URL', sql`select 1`.execute(db));
   return db;

@@ -1,8 +1,19 @@
 import { sql } from 'kysely';
+import type { Value } from './statement';
 
 /** `where('id', '=', anyOf(ids))`: one prepared statement for lists of any length. */
-export const anyOf = <Value>(values: readonly Value[]) => sql<Value>`any(${values})`;
+export const anyOf = <Item>(values: Value<readonly Item[]>) => sql<Item>`any(${values})`;
 
 /** `where('status', 'in', literals(SEATED))`: constants that the planner can see. */
-export const literals = <Value extends string>(values: readonly Value[]) =>
-  sql<Value>`(${sql.join(values.map((value) => sql.lit(value)))})`;
+export const literals = <Item extends string>(values: readonly Item[]) =>
+  sql<Item>`(${sql.join(values.map((value) => sql.lit(value)))})`;
+
+/** Columns under the names that the code knows them by, so that their rows need no renaming. */
+export const named = (alias: string, columns: readonly string[] | Record<string, string>) => {
+  const pairs = Array.isArray(columns)
+    ? columns.map((c: string) => [c, c])
+    : Object.entries(columns);
+  return sql.join(
+    pairs.map(([name, column]) => sql`${sql.ref(`${alias}.${column}`)} as ${sql.raw(`"${name}"`)}`),
+  );
+};

@@ -1,8 +1,12 @@
 import type { Access } from '@sdt/core';
+import DataLoader from 'dataloader';
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { MemberRow } from '../db/schema/people';
+import { named } from '../db/sql';
+import { statement } from '../db/statement';
 import { Refusal } from '../refusal';
-import type { Account, TokenAccount } from '../services/identity/types';
+import type { Account } from '../services/identity/types';
 
 const viewerColumns = [
   'id',
@@ -17,38 +21,43 @@ const viewerColumns = [
 /** The member who asks. It is read on every request, so a suspension applies at once. */
 export type Viewer = Pick<MemberRow, (typeof viewerColumns)[number]>;
 
-const selection = viewerColumns.map((column) => `members.${column}` as const);
-
-/** One query, which for an embedded token also finds whether it has been revoked. */
-async function loadViewer(ctx: Context, { id, generation }: TokenAccount): Promise<Viewer | null> {
-  if (!ctx.identity.embedded) {
-    const member = ctx.db.selectFrom('members').select(selection).where('id', '=', id);
-    return (await member.executeTakeFirst()) ?? null;
-  }
-  const row = await ctx.db
-    .selectFrom('signInAccounts')
-    .leftJoin('members', 'members.id', 'signInAccounts.id')
-    .select(selection)
-    .where('signInAccounts.id', '=', id)
-    .where('signInAccounts.generation', '=', generation ?? null)
-    .executeTakeFirst();
-  if (!row) throw new Refusal('unauthenticated');
-  return row.id === null ? null : (row as Viewer);
+export interface Caller {
+  account: Account;
+  viewer: Viewer | null;
 }
 
-export async function authenticate(
-  ctx: Context,
-  access: Exclude<Access, 'public'>,
-  authorization: string | undefined,
-): Promise<{ account: Account; viewer: Viewer | null }> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
-  const account = token ? await ctx.identity.verify(token) : null;
-  if (!account) throw new Refusal('unauthenticated');
+/** An embedded token is revoked by moving its account on to the next `generation`. */
+type Standing = (Viewer | { id: null }) & { generation: number | null };
 
-  const viewer = await loadViewer(ctx, account);
-  if (viewer?.deletedAt) throw new Refusal('unauthenticated');
-  if (viewer?.suspendedAt && access !== 'account') throw new Refusal('suspended');
-  if (access === 'staff' && !viewer?.isStaff) throw new Refusal('forbidden');
-  if (access === 'member' && !viewer) throw new Refusal('profile_missing');
-  return { account, viewer };
+/** One row for each id, in their order. */
+const readStandings = statement<{ ids: readonly string[] }, Standing>(
+  ({ ids }) => sql`
+    select ${named('m', viewerColumns)},
+      (select generation from sign_in_accounts where id = asked.id) as generation
+    from unnest(${ids}::text[]) with ordinality asked (id, place)
+    left join members m on m.id = asked.id
+    order by place`,
+);
+
+export function authenticator({ db, identity }: Context) {
+  // Requests that arrive together share a query. It starts after they came, so it is never stale.
+  const standings = new DataLoader<string, Standing>((ids) => readStandings(db, { ids }), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+
+  return async (access: Exclude<Access, 'public'>, authorization = ''): Promise<Caller> => {
+    const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+    const account = token ? await identity.verify(token) : null;
+    if (!account) throw new Refusal('unauthenticated');
+
+    const standing = await standings.load(account.id);
+    const isRevoked = identity.embedded && standing.generation !== account.generation;
+    const viewer = standing.id === null ? null : standing;
+    if (isRevoked || viewer?.deletedAt) throw new Refusal('unauthenticated');
+    if (viewer?.suspendedAt && access !== 'account') throw new Refusal('suspended');
+    if (access === 'staff' && !viewer?.isStaff) throw new Refusal('forbidden');
+    if (access === 'member' && !viewer) throw new Refusal('profile_missing');
+    return { account, viewer };
+  };
 }

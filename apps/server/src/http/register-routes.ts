@@ -3,16 +3,15 @@ import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
-import { authenticate } from './authenticate';
+import { authenticator, type Caller } from './authenticate';
 import { isDaily, localLimiter, READS, spend, spendOnSuccess, WRITES } from './rate-limits';
 import { readInput } from './read-input';
 import type { Route } from './route';
 import { acceptUploads } from './uploads';
 
-type Caller = Awaited<ReturnType<typeof authenticate>>;
-
 /** Serves each route in one order: token, rights, rate, input, handler, reply schema. */
 export function registerRoutes(app: FastifyInstance, ctx: Context, routes: Route[]): void {
+  const authenticate = authenticator(ctx);
   const countRead = localLimiter(ctx, READS);
   const uploads = acceptUploads(app);
   app.decorateRequest('caller', null);
@@ -25,7 +24,7 @@ export function registerRoutes(app: FastifyInstance, ctx: Context, routes: Route
 
     async function admit(request: FastifyRequest): Promise<void> {
       if (access === 'public') return;
-      const caller = await authenticate(ctx, access, request.headers.authorization);
+      const caller = await authenticate(access, request.headers.authorization);
       request.setDecorator('caller', caller);
       if (perAttempt === READS) countRead(caller.account.id);
       else await spend(ctx, perAttempt, caller.account.id);

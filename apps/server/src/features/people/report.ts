@@ -5,7 +5,7 @@ import { route } from '../../http/route';
 import { invalid, Refusal } from '../../refusal';
 import { transact, type Work } from '../../work';
 import { lockMembers } from '../seats/locking';
-import { visibleTo } from '../tables/visibility';
+import { onlooker, visibleTo } from '../tables/visibility';
 import { fileReport } from './file-report';
 import { canUseWomenOnly } from './women-only';
 
@@ -67,7 +67,9 @@ async function findTable({ db, now }: Work, viewer: Viewer, tableId: string | un
     .selectFrom('tables as t')
     .selectAll()
     .where('id', '=', tableId)
-    .where((eb) => eb.or([visibleTo(viewer, now), eb.exists(seatQuery(db, tableId, viewer.id))]))
+    .where((eb) =>
+      eb.or([visibleTo(onlooker(viewer, now)), eb.exists(seatQuery(db, tableId, viewer.id))]),
+    )
     .executeTakeFirst();
   if (!table) throw new Refusal('not_found');
   return table;

@@ -1,13 +1,14 @@
 import { before, DAY, SEATED } from '@sdt/core';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import type { MemberRow } from '../../db/schema/people';
 import { literals } from '../../db/sql';
+import type { Value } from '../../db/statement';
 import { hasBlocked } from '../people/block-sql';
 
 const FREE_LEAVE_EVERY = 90 * DAY;
 
 /** Whether a member has blocked or reported someone who is seated at a table. */
-export const isUneasyAt = (memberId: string, tableId: string | Expression<string>) => sql<boolean>`
+export const isUneasyAt = (memberId: Value<string>, tableId: Value<string>) => sql<boolean>`
   exists (
     select from seats other
     where other.table_id = ${tableId} and other.status in ${literals(SEATED)}

@@ -1,7 +1,8 @@
 import type { SeatStatus } from '@sdt/core';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { MemberRow } from '../../db/schema/people';
 import type { TableRow } from '../../db/schema/tables';
+import { named } from '../../db/sql';
 
 const tableColumns = [
   'id',
@@ -53,15 +54,16 @@ export interface CardRow
   offerExpiresAt: Date | null;
 }
 
-export const cardColumns = sql`
-  ${sql.join(tableColumns.map((column) => sql.ref(`t.${column}`)))},
-  ${sql.join(hostColumns.map((column) => sql.ref(`host.${column}`)))},
-  venue.name as venue_name, venue.lat as venue_lat, venue.lon as venue_lon,
-  theme.name as theme_name, theme.cover_id,
-  seat.status as seat_status, seat.offer_expires_at`;
+export const cardColumns = sql.join([
+  named('t', tableColumns),
+  named('host', hostColumns),
+  named('venue', { venueName: 'name', venueLat: 'lat', venueLon: 'lon' }),
+  named('theme', { themeName: 'name', coverId: 'coverId' }),
+  named('seat', { seatStatus: 'status', offerExpiresAt: 'offerExpiresAt' }),
+]);
 
 /** What `cardColumns` needs beside `t`. */
-export const cardJoins = (viewerId: string) => sql`
+export const cardJoins = (viewerId: Expression<string>) => sql`
   join members host on host.id = t.host_id
   join venues venue on venue.id = t.venue_id
   left join themes theme on theme.id = t.theme_id

@@ -1,14 +1,13 @@
 import { PARTICIPATING } from '@sdt/core';
-import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../../db/schema';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { SeatRow, TableRow, VenueRow } from '../../db/schema/tables';
-import { literals } from '../../db/sql';
-import type { Viewer } from '../../http/authenticate';
+import { literals, named } from '../../db/sql';
+import { statement, type Slots } from '../../db/statement';
 import { hasBlocked } from '../people/block-sql';
 import { personColumns, type PersonRow } from '../people/present';
 import { isUneasyAt } from '../seats/late-leave';
 import { cardColumns, cardJoins, type CardRow } from './card-query';
-import { visibleTo } from './visibility';
+import { visibleTo, type Onlooker } from './visibility';
 
 const tableColumns = [
   'description',
@@ -63,45 +62,41 @@ export interface DetailRow
   isUneasy: boolean;
 }
 
-const refs = (alias: string, columns: readonly string[]) =>
-  sql.join(columns.map((column) => sql.ref(`${alias}.${column}`)));
-
 const pairs = (alias: string, columns: readonly string[]) =>
   sql.join(columns.map((column) => sql`${sql.lit(column)}, ${sql.ref(`${alias}.${column}`)}`));
 
 /** Everything about the visible tables that `selection` picks and orders, in one statement. */
-export async function queryDetails(
-  db: Db,
-  viewer: Viewer,
-  now: Date,
-  selection: RawBuilder<unknown>,
-): Promise<DetailRow[]> {
-  const { rows } = await sql<DetailRow>`
-    select ${cardColumns}, ${refs('t', tableColumns)}, ${refs('seat', seatColumns)},
+export const detailsOf = <Values>(
+  selection: (slots: Slots<Values & Onlooker>) => RawBuilder<unknown>,
+) =>
+  statement<Values & Onlooker, DetailRow>((slots) => {
+    const who = slots as Slots<Onlooker>;
+    return sql`${selectDetails(who.viewerId)} where ${visibleTo(who)} and ${selection(slots)}`;
+  });
+
+const selectDetails = (viewerId: Expression<string>) => sql`
+    select ${cardColumns}, ${named('t', tableColumns)}, ${named('seat', seatColumns)},
       json_build_object(${pairs('host', personColumns)}) as host,
       json_build_object(${pairs('venue', venueColumns)}) as venue,
       (select json_agg(json_build_object(
                 ${pairs('m', ['id', 'displayName', 'photoId'])}, ${pairs('s', ['status', 'arrival'])},
-                'blockedByViewer', ${hasBlocked(viewer.id, sql.ref('m.id'))},
-                'blocksViewer', ${hasBlocked(sql.ref('m.id'), viewer.id)}) order by s.position)
+                'blockedByViewer', ${hasBlocked(viewerId, sql.ref('m.id'))},
+                'blocksViewer', ${hasBlocked(sql.ref('m.id'), viewerId)}) order by s.position)
        from seats s join members m on m.id = s.member_id
        where s.table_id = t.id and s.status in ${literals(PARTICIPATING)}) as participants,
       (select count(*) from seats
-       where t.host_id = ${viewer.id} and table_id = t.id and status = 'requested') as pending_requests,
+       where t.host_id = ${viewerId} and table_id = t.id and status = 'requested') as "pendingRequests",
       (select count(*) from seats
        where seat.status = 'waiting' and table_id = t.id and status = 'waiting'
-         and position <= seat.position) as waitlist_place,
+         and position <= seat.position) as "waitlistPlace",
       (select count(*) from messages
-       where table_id = t.id and seq > seat.chat_read_seq and sender_id <> ${viewer.id}
-         and not ${hasBlocked(viewer.id, sql.ref('senderId'))}) as unread_messages,
-      exists (select from ratings where table_id = t.id and rater_id = ${viewer.id}) as has_rated,
+       where table_id = t.id and seq > seat.chat_read_seq and sender_id <> ${viewerId}
+         and not ${hasBlocked(viewerId, sql.ref('senderId'))}) as "unreadMessages",
+      exists (select from ratings where table_id = t.id and rater_id = ${viewerId}) as "hasRated",
       exists (select from marks
-              where member_id = ${viewer.id} and table_id = t.id and kind = 'noShow' and cleared_at is null
+              where member_id = ${viewerId} and table_id = t.id and kind = 'noShow' and cleared_at is null
                 and not exists (select from reports
-                                where reporter_id = ${viewer.id} and table_id = t.id and kind = 'dispute')
-             ) as has_undisputed_no_show,
-      ${isUneasyAt(viewer.id, sql.ref('t.id'))} as is_uneasy
-    from tables t ${cardJoins(viewer.id)}
-    where ${visibleTo(viewer, now)} and ${selection}`.execute(db);
-  return rows;
-}
+                                where reporter_id = ${viewerId} and table_id = t.id and kind = 'dispute')
+             ) as "hasUndisputedNoShow",
+      ${isUneasyAt(viewerId, sql.ref('t.id'))} as "isUneasy"
+    from tables t ${cardJoins(viewerId)}`;

@@ -1,11 +1,13 @@
 import { after, api, dateOf, DAY, wallTimeAt, type FeedQuery } from '@sdt/core';
+import { cellsAround } from '../../geo/cells';
 import { endOfEvening, instantOf, utcOffsetMin } from '../../geo/zones';
 import { toPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { resolvePlace } from '../places/resolve-place';
 import { keyOfTable, readTableCursor } from './cursor';
-import { feedQuery } from './feed-query';
+import { queryFeed } from './feed-query';
 import { presentCard } from './present';
+import { onlooker } from './visibility';
 
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 const FOR_EVER = new Date(Date.UTC(9999, 0));
@@ -16,16 +18,18 @@ export const listTables = route(api.listTables, async (ctx, { viewer, query }) =
   const zone = () => place.city?.timeZone ?? ctx.gazetteer.timeZoneAt(place.point);
   const { earliest, until } = periodOf(query, now, zone);
   const cursor = readTableCursor(query.cursor);
+  const start = cursor && cursor.startAt > earliest ? cursor : { startAt: earliest, id: LAST_ID };
 
-  const { rows } = await feedQuery({
-    viewer,
-    now,
-    centre: place.point,
-    after: cursor && cursor.startAt > earliest ? cursor : { startAt: earliest, id: LAST_ID },
+  const rows = await queryFeed(ctx.db, {
+    ...query,
+    ...place.point,
+    ...onlooker(viewer, now),
+    cells: cellsAround(place.point),
+    afterStart: start.startAt,
+    afterId: start.id,
     until,
-    filters: query,
     limit: query.limit + 1,
-  }).execute(ctx.db);
+  });
   return toPage(rows, query.limit, keyOfTable, (row) =>
     presentCard(ctx, viewer, row, now, place.point),
   );

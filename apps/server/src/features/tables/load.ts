@@ -5,8 +5,12 @@ import { anyOf } from '../../db/sql';
 import type { Viewer } from '../../http/authenticate';
 import { route } from '../../http/route';
 import { Refusal } from '../../refusal';
-import { queryDetails, type DetailRow } from './detail-query';
+import { detailsOf, type DetailRow } from './detail-query';
 import { presentTable } from './present';
+import { onlooker } from './visibility';
+
+const byId = detailsOf<{ id: string }>(({ id }) => sql`t.id = ${id}`);
+const byIds = detailsOf<{ ids: string[] }>(({ ids }) => sql`t.id = ${anyOf(ids)}`);
 
 /** A table that is hidden from the viewer answers exactly like one that does not exist. */
 export async function findVisibleTable(
@@ -14,13 +18,13 @@ export async function findVisibleTable(
   viewer: Viewer,
   id: string,
 ): Promise<DetailRow> {
-  const [row] = await queryDetails(ctx.db, viewer, ctx.clock.now(), sql`t.id = ${id}`);
+  const [row] = await byId(ctx.db, { ...onlooker(viewer, ctx.clock.now()), id });
   if (!row) throw new Refusal('not_found');
   return row;
 }
 
 export const findVisibleTables = (ctx: Context, viewer: Viewer, ids: string[]) =>
-  queryDetails(ctx.db, viewer, ctx.clock.now(), sql`t.id = ${anyOf(ids)}`);
+  byIds(ctx.db, { ...onlooker(viewer, ctx.clock.now()), ids });
 
 export const loadTable = async (ctx: Context, viewer: Viewer, id: string): Promise<Table> =>
   presentTable(ctx, viewer, await findVisibleTable(ctx, viewer, id));

@@ -2,24 +2,38 @@ import { isParticipating, PARTICIPATING, type SeatStatus } from '@sdt/core';
 import { sql } from 'kysely';
 import type { TableRow } from '../../db/schema/tables';
 import { literals } from '../../db/sql';
+import type { Slots } from '../../db/statement';
 import type { Viewer } from '../../http/authenticate';
 import { canUseWomenOnly } from '../people/women-only';
+
+/** What the SQL of visibility needs to know. */
+export interface Onlooker {
+  viewerId: string;
+  seesWomenOnly: boolean;
+  now: Date;
+}
+
+export const onlooker = (viewer: Viewer, now: Date): Onlooker => ({
+  viewerId: viewer.id,
+  seesWomenOnly: canUseWomenOnly(viewer, now),
+  now,
+});
 
 /**
  * No block hides table `t` from the viewer. A man's own blocks never hide a women-only table,
  * which has no host for him: seeing which one vanished would tell him who hosts it.
  */
-export const notBlockedFor = (viewer: Viewer, now: Date) => sql<boolean>`(
-  t.host_id <> all (array(select blocker_id from blocks where blocked_id = ${viewer.id}))
-  and (t.host_id <> all (array(select blocked_id from blocks where blocker_id = ${viewer.id}))
-    or ${canUseWomenOnly(viewer, now) ? sql`false` : sql`t.women_only`}))`;
+export const notBlockedFor = (who: Onlooker | Slots<Onlooker>) => sql<boolean>`(
+  t.host_id <> all (array(select blocker_id from blocks where blocked_id = ${who.viewerId}))
+  and (t.host_id <> all (array(select blocked_id from blocks where blocker_id = ${who.viewerId}))
+    or (t.women_only and not ${who.seesWomenOnly})))`;
 
 /** Table `t` exists for the viewer. A block never hides a started table from those who were at it. */
-export const visibleTo = (viewer: Viewer, now: Date) => sql<boolean>`(
-  ${notBlockedFor(viewer, now)}
-  or (t.start_at <= ${now} and t.cancelled_at is null and exists (
+export const visibleTo = (who: Onlooker | Slots<Onlooker>) => sql<boolean>`(
+  ${notBlockedFor(who)}
+  or (t.start_at <= ${who.now} and t.cancelled_at is null and exists (
     select from seats
-    where table_id = t.id and member_id = ${viewer.id} and status in ${literals(PARTICIPATING)})))`;
+    where table_id = t.id and member_id = ${who.viewerId} and status in ${literals(PARTICIPATING)})))`;
 
 /** How much of a visible table the viewer gets. */
 export interface Sight {

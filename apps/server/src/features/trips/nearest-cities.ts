@@ -8,7 +8,7 @@ import { route } from '../../http/route';
 import { canUseWomenOnly } from '../people/women-only';
 import { presentCity } from '../places/present';
 import { resolvePlace } from '../places/resolve-place';
-import { notBlockedFor } from '../tables/visibility';
+import { notBlockedFor, onlooker } from '../tables/visibility';
 
 const SHOWN = 3;
 /** The search widens until it has found enough. */
@@ -36,7 +36,7 @@ async function citiesWithTables(ctx: Context, viewer: Viewer, from: Point, radiu
     .where('cancelledAt', 'is', null)
     .where('startAt', '>', now)
     .where(canUseWomenOnly(viewer, now) ? sql<boolean>`true` : sql<boolean>`not t.women_only`)
-    .where(notBlockedFor(viewer, now))
+    .where(notBlockedFor(onlooker(viewer, now)))
     .groupBy(['cityId', 'lat', 'lon'])
     .execute();
 
