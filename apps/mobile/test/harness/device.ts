@@ -8,6 +8,8 @@ export const device = {
   position: null,
   launchUrl: null,
   keychain: new Map(),
+  /** Until the next launch. The last app's sign-in library may still be saving its session. */
+  wiped: false,
   /** What the app handed to the share sheet, by file name. */
   files: new Map(),
   connected: true,

@@ -32,7 +32,7 @@ async function wipeDevice() {
   cutConnections();
   await AsyncStorage.clear();
   Object.assign(device, { position: null, launchUrl: null, connected: true, drops: () => false });
-  Object.assign(device, { losesReplyTo: () => false, answered: [] });
+  Object.assign(device, { losesReplyTo: () => false, answered: [], wiped: true });
   device.keychain.clear();
   device.files.clear();
   resetPushPhone();
@@ -40,6 +40,7 @@ async function wipeDevice() {
 
 /** A cold start. `at` is where the phone is, and `link` a path that opened the app. */
 export function launch({ at = device.position, link = null } = {}) {
+  device.wiped = false;
   device.position = at;
   device.launchUrl = link && `socialdiningtable:/${link}`;
   render(<App />);
@@ -69,7 +70,18 @@ const CONTROL = /^(button|checkbox|radio|switch|tab|link)$/;
 export const control = async (name) =>
   (await screen.findAllByRole(CONTROL, { name, disabled: false })).at(-1);
 
-export const press = async (name) => fireEvent.press(await control(name));
+const takesTouches = (element) =>
+  !element || (element.props.pointerEvents !== 'none' && takesTouches(element.parent));
+
+/** A list that has just appeared ignores touches until it has placed its rows. */
+export async function press(name) {
+  const target = await waitFor(() => {
+    const found = screen.getAllByRole(CONTROL, { name, disabled: false }).at(-1);
+    if (!takesTouches(found)) throw new Error(`${name} takes no touches`);
+    return found;
+  });
+  fireEvent.press(target);
+}
 
 export async function type(label, text) {
   const isInput = (element) => element.type === 'TextInput';

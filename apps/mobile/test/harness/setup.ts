@@ -79,7 +79,9 @@ jest.mock('expo/src/environment/ExpoGo', () => ({
 jest.mock('expo-notifications', () => jest.requireActual('./notifications').expoNotifications);
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async (key) => mockDevice.device.keychain.get(key) ?? null,
-  setItemAsync: async (key, value) => void mockDevice.device.keychain.set(key, value),
+  async setItemAsync(key, value) {
+    if (!mockDevice.device.wiped) mockDevice.device.keychain.set(key, value);
+  },
   deleteItemAsync: async (key) => void mockDevice.device.keychain.delete(key),
 }));
 jest.mock('../../src/platform/save-file', () => ({
