@@ -9,15 +9,12 @@ import { countText, daysIn, isSamePlan, type Plan } from './occasions';
 import { useWeek } from './use-week';
 import { WishRow } from './WishRow';
 
-/** Beside its first row, until the member asks for all. */
-const ROWS_SHOWN = 2;
-
 const needsAnswer = (wish: Wish) => Number(wish.status !== 'waiting');
 
 interface WishesCardProps {
   city: City;
   trip?: Trip;
-  /** With no tables to crowd, more counts are shown. */
+  /** With no tables to crowd, more rows are shown. */
   roomy: boolean;
 }
 
@@ -63,6 +60,7 @@ const Rows = observer(function Rows(props: WishesCardProps & { days: string[]; f
       />
     )),
   ];
+  const shown = roomy ? 2 : 1;
   const close = () => {
     setSheet(null);
     void refresh();
@@ -83,8 +81,8 @@ const Rows = observer(function Rows(props: WishesCardProps & { days: string[]; f
             />
           }
         />
-        {expanded ? rows : rows.slice(0, ROWS_SHOWN)}
-        {rows.length > ROWS_SHOWN && (
+        {expanded ? rows : rows.slice(0, shown)}
+        {rows.length > shown && (
           <Button
             small
             variant="quiet"

@@ -1,7 +1,7 @@
 export const wishes = {
   free: 'I’m free',
   prompt: 'Free for a meal?',
-  promptHelp: 'When three are, a table forms.',
+  promptHelp: 'Three people make a table.',
   meal: 'What for',
   meals: { lunch: 'Lunch', dinner: 'Dinner', drinks: 'Drinks' },
   days: 'When',
@@ -49,7 +49,7 @@ export const wishes = {
     title: 'A table is forming',
     about:
       'Others in {{city}} are free too. Whoever picks a place first is the host, and the rest are invited.',
-    noRush: 'Rather not host? We’ll invite you as soon as someone does.',
+    noRush: 'Rather not? You’re invited once someone hosts.',
     time: 'Suggested time. The host decides.',
     venue: 'A table has worked here before',
     cannotMakeIt: 'I can’t make it',
@@ -87,7 +87,7 @@ export const trips = {
   removeBody: 'Its alerts stop and its “I’m free” days are withdrawn. Seats you hold stay yours.',
   keep: 'Keep it',
   gone: 'This trip is over or was removed',
-  noTables: 'No tables for these dates yet',
+  noTables: 'No tables on these days',
   noTablesHelp: 'Say when you’re free, and one can form before you land.',
   alertsOffer: 'Hear when a table is posted for these dates?',
   nearest: 'Nearest cities with tables',

@@ -12,22 +12,22 @@ export const previewPath = (seats: number, left: number): string =>
 
 /** The round table, with its free chairs as outlines. Chat apps set the words beside it. */
 async function draw(seats: number, left: number): Promise<Buffer> {
-  const { paper, surface, accent, accentSoft } = palettes.light;
+  const { surface, accent, accentSoft, ink } = palettes.light;
   const { tableRadius, chairRadius, plateRadius, places } = layOutRoundTable(seats, TABLE_SIZE);
   const circle = ({ x, y }: { x: number; y: number }, radius: number, paint: string) =>
     `<circle cx="${x}" cy="${y}" r="${radius}" ${paint}/>`;
   const freeChair = `fill="${surface}" stroke="${accent}" stroke-width="5" stroke-dasharray="2 13" stroke-linecap="round"`;
   const settings = places.map(
     ({ chair, plate }, index) =>
-      circle(chair, chairRadius - 3, index < seats - left ? `fill="${accent}"` : freeChair) +
-      circle(plate, plateRadius, `fill="${surface}" stroke="${accent}" stroke-width="3"`),
+      circle(chair, chairRadius - 3, index < seats - left ? `fill="${ink}"` : freeChair) +
+      circle(plate, plateRadius, `fill="${surface}"`),
   );
   const { width, height } = PREVIEW;
   const centre = { x: TABLE_SIZE / 2, y: TABLE_SIZE / 2 };
   const picture = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
-    <rect width="100%" height="100%" fill="${paper}"/>
+    <rect width="100%" height="100%" fill="${accentSoft}"/>
     <g transform="translate(${(width - TABLE_SIZE) / 2} ${(height - TABLE_SIZE) / 2})">
-      ${circle(centre, tableRadius, `fill="${accentSoft}"`)}${settings.join('')}
+      ${circle(centre, tableRadius, `fill="${accent}"`)}${settings.join('')}
     </g></svg>`;
   const sharp = await openSharp();
   return sharp(Buffer.from(picture)).png().toBuffer();
