@@ -1,0 +1,69 @@
+import { randomInt } from 'node:crypto';
+import { parseArgs } from 'node:util';
+import { MINUTE, SECOND } from '@sdt/core';
+import { contention, control } from './contention';
+import { fullDisk } from './crashes/full-disk';
+import { killEmbedded, killOnPostgres } from './crashes/kills';
+import { failover, restart } from './crashes/postgres';
+import type { Run, Scenario } from './scenario';
+
+const everywhere = {
+  contention,
+  control,
+  'kill-embedded': killEmbedded,
+  'kill-postgres': killOnPostgres,
+  restart,
+  failover,
+};
+/** Mounting a filesystem takes root on Linux, so the quick run leaves that one out. */
+const scenarios: Record<string, Scenario> = { ...everywhere, 'full-disk': fullDisk };
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    quick: { type: 'boolean', default: false },
+    seed: { type: 'string' },
+    scale: { type: 'string', default: '1' },
+  },
+});
+const { quick } = values;
+const seed = Number(values.seed ?? (quick ? 1 : randomInt(2 ** 31)));
+const scale = Number(values.scale);
+const names = positionals.length > 0 ? positionals : Object.keys(quick ? everywhere : scenarios);
+
+if (!Number.isInteger(seed) || !(scale > 0) || names.some((name) => !(name in scenarios))) {
+  const choices = Object.keys(scenarios).join(' | ');
+  console.error(`npm run stress -- [--quick] [--seed N] [--scale X] [${choices}]...`);
+  process.exit(2);
+}
+
+const interrupted = new Promise<never>((_, reject) => {
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => reject(new Error(signal)));
+});
+
+async function perform(name: string, scenario: Scenario): Promise<void> {
+  const undos: (() => unknown)[] = [];
+  const run: Run = {
+    seed,
+    size: (sizes) => Math.ceil(sizes[quick ? 'quick' : 'long'] * scale),
+    defer: (undo) => void undos.unshift(undo),
+  };
+  const overdue = new Promise<never>((_, reject) => {
+    const limit = run.size({ quick: 10, long: 120 }) * MINUTE;
+    const timer = setTimeout(() => reject(new Error('It ran out of time.')), limit);
+    run.defer(() => clearTimeout(timer));
+  });
+  const started = performance.now();
+  try {
+    const seen = await Promise.race([scenario(run), overdue, interrupted]);
+    console.log(`ok ${name} (${Math.round((performance.now() - started) / SECOND)} s): ${seen}`);
+  } catch (error) {
+    console.error(`FAILED ${name}, with --seed ${seed}\n`, error);
+    process.exitCode = 1;
+  }
+  for (const undo of undos) await Promise.resolve().then(undo).catch(console.error);
+}
+
+console.log(`seed ${seed}`);
+for (const name of names) if (!process.exitCode) await perform(name, scenarios[name] as Scenario);
+process.exit();
