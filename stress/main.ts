@@ -5,9 +5,11 @@ import { contention, control } from './contention';
 import { fullDisk } from './crashes/full-disk';
 import { killEmbedded, killOnPostgres } from './crashes/kills';
 import { failover, restart } from './crashes/postgres';
+import { model } from './model';
 import type { Run, Scenario } from './scenario';
 
 const everywhere = {
+  model,
   contention,
   control,
   'kill-embedded': killEmbedded,

@@ -1,0 +1,111 @@
+import { confirm, obstacles, put, release, withdrawOverlapping } from './seating';
+import {
+  DAY,
+  guestsWho,
+  isBusy,
+  isShutOut,
+  isUpcoming,
+  memberOf,
+  placeOf,
+  seated,
+  unless,
+  type Answers,
+  type Plan,
+  type Table,
+  type World,
+} from './world';
+
+const isBadStart = (world: World, { start }: Plan) =>
+  start <= world.now || start > world.now + 180 * DAY;
+
+export const asHost = (world: World, table: Table, id: string) => ({
+  forbidden: id !== table.host,
+  table_closed: !isUpcoming(world, table),
+});
+
+export function host(world: World, tableId: string, id: string, plan: Plan): Answers {
+  const table: Table = {
+    ...plan,
+    id: tableId,
+    host: id,
+    guests: new Map(),
+    lateLeavers: new Set(),
+    ratings: new Map(),
+  };
+  const refusals = {
+    invalid: isBadStart(world, plan),
+    women_only: isShutOut(world, plan, id),
+    overlap: isBusy(world, id, table),
+  };
+  return unless(refusals, () => {
+    world.tables.set(tableId, table);
+    withdrawOverlapping(world, table, id);
+  });
+}
+
+export function edit(world: World, table: Table, id: string, changes: Partial<Plan>): Answers {
+  const next = { ...table, ...changes };
+  const isMoved = next.start !== table.start || next.end !== table.end;
+  const isAmiss =
+    (isMoved && isBadStart(world, next)) ||
+    next.seats < seated(table).length ||
+    (next.womenOnly !== table.womenOnly && table.guests.size > 0);
+  const refusals = {
+    ...asHost(world, table, id),
+    invalid: isAmiss,
+    conflict: isAmiss,
+    women_only: isShutOut(world, next, id),
+    overlap: isBusy(world, id, next),
+  };
+  return unless(refusals, () => {
+    const isNewPlan = isMoved || next.venue !== table.venue;
+    Object.assign(table, changes, { stirred: true });
+    for (const guest of guestsWho(table, 'confirmed')) {
+      if (isBusy(world, guest, table)) release(table, guest);
+    }
+    if (isNewPlan) for (const seat of table.guests.values()) seat.plansChanged = true;
+    if (isMoved) for (const one of seated(table)) withdrawOverlapping(world, table, one);
+  });
+}
+
+export function cancel(world: World, table: Table, id: string): Answers {
+  if (id === table.host && table.cancelledAt !== undefined) return ['ok', 'table_closed'];
+  return unless(asHost(world, table, id), () => callOff(world, table));
+}
+
+export function callOff(world: World, table: Table): void {
+  table.cancelledAt = world.now;
+  for (const id of guestsWho(table, 'requested', 'waiting', 'offered')) release(table, id);
+}
+
+/** The host's word about someone who is not in a state to receive it. */
+const misplaced = (isMisplaced: boolean) => ({ conflict: isMisplaced, not_found: isMisplaced });
+
+export function accept(world: World, table: Table, id: string, guest: string): Answers {
+  const seat = table.guests.get(guest);
+  if (seat?.place === 'confirmed') return unless(asHost(world, table, id), () => undefined);
+  const refusals = {
+    ...asHost(world, table, id),
+    ...obstacles(world, table, guest),
+    ...misplaced(seat?.place !== 'requested'),
+    table_full: seated(table).length + guestsWho(table, 'offered').length >= table.seats,
+  };
+  return unless(refusals, () => confirm(world, table, guest, seat?.unseen));
+}
+
+export const turnAway =
+  (from: 'requested' | 'confirmed') =>
+  (world: World, table: Table, id: string, guest: string): Answers => {
+    const refusals = { ...asHost(world, table, id), ...misplaced(placeOf(table, guest) !== from) };
+    const answers = unless(refusals, () => put(table, guest, { place: 'refused' }));
+    return placeOf(table, guest) === 'refused' && id === table.host ? [...answers, 'ok'] : answers;
+  };
+
+export function offerTable(world: World, table: Table, id: string, guests: string[]): Answers {
+  const invalid = guests.some(
+    (guest) => placeOf(table, guest) !== 'confirmed' || memberOf(world, guest).inReview,
+  );
+  return unless({ ...asHost(world, table, id), invalid }, () => {
+    for (const [guest, seat] of table.guests) seat.offeredTable = guests.includes(guest);
+  });
+}

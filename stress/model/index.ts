@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import { figure, Tally, type Scenario } from '../scenario';
+import { checkProfile, checkView, modelledFacts, storedFacts, type Facts } from './compare';
+import { settleSeats } from './seating';
+import { situation } from './situation';
+import { openStage, type Stage } from './stage';
+import { makers, type Step } from './steps';
+import type { World } from './world';
+
+/** About half of these find nothing to act on, and are not counted as steps. */
+const THROWS = 400;
+const MOST_READINGS = 500;
+
+const kinds = Object.entries(makers).flatMap(([kind, [weight]]) => Array<string>(weight).fill(kind));
+const throws = fc.array(fc.noBias(fc.tuple(fc.constantFrom(...kinds), fc.noShrink(fc.nat()))), {
+  maxLength: THROWS,
+  size: 'max',
+});
+
+const without = (these: Facts, those: Facts) => [...these].filter((fact) => !those.has(fact));
+
+/** The world after a step, under a reading of the rules that gives what the server did. */
+function explain(before: World, step: Step, answer: string, stored: Facts): World {
+  const readings: boolean[][] = [[]];
+  let complaint;
+  for (const given of readings) {
+    const world = { ...structuredClone(before), choices: { given, asked: 0 } };
+    const allowed = step.predict(world);
+    settleSeats(world);
+    const modelled = modelledFacts(world);
+    const [onlyModel, onlyServer] = [without(modelled, stored), without(stored, modelled)];
+    if (allowed.includes(answer) && onlyModel.length + onlyServer.length === 0) return world;
+
+    complaint ??= JSON.stringify({ answer, allowed, onlyModel, onlyServer }, null, 2);
+    for (let at = given.length; at < world.choices.asked && readings.length < MOST_READINGS; at++) {
+      readings.push([...given, ...Array<boolean>(at - given.length).fill(false), true]);
+    }
+  }
+  return assert.fail(`The server and the model disagree: ${complaint}`);
+}
+
+async function play(stage: Stage, sequence: [string, number][], tally: Tally): Promise<void> {
+  const { server } = stage;
+  // Every sequence starts at 09:00 after the last one's tables, so a replay meets the same times.
+  const now = new Date(server.now()).setUTCHours(9 + 24 * 14, 0, 0, 0);
+  server.clock.freeze(now);
+  await server.drain();
+  const choices = { given: [], asked: 0 };
+  let world: World = { now, members: new Map(), tables: new Map(), turns: 0, choices };
+  const story: string[] = [];
+
+  for (const [kind, seed] of sequence) {
+    await stage.populate(world);
+    const s = situation(stage, world, seed);
+    const step = makers[kind]?.[1](s);
+    if (!step) continue;
+    try {
+      const result = await step.send();
+      const answer = result?.isErr() ? result.error.code : 'ok';
+      story.push(`${new Date(world.now).toISOString()} ${kind} ${step.label}: ${answer}`);
+      if (answer === 'ok') await server.drain();
+      world = explain(world, step, answer, await storedFacts(stage, world));
+      tally.add(answer === 'ok' ? kind : 'refused');
+
+      const viewer = s.pick([...world.members.values()].filter((m) => !m.deleted && !m.suspended));
+      const table = world.tables.get(step.tableId ?? '');
+      story.push(`${story.pop()}, seen by ${viewer?.id}`);
+      if (viewer && table) await checkView(stage, world, table, viewer.id);
+      else if (viewer) await checkProfile(stage, world, viewer.id);
+    } catch (error) {
+      const tables = [...new Set([...world.tables.keys(), step.tableId ?? 'no table'])];
+      const told = s.nameOf([...story, String(error)].join('\n'));
+      assert.fail(tables.reduce((text, id, index) => text.replaceAll(id, `t${index}`), told));
+    }
+  }
+}
+
+export const model: Scenario = async (run) => {
+  const goal = run.size({ quick: 1000, long: 100_000 });
+  const stage = await openStage(run);
+  const tally = new Tally();
+  const steps = () => [...tally.values()].reduce((sum, count) => sum + count, 0);
+
+  let sequences = 0;
+  for (; steps() < goal; sequences++) {
+    const property = fc.asyncProperty(throws, (sequence) => play(stage, sequence, tally));
+    const outcome = await fc.check(property, {
+      seed: run.seed + sequences,
+      numRuns: 1,
+      unbiased: true,
+      // Shrinking goes on for this long at most.
+      interruptAfterTimeLimit: Number(process.env.SHRINK_MS ?? 120_000),
+    });
+    if (outcome.errorInstance) {
+      const { message } = outcome.errorInstance as Error;
+      assert.fail(`Replay with --seed ${run.seed + sequences}\n${message}`);
+    }
+  }
+  return `${figure(steps())} steps in ${figure(sequences)} sequences agreed with the model: ${tally}`;
+};

@@ -1,0 +1,71 @@
+import { walkAway } from './guest-rules';
+import { callOff } from './host-rules';
+import { release } from './seating';
+import {
+  HOUR,
+  isWoman,
+  memberOf,
+  unless,
+  upcoming,
+  type Answers,
+  type Table,
+  type World,
+} from './world';
+
+function withdraw(world: World, id: string, tables = upcoming(world)): void {
+  for (const table of tables) {
+    if (table.host === id) callOff(world, table);
+    else release(table, id);
+  }
+}
+
+export function block(world: World, id: string, other: string): Answers {
+  return unless({ invalid: id === other }, () => {
+    memberOf(world, id).blocks.add(other);
+    for (const table of upcoming(world)) {
+      if (table.host === id) release(table, other);
+      if (table.host === other) walkAway(world, table, id);
+    }
+  });
+}
+
+export const unblock = (world: World, id: string, other: string): Answers =>
+  unless({}, () => memberOf(world, id).blocks.delete(other));
+
+export function changeGender(world: World, id: string, toWoman: boolean): Answers {
+  const member = memberOf(world, id);
+  if (!toWoman) {
+    member.womanFrom = Infinity;
+    const womenOnly = upcoming(world).filter((table) => table.womenOnly);
+    withdraw(world, id, womenOnly);
+  } else if (member.womanFrom === Infinity) {
+    member.womanFrom = world.now + (world.now - member.joinedAt > HOUR ? 72 * HOUR : 0);
+  }
+  return ['ok'];
+}
+
+/** For two who are both seated at the table. */
+export function reportFake(world: World, table: Table, id: string, other: string): Answers {
+  return unless({ invalid: id === other }, () => {
+    memberOf(world, id).reported.add(other);
+    if (table.womenOnly && isWoman(world, id)) memberOf(world, other).inReview = true;
+  });
+}
+
+export function suspend(world: World, id: string): Answers {
+  memberOf(world, id).suspended = true;
+  withdraw(world, id);
+  return ['ok'];
+}
+
+export function reinstate(world: World, id: string): Answers {
+  memberOf(world, id).suspended = false;
+  return ['ok'];
+}
+
+export function deleteAccount(world: World, id: string): Answers {
+  withdraw(world, id);
+  Object.assign(memberOf(world, id), { deleted: true, blocks: new Set() });
+  for (const member of world.members.values()) member.blocks.delete(id);
+  return ['ok'];
+}

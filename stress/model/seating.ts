@@ -1,0 +1,112 @@
+import {
+  blockBetween,
+  either,
+  guestsWho,
+  HOUR,
+  inAnyOrder,
+  isBusy,
+  isShutOut,
+  isUpcoming,
+  memberOf,
+  MINUTE,
+  overlap,
+  placeOf,
+  seated,
+  upcoming,
+  type Seat,
+  type Table,
+  type World,
+} from './world';
+
+export const LAST_MINUTE = 3 * HOUR;
+export const OFFER = 20 * MINUTE;
+
+export function put(table: Table, id: string, seat: Seat): void {
+  table.guests.set(id, seat);
+  table.stirred = true;
+}
+
+/** Ends a seat, a request or a wait, and leaves a refusal standing. */
+export function release(table: Table, id: string): void {
+  const place = placeOf(table, id);
+  if (place && place !== 'refused' && place !== 'out') put(table, id, { place: 'out' });
+}
+
+export function withdrawOverlapping(world: World, held: Table, id: string): void {
+  for (const table of upcoming(world)) {
+    const place = placeOf(table, id);
+    const isAsking = place === 'requested' || place === 'offered';
+    if (table !== held && isAsking && overlap(table, held)) release(table, id);
+  }
+}
+
+export function confirm(world: World, table: Table, id: string, unseen = false): void {
+  put(table, id, { place: 'confirmed', unseen });
+  withdrawOverlapping(world, table, id);
+}
+
+export const needsHost = (world: World, table: Table, id: string) =>
+  table.manual || (table.womenOnly && memberOf(world, id).inReview);
+
+/** Why someone cannot be seated here, however many seats are free. */
+export const obstacles = (world: World, table: Table, id: string) => ({
+  women_only: isShutOut(world, table, id),
+  not_available: seated(table).some((other) => blockBetween(world, id, other)),
+  overlap: isBusy(world, id, table),
+});
+
+export function seatsLeft(table: Table): number {
+  const kept = [...table.guests.values()].filter(
+    ({ place, promoted }) => place === 'offered' || (place === 'requested' && promoted),
+  );
+  return Math.max(0, table.seats - seated(table).length - kept.length);
+}
+
+export const waitlist = (table: Table) =>
+  guestsWho(table, 'waiting').sort(
+    (a, b) => (table.guests.get(a)?.turn ?? 0) - (table.guests.get(b)?.turn ?? 0),
+  );
+
+export function nextInLine(world: World, table: Table): string | undefined {
+  if (!isUpcoming(world, table) || seatsLeft(table) === 0) return undefined;
+  return waitlist(table).find((id) => !Object.values(obstacles(world, table, id)).some(Boolean));
+}
+
+export function serve(world: World, table: Table): void {
+  for (let id; (id = nextInLine(world, table)); ) {
+    if (table.start - world.now < LAST_MINUTE) {
+      put(table, id, { place: 'offered', offerEnds: world.now + OFFER });
+    } else if (needsHost(world, table, id)) {
+      put(table, id, { place: 'requested', promoted: true, unseen: true });
+    } else confirm(world, table, id, true);
+  }
+}
+
+function passTime(world: World, table: Table): void {
+  for (const [id, seat] of table.guests) {
+    const isPending = ['requested', 'waiting', 'offered'].includes(seat.place);
+    if (world.now >= table.start) {
+      if (isPending) release(table, id);
+    } else if (seat.place === 'offered' && (seat.offerEnds ?? 0) <= world.now) {
+      release(table, id);
+    } else if (seat.place === 'confirmed' && seat.unseen) {
+      const left = table.start - world.now;
+      if (left < LAST_MINUTE || (left === LAST_MINUTE && either(world))) {
+        put(table, id, { place: 'offered', approved: true, offerEnds: world.now + OFFER });
+      }
+    }
+  }
+}
+
+/** All that follows by itself from a step. */
+export function settleSeats(world: World): void {
+  const live = [...world.tables.values()].filter((table) => table.cancelledAt === undefined);
+  for (const table of live) passTime(world, table);
+  for (;;) {
+    const due = live.filter((table) => nextInLine(world, table) && (table.stirred || either(world)));
+    const [table] = inAnyOrder(world, due);
+    if (!table) break;
+    serve(world, table);
+  }
+  for (const table of live) table.stirred = false;
+}

@@ -1,0 +1,60 @@
+import type { NewTable } from '@sdt/core';
+import { bootServer, createCurator, createMember, ok, type TestAccount } from '@sdt/testkit';
+import type { Run } from '../scenario';
+import { places } from '../support/places';
+import { ownPostgres, ownStorage } from '../support/rig';
+import { MINUTE, type Plan, type World } from './world';
+
+const MEMBERS = 8;
+
+export type Stage = Awaited<ReturnType<typeof openStage>>;
+
+/** The real server, with a clock that moves only when a step moves it. */
+export async function openStage(run: Run) {
+  const postgres = await ownPostgres(run, { settings: { fsync: 'off' } });
+  const { env } = await ownStorage(run, postgres.url);
+  const server = await bootServer({ env: { ...env } });
+  run.defer(server.close);
+  server.clock.freeze('2030-01-07T09:00Z');
+
+  const curator = await createCurator(server);
+  const addVenue = (name: string) =>
+    ok(curator.api.addVenue({ body: { name, address: 'Sample Row', ...places.reykjavik } }));
+  const venues = [await addVenue('Sample Kitchen'), await addVenue('Sample Canteen')];
+  const accounts = new Map<string, TestAccount>();
+
+  function formFor({ start, end, seats, venue, womenOnly, manual }: Partial<Plan>) {
+    const form: Partial<NewTable> = { seats, womenOnly };
+    if (start && end) {
+      form.startLocal = new Date(start).toISOString().slice(0, 16);
+      form.durationMin = (end - start) / MINUTE;
+    }
+    if (venue !== undefined) form.venueId = venues[venue]?.id;
+    if (manual !== undefined) form.approvalMode = manual ? 'manual' : 'auto';
+    return form;
+  }
+
+  return {
+    server,
+    staff: curator.staff,
+    apiOf: (id: string) => (accounts.get(id) as TestAccount).api,
+    formFor,
+    newTableFor: (plan: Plan) => ({ ...formFor(plan), title: 'Sample supper' }) as NewTable,
+
+    /** Signs members up until there are enough. Every fourth is a man. */
+    async populate(world: World): Promise<void> {
+      while ([...world.members.values()].filter(({ deleted }) => !deleted).length < MEMBERS) {
+        const isMan = world.members.size % 4 === 3;
+        const account = await createMember(server, { gender: isMan ? 'man' : 'woman' });
+        accounts.set(account.id, account);
+        world.members.set(account.id, {
+          id: account.id,
+          joinedAt: world.now,
+          womanFrom: isMan ? Infinity : world.now,
+          blocks: new Set(),
+          reported: new Set(),
+        });
+      }
+    },
+  };
+}
