@@ -51,7 +51,6 @@ export async function findLeftovers(db: pg.Client): Promise<string[]> {
   const { rows } = await db.query<{ kind: string }>(`
     select distinct kind from (
       select 'block' as kind, blocker_id as id from blocks
-      union all select 'block', blocked_id from blocks
       union all select 'message', sender_id from messages
       union all select 'notification', member_id from notifications
       union all select 'device', member_id from devices

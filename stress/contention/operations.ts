@@ -1,7 +1,7 @@
 import type { ApiError } from '@sdt/client';
 import { HOUR, wallTimeAt, type SeatDecision, type SeatStatus, type Venue } from '@sdt/core';
 import { on, type TestAccount, type TestCurator } from '@sdt/testkit';
-import type { Result } from 'neverthrow';
+import type { Result, ResultAsync } from 'neverthrow';
 import type { Dice } from '../support/dice';
 import type { Scene, SceneTable } from './scene';
 
@@ -23,7 +23,7 @@ export interface Turn extends Dice {
 }
 
 /** Gives undefined when the scene has nobody to do it. */
-type Operation = (turn: Turn) => PromiseLike<Result<unknown, ApiError>> | undefined;
+type Operation = (turn: Turn) => ResultAsync<unknown, ApiError> | ReturnType<Turn['deleteAndReplace']> | undefined;
 
 const began = Date.now();
 const startIn = (hours = 0) => wallTimeAt(began + hours * HOUR, 0);

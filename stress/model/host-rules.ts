@@ -59,7 +59,7 @@ export function edit(world: World, table: Table, id: string, changes: Partial<Pl
   };
   return unless(refusals, () => {
     const isNewPlan = isMoved || next.venue !== table.venue;
-    Object.assign(table, changes, { stirred: true });
+    Object.assign(table, changes);
     for (const guest of guestsWho(table, 'confirmed')) {
       if (isBusy(world, guest, table)) release(table, guest);
     }
@@ -90,7 +90,7 @@ export function accept(world: World, table: Table, id: string, guest: string): A
     ...misplaced(seat?.place !== 'requested'),
     table_full: seated(table).length + guestsWho(table, 'offered').length >= table.seats,
   };
-  return unless(refusals, () => confirm(world, table, guest, seat?.unseen));
+  return unless(refusals, () => confirm(world, table, guest, { unseen: seat?.unseen, turn: seat?.turn, approved: true }));
 }
 
 export const turnAway =

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { figure, Tally, type Scenario } from '../scenario';
 import { checkProfile, checkView, modelledFacts, storedFacts, type Facts } from './compare';
-import { settleSeats } from './seating';
+import { hasWaitlist, settleSeats } from './seating';
 import { situation } from './situation';
 import { openStage, type Stage } from './stage';
 import { makers, type Step } from './steps';
@@ -59,7 +59,7 @@ async function play(stage: Stage, sequence: [string, number][], tally: Tally): P
       const result = await step.send();
       const answer = result?.isErr() ? result.error.code : 'ok';
       story.push(`${new Date(world.now).toISOString()} ${kind} ${step.label}: ${answer}`);
-      if (answer === 'ok') await server.drain();
+      if (!result || hasWaitlist(world)) await server.drain();
       world = explain(world, step, answer, await storedFacts(stage, world));
       tally.add(answer === 'ok' ? kind : 'refused');
 
@@ -90,7 +90,7 @@ export const model: Scenario = async (run) => {
       numRuns: 1,
       unbiased: true,
       // Shrinking goes on for this long at most.
-      interruptAfterTimeLimit: Number(process.env.SHRINK_MS ?? 120_000),
+      skipAllAfterTimeLimit: Number(process.env.SHRINK_MS ?? 120_000),
     });
     if (outcome.errorInstance) {
       const { message } = outcome.errorInstance as Error;

@@ -1,6 +1,5 @@
 import {
   blockBetween,
-  either,
   guestsWho,
   HOUR,
   inAnyOrder,
@@ -23,7 +22,6 @@ export const OFFER = 20 * MINUTE;
 
 export function put(table: Table, id: string, seat: Seat): void {
   table.guests.set(id, seat);
-  table.stirred = true;
 }
 
 /** Ends a seat, a request or a wait, and leaves a refusal standing. */
@@ -40,8 +38,8 @@ export function withdrawOverlapping(world: World, held: Table, id: string): void
   }
 }
 
-export function confirm(world: World, table: Table, id: string, unseen = false): void {
-  put(table, id, { place: 'confirmed', unseen });
+export function confirm(world: World, table: Table, id: string, origin?: Partial<Seat>): void {
+  put(table, id, { ...origin, place: 'confirmed' });
   withdrawOverlapping(world, table, id);
 }
 
@@ -62,10 +60,11 @@ export function seatsLeft(table: Table): number {
   return Math.max(0, table.seats - seated(table).length - kept.length);
 }
 
-export const waitlist = (table: Table) =>
-  guestsWho(table, 'waiting').sort(
-    (a, b) => (table.guests.get(a)?.turn ?? 0) - (table.guests.get(b)?.turn ?? 0),
-  );
+const inTurn = (table: Table) =>
+  [...table.guests].sort(([, a], [, b]) => (a.turn ?? 0) - (b.turn ?? 0));
+
+const waitlist = (table: Table) =>
+  inTurn(table).flatMap(([id, { place }]) => (place === 'waiting' ? [id] : []));
 
 export function nextInLine(world: World, table: Table): string | undefined {
   if (!isUpcoming(world, table) || seatsLeft(table) === 0) return undefined;
@@ -77,10 +76,13 @@ export function serve(world: World, table: Table): void {
     if (table.start - world.now < LAST_MINUTE) {
       put(table, id, { place: 'offered', offerEnds: world.now + OFFER });
     } else if (needsHost(world, table, id)) {
-      put(table, id, { place: 'requested', promoted: true, unseen: true });
-    } else confirm(world, table, id, true);
+      put(table, id, { place: 'requested', promoted: true, unseen: true, turn: ++world.turns });
+    } else confirm(world, table, id, { unseen: true, turn: ++world.turns });
   }
 }
+
+/** Only then can a member's action leave work for the background that moves a seat. */
+export const hasWaitlist = (world: World) => upcoming(world).some((table) => waitlist(table).length > 0 || seatsLeft(table) < table.seats - seated(table).length);
 
 function passTime(world: World, table: Table): void {
   for (const [id, seat] of table.guests) {
@@ -89,12 +91,16 @@ function passTime(world: World, table: Table): void {
       if (isPending) release(table, id);
     } else if (seat.place === 'offered' && (seat.offerEnds ?? 0) <= world.now) {
       release(table, id);
-    } else if (seat.place === 'confirmed' && seat.unseen) {
-      const left = table.start - world.now;
-      if (left < LAST_MINUTE || (left === LAST_MINUTE && either(world))) {
-        put(table, id, { place: 'offered', approved: true, offerEnds: world.now + OFFER });
-      }
     }
+  }
+  if (!isUpcoming(world, table) || table.start - world.now >= LAST_MINUTE) return;
+
+  for (const [id, { place, unseen, approved }] of inTurn(table)) {
+    if (!unseen) continue;
+    const isFree = seated(table).length + guestsWho(table, 'offered').length < table.seats;
+    if (place === 'confirmed' || isFree) {
+      put(table, id, { place: 'offered', approved, offerEnds: world.now + OFFER });
+    } else put(table, id, { place: 'waiting', turn: 0 });
   }
 }
 
@@ -103,10 +109,9 @@ export function settleSeats(world: World): void {
   const live = [...world.tables.values()].filter((table) => table.cancelledAt === undefined);
   for (const table of live) passTime(world, table);
   for (;;) {
-    const due = live.filter((table) => nextInLine(world, table) && (table.stirred || either(world)));
+    const due = live.filter((table) => nextInLine(world, table));
     const [table] = inAnyOrder(world, due);
     if (!table) break;
     serve(world, table);
   }
-  for (const table of live) table.stirred = false;
 }

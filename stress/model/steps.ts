@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ApiError } from '@sdt/client';
 import type { SeatDecision } from '@sdt/core';
 import { on, type TestAccount } from '@sdt/testkit';
-import type { Result } from 'neverthrow';
+import type { ResultAsync } from 'neverthrow';
 import * as guest from './guest-rules';
 import * as host from './host-rules';
 import * as meal from './meal-rules';
@@ -16,7 +16,7 @@ import type { Answers, Plan, Table, World } from './world';
 export interface Step {
   label: string;
   tableId?: string;
-  send(): PromiseLike<Result<unknown, ApiError> | undefined>;
+  send(): ResultAsync<unknown, ApiError> | undefined;
   predict(world: World): Answers;
 }
 
@@ -91,7 +91,7 @@ function jump(s: Situation, to: number | undefined): Step | undefined {
   if (to === undefined || to <= s.world.now) return undefined;
   return {
     label: `${(to - s.world.now) / MINUTE} minutes`,
-    send: async () => void s.stage.server.clock.freeze(to),
+    send: () => void s.stage.server.clock.freeze(to),
     predict: (world) => ((world.now = to), ['ok']),
   };
 }

@@ -37,8 +37,6 @@ export interface Table extends Plan {
   guests: Map<string, Seat>;
   lateLeavers: Set<string>;
   ratings: Map<string, { score: number; flagged: string[]; counts: boolean }>;
-  /** Something changed here in this step, so its waitlist must be served. */
-  stirred?: boolean;
 }
 
 export interface Member {
@@ -120,6 +118,6 @@ export const isBusy = (world: World, id: string, table: Plan & { id: string }) =
   );
 
 export const isHidden = (world: World, table: Table, id: string) =>
-  blockBetween(world, id, table.host) &&
-  !isShutOut(world, table, id) &&
+  (memberOf(world, table.host).blocks.has(id) ||
+    (memberOf(world, id).blocks.has(table.host) && !isShutOut(world, table, id))) &&
   !(hasStarted(world, table) && seated(table).includes(id));
