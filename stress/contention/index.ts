@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { setTimeout as pause } from 'node:timers/promises';
+import { MINUTE } from '@sdt/core';
 import pg from 'pg';
 import { figure, Tally, type Run, type Scenario } from '../scenario';
 import { dice } from '../support/dice';
@@ -93,7 +94,8 @@ export const contention: Scenario = async (run) => {
   const { servers, db, tally, contend } = await stage(run);
   const breach = await contend(run.size({ quick: 1500, long: 250_000 }), () => true);
   assert.equal(breach, undefined, `After ${tally.sent} operations: ${JSON.stringify(breach)}`);
-  for (const server of servers) await server.drain();
+  // Long enough for deletions to be finished, and too short for any table to start.
+  await servers[0].travelTo(Date.now() + 15 * MINUTE);
   for (const server of servers) await server.close();
 
   assert.deepEqual(

@@ -60,7 +60,7 @@ export function edit(world: World, table: Table, id: string, changes: Partial<Pl
   return unless(refusals, () => {
     const isNewPlan = isMoved || next.venue !== table.venue;
     Object.assign(table, changes);
-    for (const guest of guestsWho(table, 'confirmed')) {
+    for (const guest of guestsWho(table, 'confirmed', 'requested', 'offered')) {
       if (isBusy(world, guest, table)) release(table, guest);
     }
     if (isNewPlan) for (const seat of table.guests.values()) seat.plansChanged = true;

@@ -55,7 +55,7 @@ export function rate(
   flagged: string[],
 ): Answers {
   const isClosed =
-    !hasStarted(world, table) || world.now < table.end || world.now >= table.end + RATING;
+    !hasStarted(world, table) || world.now < table.end || world.now > table.end + RATING;
   const refusals = {
     forbidden: placeOf(table, id) !== 'confirmed',
     table_closed: isClosed,

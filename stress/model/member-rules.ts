@@ -2,6 +2,7 @@ import { walkAway } from './guest-rules';
 import { callOff } from './host-rules';
 import { release } from './seating';
 import {
+  either,
   HOUR,
   isWoman,
   memberOf,
@@ -67,5 +68,8 @@ export function deleteAccount(world: World, id: string): Answers {
   withdraw(world, id);
   Object.assign(memberOf(world, id), { deleted: true, blocks: new Set() });
   for (const member of world.members.values()) member.blocks.delete(id);
+  for (const table of upcoming(world)) {
+    if (table.guests.has(id) && either(world)) table.guests.delete(id);
+  }
   return ['ok'];
 }

@@ -1,4 +1,4 @@
-import { isParticipating } from '@sdt/core';
+import { after, ATTENDANCE_WINDOW, isParticipating } from '@sdt/core';
 import type { RatingRow } from '../../db/schema/after-the-meal';
 import { anyOf } from '../../db/sql';
 import { notify, nudge } from '../notifications/notify';
@@ -11,7 +11,9 @@ import { verdictOf, type Verdict } from './verdict';
 /** Makes a started table's statuses, no-shows and XP agree with its facts. Idempotent. */
 export async function settle(locked: LockedTable): Promise<void> {
   const { work, table } = locked;
-  const { db, now } = work;
+  const { db } = work;
+  // Attendance that has closed stays closed, also for a replica whose clock is behind.
+  const now = table.nextMilestone ? work.now : after(table.endAt, ATTENDANCE_WINDOW);
   const seats = locked.seatsWhere(isParticipating);
   const ratings = await db
     .selectFrom('ratings')

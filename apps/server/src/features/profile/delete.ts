@@ -1,10 +1,11 @@
-import { api, memberChannel } from '@sdt/core';
+import { after, api, memberChannel, MINUTE } from '@sdt/core';
 import { job, worker } from '../../background/jobs';
 import { route } from '../../http/route';
 import { transact, type Work } from '../../work';
 import { removeMessages } from '../chat/post-message';
 import { retirePhoto } from '../photos/photos';
 import { changeTablesOf } from '../seats/change';
+import { lockMembers } from '../seats/locking';
 import { withdrawWishes } from '../wishes/review';
 import { withdrawFrom } from './withdraw';
 
@@ -12,6 +13,19 @@ const deleteSignIn = job<{ accountId: string }>('delete-sign-in');
 
 export const deleteSignIns = worker(deleteSignIn, (ctx, { accountId }) =>
   ctx.identity.deleteAccount(accountId),
+);
+
+/** Longer than any request lasts. */
+const STRAGGLERS_DONE = 10 * MINUTE;
+
+const eraseAgain = job<{ memberId: string }>('erase-again');
+
+/** A request that was let in just before a deletion can still write just after it. */
+export const eraseStragglers = worker(eraseAgain, (ctx, { memberId }) =>
+  transact(ctx, async (work) => {
+    await lockMembers(work.db, [memberId]);
+    await erase(work, memberId);
+  }),
 );
 
 export const deleteMe = route(api.deleteMe, (ctx, { account: { id } }) =>
@@ -27,18 +41,28 @@ export const deleteMe = route(api.deleteMe, (ctx, { account: { id } }) =>
         await removeMessages(locked, id);
         await withdrawFrom(locked, id);
       }
-      await withdrawWishes(work, id);
-      await eraseProfile(work, id);
-      await eraseBelongings(work, id);
+      await erase(work, id);
+      await work.db
+        .updateTable('members')
+        .set({ deletedAt: work.now, forgetAt: work.now })
+        .where('id', '=', id)
+        .execute();
     });
+    await eraseAgain.enqueue(work, { memberId: id }, after(work.now, STRAGGLERS_DONE));
     await deleteSignIn.enqueue(work, { accountId: id });
     work.emit({ channels: [memberChannel(id)], name: 'account.changed', data: {} });
   }),
 );
 
+async function erase(work: Work, id: string): Promise<void> {
+  await withdrawWishes(work, id);
+  await eraseProfile(work, id);
+  await eraseBelongings(work, id);
+}
+
 /** The hash of the address stays until `forgetMembers` finds no reason to keep it. */
 async function eraseProfile(work: Work, id: string): Promise<void> {
-  const { db, now } = work;
+  const { db } = work;
   const { photoId } = await db
     .selectFrom('members')
     .select('photoId')
@@ -66,8 +90,6 @@ async function eraseProfile(work: Work, id: string): Promise<void> {
       ratingsSum: 0,
       noShowCount: 0,
       lateLeaveCount: 0,
-      deletedAt: now,
-      forgetAt: now,
     })
     .where('id', '=', id)
     .execute();

@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature';
-import { deleteMe, deleteSignIns } from './delete';
+import { deleteMe, deleteSignIns, eraseStragglers } from './delete';
 import { exportMe } from './export';
 import { forgetMembers, forgetReports } from './forget';
 import { getMe } from './me';
@@ -7,5 +7,5 @@ import { setUpProfile, updateMe } from './save';
 
 export const profile: Feature = {
   routes: [setUpProfile, getMe, updateMe, deleteMe, exportMe],
-  sweeps: [deleteSignIns, forgetMembers, forgetReports],
+  sweeps: [deleteSignIns, eraseStragglers, forgetMembers, forgetReports],
 };

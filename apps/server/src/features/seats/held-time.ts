@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { job } from '../../background/jobs';
 import type { Db } from '../../db/schema';
 import type { TableRow } from '../../db/schema/tables';
-import { anyOf } from '../../db/sql';
+import { anyOf, literals } from '../../db/sql';
 import type { Work } from '../../work';
 import { nudge } from '../notifications/notify';
 
@@ -27,15 +27,26 @@ export async function busyMembers(db: Db, memberIds: string[], table: Slot): Pro
 /** Looks at a table's waitlist again, for a change that could not take that table's lock. */
 export const reopenWaitlist = job<{ tableId: string }>('reopen-waitlist');
 
-/** Withdraws these members' requests for other tables at this table's time. */
+/** A member who was passed over for an overlap may be next in line once that time is free. */
+export async function reopenWaitlistsOf(work: Work, memberId: string): Promise<void> {
+  const waits = await work.db
+    .selectFrom('seats')
+    .select('tableId')
+    .where('memberId', '=', memberId)
+    .where('status', '=', sql.lit('waiting'))
+    .execute();
+  for (const wait of waits) await reopenWaitlist.enqueue(work, wait);
+}
+
+/** Withdraws these members' requests and offers at other tables at this table's time. */
 export async function withdrawClashes(work: Work, memberIds: string[], table: Slot): Promise<void> {
   const withdrawn = await work.db
     .updateTable('seats')
     .from('tables')
-    .set({ status: 'left' })
+    .set({ status: 'left', offerExpiresAt: null, approved: false, promotionUnseen: false })
     .whereRef('tables.id', '=', 'seats.tableId')
     .where('memberId', '=', anyOf(memberIds))
-    .where('status', '=', sql.lit('requested'))
+    .where('status', 'in', literals(['requested', 'offered']))
     .where('tableId', '<>', table.id)
     .where('startAt', '<', table.endAt)
     .where('endAt', '>', table.startAt)

@@ -2,7 +2,7 @@ import { isPending, isSeated, type SeatStatus } from '@sdt/core';
 import type { SeatRow } from '../../db/schema/tables';
 import { nudge } from '../notifications/notify';
 import { reviewWishesOf } from '../wishes/review';
-import { heldRange, withdrawClashes } from './held-time';
+import { heldRange, reopenWaitlistsOf, withdrawClashes } from './held-time';
 import type { LockedTable } from './locked-table';
 
 /** Writes one seat, making it if the member has none here yet. */
@@ -33,6 +33,7 @@ export async function writeSeat(
   const seat = await write.executeTakeFirstOrThrow();
   locked.seats.set(memberId, seat);
   if (isSeated(old?.status) && !isSeated(seat.status)) locked.moveChat();
+  if (old?.held && old.held !== seat.held) await reopenWaitlistsOf(work, memberId);
 }
 
 /** What a member's earlier stay at this table must not carry into the next. */

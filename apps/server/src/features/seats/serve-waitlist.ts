@@ -44,7 +44,7 @@ async function promote(locked: LockedTable, memberId: string): Promise<void> {
 async function offerSeat(locked: LockedTable, memberId: string): Promise<void> {
   const { work, table } = locked;
   const offerExpiresAt = after(work.now, OFFER_HOLD);
-  await moveSeat(locked, memberId, 'offered', { offerExpiresAt });
+  await moveSeat(locked, memberId, 'offered', { offerExpiresAt, fromWaitlist: true });
   await notify(work, 'seatOffered', { to: [memberId], table, expiresAt: offerExpiresAt });
 }
 
