@@ -8,6 +8,9 @@ import { failover, restart } from './crashes/postgres';
 import { model } from './model';
 import type { Run, Scenario } from './scenario';
 
+/** A scenario that overruns by this much is stuck. */
+const GRACE_MINUTES = 10;
+
 const everywhere = {
   model,
   contention,
@@ -26,16 +29,17 @@ const { values, positionals } = parseArgs({
     quick: { type: 'boolean', default: false },
     seed: { type: 'string' },
     scale: { type: 'string', default: '1' },
+    minutes: { type: 'string', default: '120' },
   },
 });
 const { quick } = values;
 const seed = Number(values.seed ?? (quick ? 1 : randomInt(2 ** 31)));
-const scale = Number(values.scale);
+const [scale, minutes] = [Number(values.scale), Number(values.minutes)];
 const names = positionals.length > 0 ? positionals : Object.keys(quick ? everywhere : scenarios);
 
-if (!Number.isInteger(seed) || !(scale > 0) || names.some((name) => !(name in scenarios))) {
+if (!Number.isInteger(seed) || !(scale > 0 && minutes > 0) || names.some((name) => !(name in scenarios))) {
   const choices = Object.keys(scenarios).join(' | ');
-  console.error(`npm run stress -- [--quick] [--seed N] [--scale X] [${choices}]...`);
+  console.error(`npm run stress -- [--quick] [--seed N] [--scale X] [--minutes N] [${choices}]...`);
   process.exit(2);
 }
 
@@ -44,18 +48,19 @@ const interrupted = new Promise<never>((_, reject) => {
 });
 
 async function perform(name: string, scenario: Scenario): Promise<void> {
+  const started = performance.now();
   const undos: (() => unknown)[] = [];
   const run: Run = {
     seed,
     size: (sizes) => Math.ceil(sizes[quick ? 'quick' : 'long'] * scale),
+    hasTime: () => performance.now() - started < minutes * MINUTE,
     defer: (undo) => void undos.unshift(undo),
   };
   const overdue = new Promise<never>((_, reject) => {
-    const limit = run.size({ quick: 10, long: 120 }) * MINUTE;
+    const limit = ((quick ? 0 : minutes) + GRACE_MINUTES) * MINUTE;
     const timer = setTimeout(() => reject(new Error('It ran out of time.')), limit);
     run.defer(() => clearTimeout(timer));
   });
-  const started = performance.now();
   try {
     const seen = await Promise.race([scenario(run), overdue, interrupted]);
     console.log(`ok ${name} (${Math.round((performance.now() - started) / SECOND)} s): ${seen}`);

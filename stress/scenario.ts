@@ -2,6 +2,8 @@ export interface Run {
   seed: number;
   /** Picks the size for this run. */
   size(sizes: { quick: number; long: number }): number;
+  /** False once `--minutes` are up. A long run then ends early, and says how far it came. */
+  hasTime(): boolean;
   /** Undone, last first, when the scenario ends in any way. */
   defer(undo: () => unknown): void;
 }
@@ -15,6 +17,10 @@ export const figure = (count: number): string => Math.round(count).toLocaleStrin
 export class Tally extends Map<string, number> {
   add(name: string): void {
     this.set(name, (this.get(name) ?? 0) + 1);
+  }
+
+  get total(): number {
+    return [...this.values()].reduce((sum, count) => sum + count, 0);
   }
 
   override toString(): string {

@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE } from '@sdt/core';
-import pg from 'pg';
+import type pg from 'pg';
 import { figure, Tally, type Run, type Scenario } from '../scenario';
 import { dice } from '../support/dice';
-import { ownPostgres, ownServer, ownStorage } from '../support/rig';
+import { ownConnection, ownPostgres, ownServer, ownStorage } from '../support/rig';
 import { gatherCrowd } from './crowd';
 import { findBreaches, findLeftovers } from './invariants';
 import { operations, type Turn } from './operations';
 import { readScene } from './scene';
 
 const CALLERS = 18;
-const LOOK_EVERY_MS = 60;
+const LOOK_EVERY_MS = 100;
 const NO_TABLE = { id: '00000000-0000-4000-8000-000000000000', hostId: '', guests: [] };
 
 const deck = Object.entries(operations).flatMap(([name, [weight, perform]]) =>
@@ -22,12 +22,10 @@ const deck = Object.entries(operations).flatMap(([name, [weight, perform]]) =>
 async function stage(run: Run, env?: Record<string, string>) {
   const settings = { synchronous_commit: 'off', deadlock_timeout: '200ms', jit: 'off' };
   const storage = await ownStorage(run, (await ownPostgres(run, { settings })).url);
-  const start = () => ownServer(run, storage, env);
+  const start = () => ownServer(run, storage, { env });
   const servers = await Promise.all([start(), start(), start()]);
   const crowd = await gatherCrowd(servers);
-  const db = new pg.Client(storage.env.DATABASE_URL);
-  await db.connect();
-  run.defer(() => db.end());
+  const db = await ownConnection(run, storage);
 
   const { pick, below } = dice(run.seed);
   const tally = { sent: 0, snapshots: 0, done: new Tally(), failed: new Tally() };
@@ -52,7 +50,7 @@ async function stage(run: Run, env?: Record<string, string>) {
     let stopped = false;
     run.defer(() => (stopped = true));
     async function call(): Promise<void> {
-      while (!stopped && tally.sent < total) {
+      while (!stopped && tally.sent < total && run.hasTime()) {
         const { name, perform } = pick(deck) ?? assert.fail();
         const sending = perform(nextTurn());
         if (!sending) continue;
@@ -107,8 +105,7 @@ export const contention: Scenario = async (run) => {
     },
     { breaches: [], leftovers: [], deadlocks: 0, serverErrors: '' },
   );
-  const done = [...tally.done.values()].reduce((sum, count) => sum + count, 0);
-  return `${figure(tally.sent)} operations, ${figure(tally.snapshots)} snapshots checked, no breach, deadlock or 5xx; ${figure(done)} were not refused: ${tally.done}`;
+  return `${figure(tally.sent)} operations, ${figure(tally.snapshots)} snapshots checked, no breach, deadlock or 5xx; ${figure(tally.done.total)} were not refused: ${tally.done}`;
 };
 
 /** The same crowd, without row locks or constraints. If this holds too, the test proves nothing. */

@@ -34,7 +34,7 @@ export const fullDisk: Scenario = async (run) => {
   const rounds = run.size({ quick: 2, long: 20 });
   const disk = await smallDisk(run);
   const storage = { env: { DATA_DIR: join(disk, 'data') }, remove: async () => undefined };
-  const start = () => ownServer(run, storage, { LOG_LEVEL: 'silent' });
+  const start = () => ownServer(run, storage, { env: { LOG_LEVEL: 'silent' } });
   let current = start();
   const reader = await createMember(await current);
   const traffic = startTraffic(run, { server: () => current, excused: /"status":503|"code":503/ });

@@ -5,7 +5,7 @@ import { ownPostgres, ownServer, ownStorage } from '../support/rig';
 import { startTraffic } from './traffic';
 
 async function killRepeatedly(run: Run, storage: TestStorage): Promise<string> {
-  const kills = run.size({ quick: 2, long: 100 });
+  const goal = run.size({ quick: 2, long: 100 });
   const { below } = dice(run.seed);
   let current = ownServer(run, storage);
   const traffic = startTraffic(run, {
@@ -13,7 +13,8 @@ async function killRepeatedly(run: Run, storage: TestStorage): Promise<string> {
     excused: /"network"|fetch failed|terminated/,
   });
 
-  for (let kill = 0; kill < kills; kill++) {
+  let kills = 0;
+  for (; kills < goal && run.hasTime(); kills++) {
     const server = await current;
     await traffic.flow(1 + below(60));
     // Background work is set going, so that it is cut short too.

@@ -7,7 +7,7 @@ import { startTraffic } from './traffic';
 
 /** Two servers that are never restarted, and may answer nothing worse than 503. */
 async function trafficOnReplicas(run: Run, storage: TestStorage) {
-  const start = () => ownServer(run, storage, { LOG_LEVEL: 'silent' });
+  const start = () => ownServer(run, storage, { env: { LOG_LEVEL: 'silent' } });
   const [even, odd] = await Promise.all([start(), start()]);
   return startTraffic(run, {
     server: (writer) => (writer % 2 ? odd : even),

@@ -87,7 +87,7 @@ export function startTraffic(run: Run, { server, excused }: Options) {
       };
       await Promise.all(Array.from({ length: WRITERS }, read));
 
-      const interrupted = [...failures.values()].reduce((sum, count) => sum + count, 0);
+      const interrupted = failures.total;
       assert.ok(interrupted > 0, 'The fault interrupted no write, so this shows nothing.');
       return `${figure(acknowledged)} acknowledged writes and the notifications of ${figure(evenings.length)} tables all read back once; ${figure(interrupted)} attempts failed and were repeated`;
     },

@@ -41,33 +41,33 @@ export function modelledFacts(world: World): Facts {
   return facts;
 }
 
-export async function storedFacts({ server }: Stage, world: World): Promise<Facts> {
-  const { db } = server.context;
-  const ids = [...world.members.keys()];
-  const [seats, members] = await Promise.all([
-    db
-      .selectFrom('seats')
-      .innerJoin('tables', 'tables.id', 'tableId')
-      .select(['id', 'hostId', 'startAt', 'endAt', 'seats', 'seatsTaken', 'memberId', 'status'])
-      .where((row) => row('memberId', '=', row.fn.any(row.val(ids))))
-      .where('cancelledAt', 'is', null)
-      .execute(),
-    db
-      .selectFrom('members')
-      .select(['id', 'xp', 'tablesAttended as attended', 'tablesHosted as hosted'])
-      .select(['noShowCount as noShows', 'lateLeaveCount as lateLeaves'])
-      .select(['ratingsCount as ratings', 'ratingsSum as score'])
-      .where((row) => row('id', '=', row.fn.any(row.val(ids))))
-      .where('deletedAt', 'is', null)
-      .execute(),
-  ]);
+interface Stored {
+  seats: (Record<'id' | 'hostId' | 'memberId' | 'status', string> &
+    Record<'startAt' | 'endAt' | 'seats' | 'seatsTaken', number>)[];
+  members: ({ id: string } & ReturnType<typeof standing>)[];
+}
+
+const storedRows = `select
+  (select coalesce(json_agg(r), '[]') from (
+    select id, host_id as "hostId", member_id as "memberId", status, seats, seats_taken as "seatsTaken",
+      extract(epoch from start_at) * 1000 as "startAt", extract(epoch from end_at) * 1000 as "endAt"
+    from seats join tables on id = table_id where member_id = any($1) and cancelled_at is null) r) as seats,
+  (select json_agg(r) from (
+    select id, xp, tables_attended as attended, tables_hosted as hosted, no_show_count as "noShows",
+      late_leave_count as "lateLeaves", ratings_count as ratings, ratings_sum as score
+    from members where id = any($1) and deleted_at is null) r) as members`;
+
+export async function storedFacts({ db }: Stage, world: World): Promise<Facts> {
+  const values = [[...world.members.keys()]];
+  const { rows } = await db.query<Stored>({ name: 'facts', text: storedRows, values });
+  const { seats, members } = rows[0] as Stored;
 
   const facts: Facts = new Set();
   for (const { id, hostId, startAt, endAt, memberId, ...row } of seats) {
     const status = asModelled[row.status] ?? row.status;
     const isGone = status === 'refused' && !members.some((member) => member.id === memberId);
     if (memberId === hostId) {
-      facts.add(`${id} by ${hostId}, ${+startAt} to ${+endAt}, ${row.seatsTaken} of ${row.seats}`);
+      facts.add(`${id} by ${hostId}, ${startAt} to ${endAt}, ${row.seatsTaken} of ${row.seats}`);
     } else if (status !== 'out' && !isGone) facts.add(`${id} has ${memberId} ${status}`);
   }
   for (const { id, ...counts } of members) facts.add(`${id} has ${JSON.stringify(counts)}`);

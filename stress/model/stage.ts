@@ -1,8 +1,8 @@
 import type { NewTable } from '@sdt/core';
-import { bootServer, createCurator, createMember, ok, type TestAccount } from '@sdt/testkit';
+import { createCurator, createMember, ok, type TestAccount } from '@sdt/testkit';
 import type { Run } from '../scenario';
 import { places } from '../support/places';
-import { ownPostgres, ownStorage } from '../support/rig';
+import { ownConnection, ownServer, ownStorage } from '../support/rig';
 import { MINUTE, type Plan, type World } from './world';
 
 const MEMBERS = 8;
@@ -10,12 +10,11 @@ const MEMBERS = 8;
 export type Stage = Awaited<ReturnType<typeof openStage>>;
 
 /** The real server, with a clock that moves only when a step moves it. */
-export async function openStage(run: Run) {
-  const postgres = await ownPostgres(run, { settings: { fsync: 'off' } });
-  const { env } = await ownStorage(run, postgres.url);
-  const server = await bootServer({ env: { ...env } });
-  run.defer(server.close);
-  server.clock.freeze('2030-01-07T09:00Z');
+export async function openStage(run: Run, postgresUrl: string) {
+  const storage = await ownStorage(run, postgresUrl);
+  const server = await ownServer(run, storage, { frozen: true });
+  await server.travelTo('2030-01-07T09:00Z');
+  const db = await ownConnection(run, storage);
 
   const curator = await createCurator(server);
   const addVenue = (name: string) =>
@@ -36,6 +35,7 @@ export async function openStage(run: Run) {
 
   return {
     server,
+    db,
     staff: curator.staff,
     apiOf: (id: string) => (accounts.get(id) as TestAccount).api,
     formFor,

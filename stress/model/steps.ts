@@ -16,6 +16,7 @@ import type { Answers, Plan, Table, World } from './world';
 export interface Step {
   label: string;
   tableId?: string;
+  travelTo?: number;
   send(): ResultAsync<unknown, ApiError> | undefined;
   predict(world: World): Answers;
 }
@@ -91,7 +92,8 @@ function jump(s: Situation, to: number | undefined): Step | undefined {
   if (to === undefined || to <= s.world.now) return undefined;
   return {
     label: `${(to - s.world.now) / MINUTE} minutes`,
-    send: () => void s.stage.server.clock.freeze(to),
+    send: () => undefined,
+    travelTo: to,
     predict: (world) => ((world.now = to), ['ok']),
   };
 }
@@ -114,13 +116,13 @@ export const makers: Record<string, [number, Maker]> = {
       return { ...act(s, id, (api) => api.hostTable({ body }), predict, about), tableId };
     },
   ],
-  ask: [40, press('askForSeat', guest.ask, 'newcomer')],
-  'take offer': [4, press('askForSeat', guest.ask, 'offered')],
-  leave: [12, press('leaveSeat', guest.leave, 'guest')],
+  ask: [55, press('askForSeat', guest.ask, 'newcomer')],
+  'take offer': [8, press('askForSeat', guest.ask, 'offered')],
+  leave: [10, press('leaveSeat', guest.leave, 'guest')],
   wait: [18, press('joinWaitlist', guest.wait, 'latecomer')],
   'stop waiting': [2, press('leaveWaitlist', guest.stopWaiting, 'waiting')],
   open: [3, press('getTable', guest.open, 'guest')],
-  accept: [14, decide('confirmed', host.accept, 'requested')],
+  accept: [20, decide('confirmed', host.accept, 'requested')],
   decline: [2, decide('declined', host.turnAway('requested'), 'requested')],
   remove: [2, decide('removed', host.turnAway('confirmed'), 'guest')],
   move: [5, edit('start', 'end')],
@@ -148,10 +150,10 @@ export const makers: Record<string, [number, Maker]> = {
   ],
   'take over': [6, press('acceptHandOver', guest.takeOver, 'heir')],
   'decline hand-over': [1, press('declineHandOver', guest.declineTakeOver, 'heir')],
-  'mark attended': [8, marking('attended')],
-  'mark no-show': [4, marking('noShow')],
+  'mark attended': [12, marking('attended')],
+  'mark no-show': [6, marking('noShow')],
   rate: [
-    10,
+    16,
     (s) => {
       const { table, id } = s.find('rater') ?? {};
       if (!table || !id) return undefined;

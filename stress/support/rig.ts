@@ -2,7 +2,9 @@ import { createClient } from '@sdt/client';
 import { api } from '@sdt/core';
 import { createStorage, spawnServer, type TestAccount, type TestStorage } from '@sdt/testkit';
 import { startPostgres } from '@sdt/testkit/postgres';
+import pg from 'pg';
 import type { Run } from '../scenario';
+import { serverBundle } from './bundle';
 
 export async function ownPostgres(run: Run, options?: Parameters<typeof startPostgres>[0]) {
   const postgres = await startPostgres(options);
@@ -17,10 +19,20 @@ export async function ownStorage(run: Run, postgresUrl: string | null) {
   return storage;
 }
 
-export async function ownServer(run: Run, storage: TestStorage, env?: Record<string, string>) {
-  const server = await spawnServer({ storage, env });
+type ServerOptions = Pick<NonNullable<Parameters<typeof spawnServer>[0]>, 'env' | 'frozen'>;
+
+export async function ownServer(run: Run, storage: TestStorage, options?: ServerOptions) {
+  const server = await spawnServer({ ...options, storage, bundle: await serverBundle() });
   run.defer(server.kill);
   return server;
+}
+
+/** To look at the rows themselves. */
+export async function ownConnection(run: Run, storage: TestStorage): Promise<pg.Client> {
+  const db = new pg.Client(storage.env.DATABASE_URL);
+  await db.connect();
+  run.defer(() => db.end());
+  return db;
 }
 
 /** A member's calls, sent to a server other than the one that they signed up on. */

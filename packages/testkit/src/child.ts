@@ -9,11 +9,12 @@ export interface ChildCommand {
 
 // The process that `spawnServer` starts. Its clock is moved over IPC, never over HTTP.
 const clock = new TestClock();
+const move = process.env.TEST_CLOCK_MOVE === 'freeze' ? 'freeze' : 'set';
 if (process.env.TEST_CLOCK) clock.set(process.env.TEST_CLOCK);
 const server = await startServer({ env: process.env, clock });
 
 process.on('message', async ({ id, travelTo, makeStaff }: ChildCommand) => {
-  if (travelTo !== undefined) clock.set(travelTo);
+  if (travelTo !== undefined) clock[move](travelTo);
   if (makeStaff) await setStaff(server.context, { id: makeStaff }, true);
   await server.drain();
   process.send?.({ id });

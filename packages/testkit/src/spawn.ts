@@ -19,6 +19,10 @@ interface Options {
   at?: string;
   /** To share or reopen. Whoever made it removes it. */
   storage?: TestStorage;
+  /** The clock stands still wherever `travelTo` puts it. */
+  frozen?: boolean;
+  /** `child.ts` already bundled, which starts several times faster. */
+  bundle?: string;
 }
 
 // Jest loads this file as CommonJS, where `import.meta` does not exist.
@@ -29,12 +33,14 @@ const entry = () =>
 export async function spawnServer(options: Options = {}): Promise<SpawnedServer> {
   const storage = options.storage ?? (await createStorage());
   const clock = new TestClock();
+  const move = options.frozen ? 'freeze' : 'set';
   if (options.at) clock.set(options.at);
-  const child = fork(entry(), {
-    execArgv: ['--import', 'tsx'],
+  const child = fork(options.bundle ?? entry(), {
+    execArgv: options.bundle ? [] : ['--import', 'tsx'],
     env: {
       PATH: process.env.PATH,
       TEST_CLOCK: options.at,
+      TEST_CLOCK_MOVE: move,
       ...testEnv,
       ...storage.env,
       ...options.env,
@@ -69,7 +75,7 @@ export async function spawnServer(options: Options = {}): Promise<SpawnedServer>
     drain: () => drainAfter({}),
     makeStaff: (makeStaff) => drainAfter({ makeStaff }),
     travelTo(instant) {
-      clock.set(instant);
+      clock[move](instant);
       return drainAfter({ travelTo: clock.now().getTime() });
     },
     async kill() {
