@@ -5,6 +5,7 @@ import { contention, control } from './contention';
 import { fullDisk } from './crashes/full-disk';
 import { killEmbedded, killOnPostgres } from './crashes/kills';
 import { failover, restart } from './crashes/postgres';
+import { providers } from './crashes/providers';
 import { model } from './model';
 import type { Run, Scenario } from './scenario';
 
@@ -19,6 +20,7 @@ const everywhere = {
   'kill-postgres': killOnPostgres,
   restart,
   failover,
+  providers,
 };
 /** Mounting a filesystem takes root on Linux, so the quick run leaves that one out. */
 const scenarios: Record<string, Scenario> = { ...everywhere, 'full-disk': fullDisk };
@@ -37,7 +39,11 @@ const seed = Number(values.seed ?? (quick ? 1 : randomInt(2 ** 31)));
 const [scale, minutes] = [Number(values.scale), Number(values.minutes)];
 const names = positionals.length > 0 ? positionals : Object.keys(quick ? everywhere : scenarios);
 
-if (!Number.isInteger(seed) || !(scale > 0 && minutes > 0) || names.some((name) => !(name in scenarios))) {
+if (
+  !Number.isInteger(seed) ||
+  !(scale > 0 && minutes > 0) ||
+  names.some((name) => !(name in scenarios))
+) {
   const choices = Object.keys(scenarios).join(' | ');
   console.error(`npm run stress -- [--quick] [--seed N] [--scale X] [--minutes N] [${choices}]...`);
   process.exit(2);

@@ -57,10 +57,13 @@ async function stage(run: Run, env?: Record<string, string>) {
         tally.sent += 1;
         const result = await sending;
         if (result.isOk()) tally.done.add(name);
-        else if ((result.error.status ?? 500) >= 500) tally.failed.add(`${name}: ${result.error.code}`);
+        else if ((result.error.status ?? 500) >= 500)
+          tally.failed.add(`${name}: ${result.error.code}`);
       }
     }
-    const calls = Promise.all(Array.from({ length: CALLERS }, call)).finally(() => (stopped = true));
+    const calls = Promise.all(Array.from({ length: CALLERS }, call)).finally(
+      () => (stopped = true),
+    );
     calls.catch(() => undefined);
 
     for (let last = false; !last; await pause(LOOK_EVERY_MS)) {

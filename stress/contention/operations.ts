@@ -23,7 +23,9 @@ export interface Turn extends Dice {
 }
 
 /** Gives undefined when the scene has nobody to do it. */
-type Operation = (turn: Turn) => ResultAsync<unknown, ApiError> | ReturnType<Turn['deleteAndReplace']> | undefined;
+type Operation = (
+  turn: Turn,
+) => ResultAsync<unknown, ApiError> | ReturnType<Turn['deleteAndReplace']> | undefined;
 
 const began = Date.now();
 const startIn = (hours = 0) => wallTimeAt(began + hours * HOUR, 0);
@@ -45,7 +47,9 @@ const decide =
   (turn) => {
     const userId = guestWho(turn, from);
     const params = { id: turn.table.id, userId: userId ?? '' };
-    return userId ? turn.as(turn.table.hostId)?.decideSeat({ params, body: { status } }) : undefined;
+    return userId
+      ? turn.as(turn.table.hostId)?.decideSeat({ params, body: { status } })
+      : undefined;
   };
 
 const edit =
@@ -61,7 +65,9 @@ export const operations: Record<string, [number, Operation]> = {
   host: [
     40,
     (t) =>
-      t.scene.tables.length < TABLES ? t.as(t.someone)?.hostTable({ body: newTable(t) }) : undefined,
+      t.scene.tables.length < TABLES
+        ? t.as(t.someone)?.hostTable({ body: newTable(t) })
+        : undefined,
   ],
   join: [100, (t) => t.as(t.someone)?.askForSeat(on(t.table))],
   leave: [50, (t) => t.as(guestWho(t, 'confirmed', 'requested'))?.leaveSeat(on(t.table))],
@@ -69,7 +75,10 @@ export const operations: Record<string, [number, Operation]> = {
   decline: [4, decide('requested', 'declined')],
   remove: [3, decide('confirmed', 'removed')],
   waitlist: [40, (t) => t.as(t.someone)?.joinWaitlist(on(t.table))],
-  'leave waitlist': [12, (t) => t.as(guestWho(t, 'waiting', 'offered'))?.leaveWaitlist(on(t.table))],
+  'leave waitlist': [
+    12,
+    (t) => t.as(guestWho(t, 'waiting', 'offered'))?.leaveWaitlist(on(t.table)),
+  ],
   'take offer': [30, (t) => t.as(guestWho(t, 'offered'))?.askForSeat(on(t.table))],
   move: [16, edit('startLocal', 'venueId')],
   edit: [8, edit('seats', 'approvalMode')],
@@ -136,7 +145,9 @@ export const operations: Record<string, [number, Operation]> = {
     (t) => {
       const { groupId: id, memberId } = t.pick(t.scene.wishes) ?? {};
       if (!id || t.scene.tables.length > TABLES) return undefined;
-      return t.as(memberId)?.hostGroup({ params: { id }, body: { ...newTable(t), womenOnly: false } });
+      return t
+        .as(memberId)
+        ?.hostGroup({ params: { id }, body: { ...newTable(t), womenOnly: false } });
     },
   ],
 };

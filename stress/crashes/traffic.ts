@@ -83,7 +83,7 @@ export function startTraffic(run: Run, { server, excused }: Options) {
       await auditor.travelTo(Date.now() + HOUR / 2);
       const unread = [...evenings];
       const read = async () => {
-        for (let one; (one = unread.pop()); ) await auditEvening(auditor, one);
+        for (let one; (one = unread.pop());) await auditEvening(auditor, one);
       };
       await Promise.all(Array.from({ length: WRITERS }, read));
 

@@ -86,7 +86,10 @@ export async function checkView(stage: Stage, world: World, table: Table, id: st
     const secrets = [shown.venue, shown.host, shown.description, shown.mapUrl, shown.guests];
     assert.deepEqual(secrets, [null, null, null, null, []], 'What an outsider sees');
   } else if (!wasThere) {
-    assert.deepEqual(shown.guests.filter((guest) => guest.id ?? guest.displayName), []);
+    assert.deepEqual(
+      shown.guests.filter((guest) => guest.id ?? guest.displayName),
+      [],
+    );
     if (table.womenOnly) assert.deepEqual(shown.guests, [], 'A women-only guest list');
   }
   if (!wasThere) assert.equal(shown.channel, null, 'The chat’s channel');

@@ -66,7 +66,9 @@ export function walkAway(world: World, table: Table, id: string): void {
   const seat = table.guests.get(id);
   const member = memberOf(world, id);
   if (seat?.place === 'confirmed' && !seat.plansChanged && table.start - world.now < LAST_MINUTE) {
-    const hasCause = seated(table).some((one) => member.blocks.has(one) || member.reported.has(one));
+    const hasCause = seated(table).some(
+      (one) => member.blocks.has(one) || member.reported.has(one),
+    );
     const hasPass = world.now - (member.freeLeaveAt ?? -Infinity) >= 90 * DAY;
     if (hasCause && hasPass) member.freeLeaveAt = world.now;
     else table.lateLeavers.add(id);

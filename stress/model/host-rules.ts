@@ -48,7 +48,7 @@ export function edit(world: World, table: Table, id: string, changes: Partial<Pl
   const isMoved = next.start !== table.start || next.end !== table.end;
   const isAmiss =
     (isMoved && isBadStart(world, next)) ||
-    next.seats < seated(table).length ||
+    next.seats < seated(table).length + guestsWho(table, 'offered').length ||
     (next.womenOnly !== table.womenOnly && table.guests.size > 0);
   const refusals = {
     ...asHost(world, table, id),
@@ -90,7 +90,9 @@ export function accept(world: World, table: Table, id: string, guest: string): A
     ...misplaced(seat?.place !== 'requested'),
     table_full: seated(table).length + guestsWho(table, 'offered').length >= table.seats,
   };
-  return unless(refusals, () => confirm(world, table, guest, { unseen: seat?.unseen, turn: seat?.turn, approved: true }));
+  return unless(refusals, () =>
+    confirm(world, table, guest, { unseen: seat?.unseen, turn: seat?.turn, approved: true }),
+  );
 }
 
 export const turnAway =

@@ -15,7 +15,9 @@ const THROWS = 1000;
 const MOST_READINGS = 500;
 const SHRINK_FOR = 2 * MINUTE;
 
-const kinds = Object.entries(makers).flatMap(([kind, [weight]]) => Array<string>(weight).fill(kind));
+const kinds = Object.entries(makers).flatMap(([kind, [weight]]) =>
+  Array<string>(weight).fill(kind),
+);
 const throws = fc.array(fc.noBias(fc.tuple(fc.constantFrom(...kinds), fc.noShrink(fc.nat()))), {
   maxLength: THROWS,
   size: 'max',
@@ -102,7 +104,8 @@ export const model: Scenario = async (run) => {
         skipAllAfterTimeLimit: Number(process.env.SHRINK_MS ?? SHRINK_FOR),
       });
       failed ||= Boolean(errorInstance);
-      if (errorInstance) assert.fail(`Replay with --seed ${seed}\n${(errorInstance as Error).message}`);
+      if (errorInstance)
+        assert.fail(`Replay with --seed ${seed}\n${(errorInstance as Error).message}`);
     }
   }
 

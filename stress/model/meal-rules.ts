@@ -98,7 +98,13 @@ export function standing(world: World, id: string) {
   return total;
 }
 
-export function displayed({ xp, noShows, lateLeaves, ratings, score }: ReturnType<typeof standing>) {
+export function displayed({
+  xp,
+  noShows,
+  lateLeaves,
+  ratings,
+  score,
+}: ReturnType<typeof standing>) {
   return {
     level: Math.min(20, Math.floor(xp / 50) + 1),
     reputation: ratings ? Math.max(0, score / ratings - 0.2 * (noShows + lateLeaves / 2)) : null,

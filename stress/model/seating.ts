@@ -72,7 +72,7 @@ export function nextInLine(world: World, table: Table): string | undefined {
 }
 
 export function serve(world: World, table: Table): void {
-  for (let id; (id = nextInLine(world, table)); ) {
+  for (let id; (id = nextInLine(world, table));) {
     if (table.start - world.now < LAST_MINUTE) {
       put(table, id, { place: 'offered', offerEnds: world.now + OFFER });
     } else if (needsHost(world, table, id)) {
@@ -82,7 +82,10 @@ export function serve(world: World, table: Table): void {
 }
 
 /** Only then can a member's action leave work for the background that moves a seat. */
-export const hasWaitlist = (world: World) => upcoming(world).some((table) => waitlist(table).length > 0 || seatsLeft(table) < table.seats - seated(table).length);
+export const hasWaitlist = (world: World) =>
+  upcoming(world).some(
+    (table) => waitlist(table).length > 0 || seatsLeft(table) < table.seats - seated(table).length,
+  );
 
 function passTime(world: World, table: Table): void {
   for (const [id, seat] of table.guests) {

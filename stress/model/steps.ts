@@ -22,7 +22,12 @@ export interface Step {
 }
 
 type Call = (api: TestAccount['api']) => ReturnType<Step['send']>;
-type Rule<Rest extends unknown[]> = (world: World, table: Table, id: string, ...rest: Rest) => Answers;
+type Rule<Rest extends unknown[]> = (
+  world: World,
+  table: Table,
+  id: string,
+  ...rest: Rest
+) => Answers;
 /** Gives undefined when the world has nothing to do it to. */
 type Maker = (s: Situation) => Step | undefined;
 
@@ -183,7 +188,9 @@ export const makers: Record<string, [number, Maker]> = {
   unblock: [
     3,
     (s) => {
-      const blocks = s.members.flatMap(({ id, blocks }) => [...blocks].map((userId) => ({ id, userId })));
+      const blocks = s.members.flatMap(({ id, blocks }) =>
+        [...blocks].map((userId) => ({ id, userId })),
+      );
       const { id, userId } = s.pick(blocks) ?? {};
       if (!id || !userId) return undefined;
       const call: Call = (api) => api.unblock({ params: { userId } });
@@ -212,7 +219,8 @@ export const makers: Record<string, [number, Maker]> = {
   'suspend or reinstate': [
     1,
     (s) => {
-      const { id, suspended } = s.members.find((one) => one.suspended) ?? memberOf(s.world, s.anyone());
+      const { id, suspended } =
+        s.members.find((one) => one.suspended) ?? memberOf(s.world, s.anyone());
       const route = suspended ? 'reinstate' : 'suspend';
       return {
         label: `${route} ${s.nameOf(id)}`,
@@ -225,7 +233,12 @@ export const makers: Record<string, [number, Maker]> = {
     1,
     (s) => {
       const id = s.anyone();
-      const step = act(s, id, (api) => api.deleteMe(), () => []);
+      const step = act(
+        s,
+        id,
+        (api) => api.deleteMe(),
+        () => [],
+      );
       return { ...step, predict: (world) => member.deleteAccount(world, id) };
     },
   ],
@@ -233,10 +246,15 @@ export const makers: Record<string, [number, Maker]> = {
   'reach a turning point': [
     7,
     (s) => {
-      const ahead = [...s.world.tables.values()].flatMap(turningPoints).filter((at) => at > s.world.now);
+      const ahead = [...s.world.tables.values()]
+        .flatMap(turningPoints)
+        .filter((at) => at > s.world.now);
       const point = s.pick(ahead.sort((a, b) => a - b).slice(0, 3));
       return jump(s, point && point + (s.pick([0, 1, -1, MINUTE]) ?? 0));
     },
   ],
-  'stay away': [1, (s) => (s.below(3) ? undefined : jump(s, s.world.now + (s.pick([1, 3, 8, 90]) ?? 0) * DAY))],
+  'stay away': [
+    1,
+    (s) => (s.below(3) ? undefined : jump(s, s.world.now + (s.pick([1, 3, 8, 90]) ?? 0) * DAY)),
+  ],
 };

@@ -19,7 +19,9 @@ export async function moveTable(
   const startChanged = timing.startAt.getTime() !== table.startAt.getTime();
   Object.assign(table, timing, startChanged && milestoneAfter(timing, work.now));
 
-  const claimants = locked.seatsWhere((status) => isSeated(status) || status === 'requested' || status === 'offered');
+  const claimants = locked.seatsWhere(
+    (status) => isSeated(status) || status === 'requested' || status === 'offered',
+  );
   const busy = await busyMembers(work.db, idsOf(claimants), table);
   if (busy.has(table.hostId)) throw new Refusal('overlap', { field: 'startLocal' });
   for (const memberId of busy) await releaseSeat(locked, memberId, 'left');

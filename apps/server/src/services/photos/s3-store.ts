@@ -36,7 +36,9 @@ export function s3Store(env: Env): PhotoStore | null {
       signal: AbortSignal.timeout(TIME_OUT),
     });
     const body = Buffer.from(await response.arrayBuffer());
-    if (response.ok) return body;
+    // A proxy's own page can come with a 200, and is neither a photo nor a receipt for one.
+    const isPage = response.headers.get('content-type')?.startsWith('text/') && body.length > 0;
+    if (response.ok && !isPage) return body;
     const code = /<Code>(\w+)<\/Code>/.exec(body.toString())?.[1];
     if (code === 'NoSuchKey') return undefined;
     throw new Error(`S3 answered ${method} with ${response.status} ${code ?? ''}`.trim());
