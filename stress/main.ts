@@ -7,7 +7,7 @@ import { killEmbedded, killOnPostgres } from './crashes/kills';
 import { failover, restart } from './crashes/postgres';
 import { providers } from './crashes/providers';
 import { model } from './model';
-import type { Run, Scenario } from './scenario';
+import { figure, type Run, type Scenario } from './scenario';
 
 /** A scenario that overruns by this much is stuck. */
 const GRACE_MINUTES = 10;
@@ -56,12 +56,18 @@ const interrupted = new Promise<never>((_, reject) => {
 async function perform(name: string, scenario: Scenario): Promise<void> {
   const started = performance.now();
   const undos: (() => unknown)[] = [];
+  let done = 0;
   const run: Run = {
     seed,
     size: (sizes) => Math.ceil(sizes[quick ? 'quick' : 'long'] * scale),
-    hasTime: () => performance.now() - started < minutes * MINUTE,
+    hasTime(doneSoFar) {
+      done = doneSoFar;
+      return performance.now() - started < minutes * MINUTE;
+    },
     defer: (undo) => void undos.unshift(undo),
   };
+  const progress = setInterval(() => console.log(`   ${name}: ${figure(done)} so far`), MINUTE);
+  run.defer(() => clearInterval(progress));
   const overdue = new Promise<never>((_, reject) => {
     const limit = ((quick ? 0 : minutes) + GRACE_MINUTES) * MINUTE;
     const timer = setTimeout(() => reject(new Error('It ran out of time.')), limit);

@@ -3,7 +3,7 @@ export interface Run {
   /** Picks the size for this run. */
   size(sizes: { quick: number; long: number }): number;
   /** False once `--minutes` are up. A long run then ends early, and says how far it came. */
-  hasTime(): boolean;
+  hasTime(doneSoFar: number): boolean;
   /** Undone, last first, when the scenario ends in any way. */
   defer(undo: () => unknown): void;
 }

@@ -50,7 +50,7 @@ async function stage(run: Run, env?: Record<string, string>) {
     let stopped = false;
     run.defer(() => (stopped = true));
     async function call(): Promise<void> {
-      while (!stopped && tally.sent < total && run.hasTime()) {
+      while (!stopped && tally.sent < total && run.hasTime(tally.sent)) {
         const { name, perform } = pick(deck) ?? assert.fail();
         const sending = perform(nextTurn());
         if (!sending) continue;

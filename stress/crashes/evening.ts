@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { ApiError } from '@sdt/client';
-import { addDays, type NotificationType, type Point } from '@sdt/core';
-import { createMember, ok, on, type SpawnedServer, type TestAccount } from '@sdt/testkit';
+import { addDays, type NotificationType, type Point, type ProfileFields } from '@sdt/core';
+import { ok, on, type SpawnedServer, type TestAccount } from '@sdt/testkit';
 import type { ResultAsync } from 'neverthrow';
 import { via } from '../support/rig';
 
@@ -12,16 +12,16 @@ const DAILY_ALERTS = 3;
 /** Each repeats its write until a server acknowledges it, and never after that. */
 export interface Persistence {
   write<Reply>(send: (server: SpawnedServer) => ResultAsync<Reply, ApiError>): Promise<Reply>;
-  signUp(create: (server: SpawnedServer) => Promise<TestAccount>): Promise<TestAccount>;
+  signUp(profile?: Partial<ProfileFields>): Promise<TestAccount>;
 }
 
 export type Evening = Awaited<ReturnType<typeof holdEvening>>;
 
 /** Three members sign up; one hosts, one is alerted, and one asks, is accepted, chats and leaves. */
 export async function holdEvening({ write, signUp }: Persistence, place: Point) {
-  const host = await signUp(createMember);
-  const guest = await signUp(createMember);
-  const neighbour = await signUp((at) => createMember(at, { notifyPrefs: { newInCity: true } }));
+  const host = await signUp();
+  const guest = await signUp();
+  const neighbour = await signUp({ notifyPrefs: { newInCity: true } });
   await write((at) => via(at, neighbour).setLocation({ body: place }));
 
   const venue = await write((at) =>

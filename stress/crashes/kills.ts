@@ -14,7 +14,7 @@ async function killRepeatedly(run: Run, storage: TestStorage): Promise<string> {
   });
 
   let kills = 0;
-  for (; kills < goal && run.hasTime(); kills++) {
+  for (; kills < goal && run.hasTime(kills); kills++) {
     const server = await current;
     await traffic.flow(1 + below(60));
     // Background work is set going, so that it is cut short too.

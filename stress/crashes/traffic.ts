@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { HOUR } from '@sdt/core';
-import { places, type SpawnedServer } from '@sdt/testkit';
+import { createMember, places, type SpawnedServer } from '@sdt/testkit';
 import { figure, Tally, type Run } from '../scenario';
 import { auditEvening, holdEvening, type Evening, type Persistence } from './evening';
 
@@ -25,9 +25,17 @@ export function startTraffic(run: Run, { server, excused }: Options) {
   let state: 'running' | 'finishing' | 'abandoned' = 'running';
   run.defer(() => (state = 'abandoned'));
 
+  /** Where members renew their tokens, long after the server that they signed up on has gone. */
+  const latest = { url: '', now: () => new Date() };
+  async function reach(writer: number): Promise<SpawnedServer> {
+    const reached = await server(writer);
+    Object.assign(latest, { url: reached.url, now: reached.now });
+    return reached;
+  }
+
   async function persist<Reply>(writer: number, attempt: (at: SpawnedServer) => Promise<Reply>) {
     while (state !== 'abandoned') {
-      const at = await server(writer);
+      const at = await reach(writer);
       try {
         const reply = await attempt(at);
         acknowledged += 1;
@@ -46,7 +54,7 @@ export function startTraffic(run: Run, { server, excused }: Options) {
 
   async function keepWriting(writer: number): Promise<void> {
     const persistence: Persistence = {
-      signUp: (create) => persist(writer, create),
+      signUp: (profile) => persist(writer, () => createMember(latest, profile)),
       write: (send) =>
         persist(writer, async (at) => {
           const result = await send(at);
@@ -78,7 +86,7 @@ export function startTraffic(run: Run, { server, excused }: Options) {
     async audit(): Promise<string> {
       state = 'finishing';
       await done;
-      const auditor = await server(0);
+      const auditor = await reach(0);
       // A job whose process died waits for its lease to run out.
       await auditor.travelTo(Date.now() + HOUR / 2);
       const unread = [...evenings];

@@ -95,7 +95,7 @@ export const model: Scenario = async (run) => {
   async function lane(): Promise<void> {
     const stage = await openStage(run, postgres.url);
     const property = fc.asyncProperty(throws, (sequence) => play(stage, sequence, tally));
-    while (tally.total < goal && run.hasTime() && !failed) {
+    while (tally.total < goal && run.hasTime(tally.total) && !failed) {
       const seed = run.seed + sequences++;
       const { errorInstance } = await fc.check(property, {
         seed,
