@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import * as z from 'zod';
@@ -37,13 +36,25 @@ export async function* encode(records: AsyncIterable<Header | Entry>): AsyncGene
   yield `${JSON.stringify({ sha256: hash.digest('hex') })}\n`;
 }
 
+/** Node's readline would read a thousand lines ahead, and a line may hold a photo. */
+async function* linesOf(chunks: AsyncIterable<string>): AsyncGenerator<string> {
+  let unfinished = '';
+  for await (const chunk of chunks) {
+    const lines = chunk.split('\n');
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+  if (unfinished) yield unfinished;
+}
+
 /** Throws at the end, at the latest, unless the file is whole. */
 async function* records(file: string): AsyncGenerator<unknown> {
   const input = pipeline(createReadStream(file), createGunzip(), () => undefined);
   const hash = createHash('sha256');
   let verified = false;
   try {
-    for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+    for await (const line of linesOf(input.setEncoding('utf8'))) {
       verified = line === JSON.stringify({ sha256: hash.copy().digest('hex') });
       hash.update(line);
       if (!verified) yield JSON.parse(line);

@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { createMember } from '@sdt/testkit';
 import { fillWithSamples, readSamples } from '@sdt/testkit/samples';
+import { startS3 } from '@sdt/testkit/stand-ins/s3';
 import { expect, onTestFinished, test } from 'vitest';
 import { encode } from '../../src/backup/format';
 import { migrations } from '../../src/db/migrations';
@@ -41,6 +42,20 @@ test('a backup of a running server restores whole, and only into an empty databa
   const before = await contents(target);
   await expect(cli(target, 'restore', file)).rejects.toThrow('not empty');
   expect(await contents(target)).toEqual(before);
+});
+
+test('photos come from the bucket, and go into the one that is set', async () => {
+  const [first, second] = [await startS3(), await startS3()];
+  onTestFinished(() => second.close());
+  const source = { ...(await storageEnv()), ...first.env };
+  const samples = await fillWithSamples(await start(source));
+  const file = join(await scratch(), 'backup');
+  await cli(source, 'backup', file).finally(first.close);
+
+  const target = { ...(await storageEnv()), ...second.env };
+  await cli(target, 'restore', file);
+  expect((await contents(target)).photo_files).toEqual([]);
+  expect(await readSamples((await start(target)).url, samples)).toEqual(samples);
 });
 
 test('a damaged, cut or newer file is refused before anything is made', async () => {
