@@ -46,4 +46,3 @@ export interface WishesSchema {
 
 export type TripRow = Selectable<WishesSchema['trips']>;
 export type GroupRow = Selectable<WishesSchema['groups']>;
-export type WishRow = Selectable<WishesSchema['wishes']>;
