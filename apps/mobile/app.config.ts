@@ -89,7 +89,7 @@ export default {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-apple-authentication',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'es', 'pt'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-location',

@@ -14,7 +14,7 @@ export type MessageValues = Record<string, string | number>;
 
 /** Turns flat catalogues into a function that writes plain text, never markup. */
 export function translatorOf<Key extends string>(
-  catalogues: { en: Record<Key, string> } & Partial<Record<Locale, Record<Key, string>>>,
+  catalogues: { en: Record<Key, string> } & Record<Locale, Record<NoInfer<Key>, string>>,
 ): (key: Key, locale: Locale, values?: MessageValues) => string {
   const i18n = createInstance({
     resources: Object.fromEntries(

@@ -2,6 +2,8 @@ import { pickLocale, type Locale } from '@sdt/core';
 import { createInstance } from 'i18next';
 import { deviceLocale } from '../platform/device-locale';
 import { en } from './en';
+import { es } from './es';
+import { pt } from './pt';
 
 type Singular<Name> = Name extends `${infer Base}_${'zero' | 'one' | 'many' | 'other'}`
   ? Base
@@ -15,7 +17,7 @@ type Paths<Messages> = {
 
 export type MessageKey = Paths<typeof en>;
 
-const catalogues: Partial<Record<Locale, typeof en>> = { en };
+const catalogues: Record<Locale, typeof en> = { en, es, pt };
 
 /** The device's first language that we speak. */
 export const locale: Locale = pickLocale(deviceLocale().tags.join(','));

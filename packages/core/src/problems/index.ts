@@ -1,6 +1,8 @@
 import type { core } from 'zod';
 import { translatorOf, type Locale, type MessageValues } from '../locales';
 import { en } from './en';
+import { es } from './es';
+import { pt } from './pt';
 
 export * from './codes';
 
@@ -12,7 +14,7 @@ export interface Problem {
   values?: MessageValues;
 }
 
-const translate = translatorOf({ en });
+const translate = translatorOf({ en, es, pt });
 
 export const explain = ({ key, values }: Problem, locale: Locale): string =>
   translate(key, locale, values);

@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { openUrl } from '../../platform/links';
-import { ListCard, ListRow, Section } from '../../ui';
+import { ListCard, ListRow, Section, Text } from '../../ui';
 import { AppScreen } from '../shared/AppScreen';
 import { ContactButton } from '../sign-in/ContactButton';
 import { legalPages, openLegalPage } from './legal';
@@ -39,6 +39,9 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
             />
           ))}
         </ListCard>
+        <Text variant="caption" color="muted">
+          {t('profile.credits.translations')}
+        </Text>
       </Section>
     </AppScreen>
   );

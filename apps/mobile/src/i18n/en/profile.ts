@@ -50,7 +50,7 @@ export const profile = {
     joinRequests: 'Join requests',
     joinRequestsHint: 'When someone asks for a seat at your table.',
     hostUpdates: 'Host updates',
-    hostUpdatesHint: 'Answers and changes. Cancellations always reach you.',
+    hostUpdatesHint: 'Changes to your tables. Answers and cancellations always reach you.',
     newInCity: 'New tables in my city',
     newInCityHint: 'At most three a day.',
   },
@@ -74,5 +74,6 @@ export const profile = {
     serif: 'Typeface by Undercase Type, SIL Open Font License',
     sans: 'Typeface by Erik Kennedy, SIL Open Font License',
     icons: 'Icons, ISC License',
+    translations: 'The Spanish and Portuguese translations are model-made.',
   },
 };

@@ -2,6 +2,4 @@ export const people = {
   acceptTerms: 'Confirm that you are 18 or older and accept the terms.',
   notYourself: 'You can’t do that to yourself.',
   reportTarget: 'Say whom or what you are reporting.',
-  unreadablePhoto: 'We couldn’t read that picture. Use a JPEG, PNG, WebP or AVIF file.',
-  photoTooLarge: 'That picture is too large. Choose a smaller one.',
 };

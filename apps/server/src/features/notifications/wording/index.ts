@@ -2,8 +2,10 @@ import { translatorOf, type Locale, type MessageValues } from '@sdt/core';
 import { formatWallTime } from '../../../geo/format-wall-time';
 import type { Notice } from '../notices';
 import { en } from './en';
+import { es } from './es';
+import { pt } from './pt';
 
-const translate = translatorOf({ en });
+const translate = translatorOf({ en, es, pt });
 
 /** A notification's words, the same in the inbox and in its push. */
 export function wordNotification(

@@ -1,0 +1,42 @@
+import type { ErrorCode } from '../codes';
+
+const byCode = {
+  invalid: 'Hay algo que revisar.',
+  unauthenticated: 'Inicia sesión para continuar.',
+  forbidden: 'No puedes hacer eso.',
+  women_only: 'Esta mesa es solo para mujeres.',
+  not_available: 'Este lugar no está disponible.',
+  chat_closed: 'Este chat se cerró.',
+  suspended: 'Tu cuenta está suspendida.',
+  email_unverified: 'Verifica primero tu correo.',
+  not_found: 'No lo encontramos.',
+  profile_missing: 'Crea primero tu perfil.',
+  table_full: 'Esta mesa está llena.',
+  overlap: 'Coincide con otra mesa en la que tienes lugar.',
+  table_closed: 'Esta mesa ya empezó o se canceló.',
+  conflict: 'Eso cambió mientras tanto. Vuelve a mirarlo.',
+  too_large: 'Es demasiado grande para enviarlo.',
+  rate_limited: 'Es mucho de golpe. Espera un poco e inténtalo de nuevo.',
+  internal: 'Algo falló por nuestra parte. Inténtalo de nuevo.',
+  unavailable: 'Ahora no podemos hacerlo. Inténtalo en un momento.',
+} satisfies Record<ErrorCode, string>;
+
+export const general = {
+  ...byCode,
+  required: 'Esto es obligatorio.',
+  wrongValue: 'No podemos usar este valor.',
+  notOneOf: 'Elige entre: {{options}}.',
+  tooShort: 'Usa al menos {{min}} caracteres.',
+  tooLong: 'Usa como máximo {{max}} caracteres.',
+  tooSmall: 'Debe ser al menos {{min}}.',
+  tooBig: 'Debe ser como máximo {{max}}.',
+  tooFew: 'Elige al menos {{min}}.',
+  tooMany: 'Elige como máximo {{max}}.',
+  unstorableText: 'Tiene un carácter que no podemos guardar. Escríbelo de nuevo.',
+  objectionableText: 'Escríbelo de otra forma, con amabilidad.',
+  unreadableBody: 'Envía el cuerpo de la petición como JSON.',
+  dailyLimit: 'Llegaste al límite de un día. Inténtalo mañana.',
+  badCursor: 'Esta lista cambió. Cárgala de nuevo desde el principio.',
+  idTaken: 'Este id ya está en uso.',
+  diskFull: 'El disco del servidor está lleno y no se guardó nada.',
+};

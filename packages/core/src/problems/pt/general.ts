@@ -1,0 +1,42 @@
+import type { ErrorCode } from '../codes';
+
+const byCode = {
+  invalid: 'Há algo para conferir.',
+  unauthenticated: 'Entre para continuar.',
+  forbidden: 'Você não pode fazer isso.',
+  women_only: 'Esta mesa é só para mulheres.',
+  not_available: 'Este lugar não está disponível.',
+  chat_closed: 'Este chat foi encerrado.',
+  suspended: 'Sua conta está suspensa.',
+  email_unverified: 'Confirme primeiro seu e-mail.',
+  not_found: 'Não encontramos isso.',
+  profile_missing: 'Crie primeiro seu perfil.',
+  table_full: 'Esta mesa está lotada.',
+  overlap: 'O horário coincide com outra mesa em que você tem lugar.',
+  table_closed: 'Esta mesa já começou ou foi cancelada.',
+  conflict: 'Isso mudou nesse meio-tempo. Confira de novo.',
+  too_large: 'É grande demais para enviar.',
+  rate_limited: 'É muita coisa de uma vez. Espere um pouco e tente de novo.',
+  internal: 'Algo deu errado do nosso lado. Tente de novo.',
+  unavailable: 'Não podemos fazer isso agora. Tente daqui a pouco.',
+} satisfies Record<ErrorCode, string>;
+
+export const general = {
+  ...byCode,
+  required: 'Isto é obrigatório.',
+  wrongValue: 'Não podemos usar este valor.',
+  notOneOf: 'Escolha entre: {{options}}.',
+  tooShort: 'Use pelo menos {{min}} caracteres.',
+  tooLong: 'Use no máximo {{max}} caracteres.',
+  tooSmall: 'Deve ser pelo menos {{min}}.',
+  tooBig: 'Deve ser no máximo {{max}}.',
+  tooFew: 'Escolha pelo menos {{min}}.',
+  tooMany: 'Escolha no máximo {{max}}.',
+  unstorableText: 'Há um caractere que não podemos salvar. Digite de novo.',
+  objectionableText: 'Escreva de outro jeito, com gentileza.',
+  unreadableBody: 'Envie o corpo da requisição como JSON.',
+  dailyLimit: 'Você atingiu o limite de um dia. Tente amanhã.',
+  badCursor: 'Esta lista mudou. Carregue de novo desde o início.',
+  idTaken: 'Este id já está em uso.',
+  diskFull: 'O disco do servidor está cheio, e nada foi salvo.',
+};
