@@ -36,6 +36,11 @@ test('acceptance check 9: a published Original is a teaser card on Home, with it
   expect(row.getByText('Tacos on the roof')).toBeOnTheScreen();
   expect(row.getByText('Original')).toBeOnTheScreen();
   expect(row.queryByText('Plain supper')).toBeNull();
+
+  await press('Originals');
+  await gone('Plain supper');
+  await see('Tacos on the roof');
+  expect(screen.queryByTestId('teasers')).toBeNull();
 });
 
 test('the teaser row is there offline, and its cards open', async () => {

@@ -1,3 +1,4 @@
+import { after, DAY } from '@sdt/core';
 import {
   createCurator,
   createMember,
@@ -289,4 +290,17 @@ test('city health counts each table in the city’s week in which it starts', as
     { city: { id }, recentTables: 2, upcomingTables: 1, upcomingOriginals: 0 },
   ]);
   expect((await refused(staff.getCityHealth({ params: { id: 'none' } }))).status).toBe(404);
+});
+
+test('notes about a suspended member who left are kept for a year, and no longer', async () => {
+  const member = await createMember(server);
+  await resolve('suspend', member);
+  await deleteAccount(member);
+  const notesAfter = async (days) => {
+    await server.travelTo(after(server.now(), days * DAY));
+    return (await fileOf(member)).actions.map(({ note }) => note);
+  };
+  expect(await notesAfter(364)).toEqual(['A sample note']);
+  await notesAfter(2);
+  expect(await notesAfter(1)).toEqual(['']);
 });

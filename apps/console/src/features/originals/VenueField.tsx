@@ -41,6 +41,7 @@ export function VenueField({ city, venue, onChange, error }: VenueFieldProps) {
     return (
       <SearchField
         label="City"
+        hint="The venue comes next."
         scope="cities"
         autoFocus={touched}
         error={error && 'Choose a city, then a venue.'}

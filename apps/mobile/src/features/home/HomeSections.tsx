@@ -25,7 +25,7 @@ export const HomeSections = observer(function HomeSections() {
           }
         />
       )}
-      <TeaserRow />
+      {!feed.isFiltered && <TeaserRow />}
       {location.city && !feed.isFiltered && (
         <WishesCard city={location.city} roomy={feed.list?.items?.length === 0} />
       )}

@@ -9,7 +9,7 @@ import { Column, GUTTER, TeaserCard, Text } from '../../ui';
 /** The rest are a tap away, behind the Originals filter. */
 const MOST_TEASERS = 8;
 
-/** Upcoming Originals near the place on show, whatever the filters. */
+/** Upcoming Originals near the place on show. */
 export const TeaserRow = observer(function TeaserRow() {
   const entries = useStores().originals.list?.items?.filter((entry) => entry.isUpcoming) ?? [];
   if (entries.length === 0) return null;

@@ -1,6 +1,8 @@
+import { HOUR } from '@sdt/core';
 import { staffApi, type AuditAction, type AuditEntry } from '@sdt/core/staff';
 import { sql } from 'kysely';
 import * as z from 'zod';
+import type { Sweep } from '../../background/sweep';
 import type { Db } from '../../db/schema';
 import { readCursor, toPage } from '../../http/paging';
 import { route } from '../../http/route';
@@ -68,3 +70,21 @@ export const listAuditLog = route(staffApi.listAuditLog, async (ctx, { viewer, q
     .execute();
   return toPage(rows, query.limit, (row) => row.id, presentAuditEntry);
 });
+
+/** What staff wrote about a deleted member goes with their last traces. The entry itself stays. */
+export const forgetAuditNotes: Sweep = {
+  name: 'forget-audit-notes',
+  everyMs: HOUR,
+  async run({ db }) {
+    await db
+      .updateTable('auditLog')
+      .from('members')
+      .set({ note: '' })
+      .whereRef('members.id', '=', 'auditLog.memberId')
+      .where('note', '<>', '')
+      .where('deletedAt', 'is not', null)
+      .where('forgetAt', 'is', null)
+      .execute();
+    return false;
+  },
+};

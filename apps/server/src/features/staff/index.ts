@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature';
-import { listAuditLog } from './audit';
+import { forgetAuditNotes, listAuditLog } from './audit';
 import { getCityHealth, listCityOutlooks } from './city-health';
 import { clearMark } from './clear-mark';
 import { dismiss, reinstate, suspend, warn } from './decide';
@@ -24,4 +24,5 @@ export const staff: Feature = {
     listCityOutlooks,
     getCityHealth,
   ],
+  sweeps: [forgetAuditNotes],
 };
