@@ -18,11 +18,11 @@ test.each(Object.entries({ es, pt }))('%s lacks no notice or placeholder', (_, c
 test('a notification is in the language of the member who gets it', async () => {
   const host = await createMember(server, { locale: 'pt' });
   const guest = await createMember(server, { locale: 'es', displayName: 'Sample $t(someone)' });
-  await seatGuests(await hostTable(server, host, { title: '{{name}} & <b>' }), guest);
+  await seatGuests(await hostTable(server, host, { title: '{{when}} & <b>' }), guest);
   expect(await inboxOf(host)).toMatchObject([
     {
       title: 'Sample $t(someone) entrou na sua mesa',
-      body: expect.stringMatching(/^{{name}} & <b>, ter.*12.*jan.*19:00$/),
+      body: expect.stringMatching(/^{{when}} & <b>, ter.*12.*jan.*19:00$/),
     },
   ]);
 });

@@ -12,21 +12,27 @@ export function pickLocale(preferences: string | undefined): Locale {
 
 export type MessageValues = Record<string, string | number>;
 
-/** Turns flat catalogues into a function that writes plain text, never markup. */
-export function translatorOf<Key extends string>(
-  catalogues: { en: Record<Key, string> } & Record<Locale, Record<NoInfer<Key>, string>>,
-): (key: Key, locale: Locale, values?: MessageValues) => string {
+/** Stands in for the braces in a value, so that `{{when}}` in a title stays text. No text holds it. */
+const BRACES = '\0';
+
+/** Turns catalogues into a function that writes plain text. A `count` value picks the plural. */
+export function createTranslator(catalogues: Partial<Record<Locale, object>>) {
   const i18n = createInstance({
     resources: Object.fromEntries(
       Object.entries(catalogues).map(([locale, translation]) => [locale, { translation }]),
     ),
     fallbackLng: 'en',
-    keySeparator: false,
     initAsync: false,
     showSupportNotice: false,
-    interpolation: { escapeValue: false },
+    interpolation: { escape: (value) => value.replaceAll('{{', BRACES) },
   });
   void i18n.init();
   const translate = i18n.t as (key: string, options: object) => string;
-  return (key, locale, values) => translate(key, { lng: locale, replace: values });
+  return (key: string, lng: Locale, values?: MessageValues): string =>
+    translate(key, { lng, replace: values, count: values?.count }).replaceAll(BRACES, '{{');
 }
+
+/** The same for flat catalogues, whose keys are then checked in every language. */
+export const translatorOf = <Key extends string>(
+  catalogues: { en: Record<Key, string> } & Record<Locale, Record<NoInfer<Key>, string>>,
+): ((key: Key, locale: Locale, values?: MessageValues) => string) => createTranslator(catalogues);

@@ -1,5 +1,4 @@
-import { pickLocale, type Locale } from '@sdt/core';
-import { createInstance } from 'i18next';
+import { createTranslator, pickLocale, type Locale, type MessageValues } from '@sdt/core';
 import { deviceLocale } from '../platform/device-locale';
 import { en } from './en';
 import { es } from './es';
@@ -22,18 +21,8 @@ const catalogues: Record<Locale, typeof en> = { en, es, pt };
 /** The device's first language that we speak. */
 export const locale: Locale = pickLocale(deviceLocale().tags.join(','));
 
-const i18n = createInstance({
-  lng: locale,
-  fallbackLng: 'en',
-  resources: Object.fromEntries(
-    Object.entries(catalogues).map(([language, translation]) => [language, { translation }]),
-  ),
-  initAsync: false,
-  showSupportNotice: false,
-  interpolation: { escapeValue: false },
-});
-void i18n.init();
+const translate = createTranslator(catalogues);
 
 /** A `count` value chooses between `key_one` and `key_other`. */
-export const t = (key: MessageKey, values?: Record<string, string | number>): string =>
-  i18n.t(key, { replace: values, count: values?.count as number | undefined });
+export const t = (key: MessageKey, values?: MessageValues): string =>
+  translate(key, locale, values);
