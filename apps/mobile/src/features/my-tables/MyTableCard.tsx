@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import type { TableEntry } from '../../stores';
 import { Button, Row, type IconName } from '../../ui';
 import { LiveTableCard } from '../shared/LiveTableCard';
+import { isHomeSafeDue } from '../table/home-safe';
 
 interface Prompt {
   label: string;
@@ -13,7 +14,8 @@ interface Prompt {
 }
 
 /** What is waiting for the member at this table. */
-function promptsOf({ viewer, seatsTaken }: Table): Prompt[] {
+function promptsOf(table: Table): Prompt[] {
+  const { viewer, seatsTaken } = table;
   const { pendingRequests, unreadMessages } = viewer;
   const prompts: (Prompt | false)[] = [
     pendingRequests > 0 && {
@@ -31,6 +33,7 @@ function promptsOf({ viewer, seatsTaken }: Table): Prompt[] {
       icon: 'clock',
       screen: 'Table',
     },
+    isHomeSafeDue(table) && { label: t('table.plan.homeYet'), icon: 'shield', screen: 'Table' },
     viewer.canRate && { label: t('myTables.rate'), icon: 'star', screen: 'Rate' },
     viewer.canMarkAttendance &&
       seatsTaken > 1 && { label: t('myTables.attendance'), icon: 'check', screen: 'Attendance' },

@@ -33,6 +33,7 @@ export function useBlock(): (userId: string) => Promise<void> {
       void myTables.refresh();
       toast(t('people.blocked'));
       navigation.navigate('Tabs', undefined, { pop: true });
+      if (shared) navigation.navigate('Table', { id: shared.id });
     }, showError);
   };
 }

@@ -1,13 +1,11 @@
-import type { Arrival, Table } from '@sdt/core';
+import type { Arrival } from '@sdt/core';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { Banner, Button } from '../../ui';
 import { DisputeSheet } from './DisputeSheet';
+import { isHomeSafeDue } from './home-safe';
 import { useAct, useLeave } from './use-table-actions';
 import type { TableProps } from './WithTable';
-
-const awaitsHomeSafe = ({ status, viewer }: Table) =>
-  viewer.plan?.homeSafeAt === null && (status === 'started' || status === 'completed');
 
 /** Whatever awaits the viewer's answer at this moment. Most of the time that is nothing. */
 export function Notices({ table, entry }: TableProps) {
@@ -107,7 +105,7 @@ export function Notices({ table, entry }: TableProps) {
           />
         </Banner>
       )}
-      {awaitsHomeSafe(table) && (
+      {isHomeSafeDue(table) && (
         <Banner
           tone="accent"
           icon="shield"

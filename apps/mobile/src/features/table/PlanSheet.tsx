@@ -3,6 +3,7 @@ import { t } from '../../i18n';
 import { errorText } from '../../i18n/errors';
 import { shareText } from '../../platform/share';
 import { Banner, Button, Card, FieldError, Sheet, Text } from '../../ui';
+import { canSayHomeSafe } from './home-safe';
 import type { TableRequest } from './use-table-actions';
 import type { TableProps } from './WithTable';
 
@@ -21,7 +22,15 @@ export function PlanSheet({ table, entry, onClose }: TableProps & { onClose: () 
 
   const buttons = plan ? (
     <>
+      {canSayHomeSafe(table) && (
+        <Button
+          icon="shield"
+          label={t('table.plan.homeSafe')}
+          onPress={run((api, params) => api.sayHomeSafe({ params }))}
+        />
+      )}
       <Button
+        variant={canSayHomeSafe(table) ? 'secondary' : 'primary'}
         icon={copied ? 'check' : 'share'}
         label={t(copied ? 'table.linkCopied' : 'table.plan.send')}
         onPress={async () => setCopied(await shareText(t('table.plan.message', { url: plan.url })))}

@@ -39,7 +39,7 @@ export const TableScreen = observer(function TableScreen({ route }: ScreenProps<
       {table ? (
         <>
           <Notices table={table} entry={entry} />
-          <Seating table={table} />
+          {table.status !== 'cancelled' && <Seating table={table} />}
           {table.host && <HostCard host={table.host} tableId={table.id} />}
           {table.description ? (
             <Section title={t('table.about')}>
