@@ -42,14 +42,14 @@ export function modelledFacts(world: World): Facts {
 }
 
 interface Stored {
-  seats: (Record<'id' | 'hostId' | 'memberId' | 'status', string> &
+  seats: (Record<'id' | 'series' | 'hostId' | 'memberId' | 'status', string> &
     Record<'startAt' | 'endAt' | 'seats' | 'seatsTaken', number>)[];
   members: ({ id: string } & ReturnType<typeof standing>)[];
 }
 
 const storedRows = `select
   (select coalesce(json_agg(r), '[]') from (
-    select id, host_id as "hostId", member_id as "memberId", status, seats, seats_taken as "seatsTaken",
+    select id, series_id as series, host_id as "hostId", member_id as "memberId", status, seats, seats_taken as "seatsTaken",
       extract(epoch from start_at) * 1000 as "startAt", extract(epoch from end_at) * 1000 as "endAt"
     from seats join tables on id = table_id where member_id = any($1) and cancelled_at is null) r) as seats,
   (select json_agg(r) from (
@@ -57,7 +57,9 @@ const storedRows = `select
       late_leave_count as "lateLeaves", ratings_count as ratings, ratings_sum as score
     from members where id = any($1) and deleted_at is null) r) as members`;
 
-export async function storedFacts({ db }: Stage, world: World): Promise<Facts> {
+export type Observed = Awaited<ReturnType<typeof observe>>;
+
+export async function observe({ db }: Stage, world: World) {
   const values = [[...world.members.keys()]];
   const { rows } = await db.query<Stored>({ name: 'facts', text: storedRows, values });
   const { seats, members } = rows[0] as Stored;
@@ -71,7 +73,8 @@ export async function storedFacts({ db }: Stage, world: World): Promise<Facts> {
     } else if (status !== 'out' && !isGone) facts.add(`${id} has ${memberId} ${status}`);
   }
   for (const { id, ...counts } of members) facts.add(`${id} has ${JSON.stringify(counts)}`);
-  return facts;
+  const posted = seats.filter(({ id }) => !world.tables.has(id));
+  return { facts, newIds: new Map(posted.map(({ series, id }) => [series, id])) };
 }
 
 /** What the API shows one member of one table. */

@@ -1,3 +1,4 @@
+import { postNextWeek } from './host-rules';
 import {
   confirm,
   LAST_MINUTE,
@@ -89,6 +90,14 @@ export function open(_world: World, table: Table, id: string): Answers {
   return ['ok'];
 }
 
+export function reconfirm(world: World, table: Table, id: string): Answers {
+  const refusals = {
+    forbidden: !seated(table).includes(id),
+    table_closed: !isUpcoming(world, table),
+  };
+  return unless(refusals, () => open(world, table, id));
+}
+
 export function takeOver(world: World, table: Table, id: string): Answers {
   if (id === table.host) return NO_CHANGE;
   const mayHost = table.guests.get(id)?.offeredTable && !memberOf(world, id).inReview;
@@ -98,6 +107,7 @@ export function takeOver(world: World, table: Table, id: string): Answers {
     women_only: isShutOut(world, table, id),
   };
   return unless(refusals, () => {
+    postNextWeek(world, table);
     put(table, table.host, { place: 'out' });
     table.guests.delete(id);
     table.host = id;

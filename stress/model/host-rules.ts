@@ -15,6 +15,8 @@ import {
   type World,
 } from './world';
 
+const WEEK = 7 * DAY;
+
 const isBadStart = (world: World, { start }: Plan) =>
   start <= world.now || start > world.now + 180 * DAY;
 
@@ -23,10 +25,17 @@ export const asHost = (world: World, table: Table, id: string) => ({
   table_closed: !isUpcoming(world, table),
 });
 
-export function host(world: World, tableId: string, id: string, plan: Plan): Answers {
+export function host(
+  world: World,
+  tableId: string,
+  id: string,
+  plan: Plan,
+  series = tableId,
+): Answers {
   const table: Table = {
     ...plan,
     id: tableId,
+    series,
     host: id,
     guests: new Map(),
     lateLeavers: new Set(),
@@ -41,6 +50,18 @@ export function host(world: World, tableId: string, id: string, plan: Plan): Ans
     world.tables.set(tableId, table);
     withdrawOverlapping(world, table, id);
   });
+}
+
+/** A week that has passed, or in which the host is at another table, is skipped. */
+export function postNextWeek(world: World, table: Table): void {
+  const { suspended, deleted } = memberOf(world, table.host);
+  const tableId = world.newIds.get(table.series) ?? 'a table that was not posted';
+  for (let ahead = WEEK; table.weekly; ahead += WEEK) {
+    const plan = { ...table, start: table.start + ahead, end: table.end + ahead };
+    const answers =
+      suspended || deleted ? [] : host(world, tableId, table.host, plan, table.series);
+    table.weekly = answers.includes('overlap') || answers.includes('invalid');
+  }
 }
 
 export function edit(world: World, table: Table, id: string, changes: Partial<Plan>): Answers {

@@ -3,18 +3,29 @@ import { availableParallelism } from 'node:os';
 import fc from 'fast-check';
 import { figure, Tally, type Scenario } from '../scenario';
 import { ownPostgres } from '../support/rig';
-import { checkProfile, checkView, modelledFacts, storedFacts, type Facts } from './compare';
+import {
+  checkProfile,
+  checkView,
+  modelledFacts,
+  observe,
+  type Facts,
+  type Observed,
+} from './compare';
+import { postNextWeek } from './host-rules';
+import { lifeSteps } from './life-steps';
 import { hasWaitlist, settleSeats } from './seating';
 import { situation } from './situation';
 import { openStage, type Stage } from './stage';
-import { makers, type Step } from './steps';
-import { MINUTE, type World } from './world';
+import type { Step } from './step';
+import { tableSteps } from './table-steps';
+import { hasStarted, MINUTE, type World } from './world';
 
 /** About half of these find nothing to act on, and are not counted as steps. */
 const THROWS = 1000;
 const MOST_READINGS = 500;
 const SHRINK_FOR = 2 * MINUTE;
 
+const makers = { ...tableSteps, ...lifeSteps };
 const kinds = Object.entries(makers).flatMap(([kind, [weight]]) =>
   Array<string>(weight).fill(kind),
 );
@@ -26,12 +37,19 @@ const throws = fc.array(fc.noBias(fc.tuple(fc.constantFrom(...kinds), fc.noShrin
 const without = (these: Facts, those: Facts) => [...these].filter((fact) => !those.has(fact));
 
 /** The world after a step, under a reading of the rules that gives what the server did. */
-function explain(before: World, step: Step, answer: string, stored: Facts): World {
+function explain(
+  before: World,
+  step: Step,
+  answer: string,
+  { facts: stored, newIds }: Observed,
+): World {
   const readings: boolean[][] = [[]];
   let complaint;
   for (const given of readings) {
-    const world = { ...structuredClone(before), choices: { given, asked: 0 } };
+    const world = { ...structuredClone(before), newIds, choices: { given, asked: 0 } };
     const allowed = step.predict(world);
+    for (const table of world.tables.values())
+      if (hasStarted(world, table)) postNextWeek(world, table);
     settleSeats(world);
     const modelled = modelledFacts(world);
     const [onlyModel, onlyServer] = [without(modelled, stored), without(stored, modelled)];
@@ -51,7 +69,14 @@ async function play(stage: Stage, sequence: [string, number][], tally: Tally): P
   const now = new Date(server.now()).setUTCHours(9 + 24 * 14, 0, 0, 0);
   await server.travelTo(now);
   const choices = { given: [], asked: 0 };
-  let world: World = { now, members: new Map(), tables: new Map(), turns: 0, choices };
+  let world: World = {
+    now,
+    members: new Map(),
+    tables: new Map(),
+    turns: 0,
+    newIds: new Map(),
+    choices,
+  };
   const story: string[] = [];
 
   for (const [kind, seed] of sequence) {
@@ -65,7 +90,7 @@ async function play(stage: Stage, sequence: [string, number][], tally: Tally): P
       story.push(`${new Date(world.now).toISOString()} ${kind} ${step.label}: ${answer}`);
       if (step.travelTo) await server.travelTo(step.travelTo);
       else if (answer === 'ok' && hasWaitlist(world)) await server.drain();
-      world = explain(world, step, answer, await storedFacts(stage, world));
+      world = explain(world, step, answer, await observe(stage, world));
       tally.add(answer === 'ok' ? kind : 'refused');
 
       if (answer !== 'ok') continue;
@@ -81,6 +106,9 @@ async function play(stage: Stage, sequence: [string, number][], tally: Tally): P
       assert.fail(tables.reduce((text, id, index) => text.replaceAll(id, `t${index}`), told));
     }
   }
+  // Otherwise their weekly tables would go on through every later sequence.
+  for (const { id, deleted } of world.members.values())
+    if (!deleted) await stage.apiOf(id).deleteMe();
 }
 
 /** The long run plays on one server for each core. */

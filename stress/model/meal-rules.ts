@@ -67,10 +67,26 @@ export function rate(
   );
 }
 
+const isOutsider = (table: Table, id: string) =>
+  !seated(table).includes(id) || (id !== table.host && isNoShow(table, id));
+
+export function arrive(world: World, table: Table, id: string): Answers {
+  const isOpen =
+    table.cancelledAt === undefined && world.now >= table.start - 3 * HOUR && world.now < table.end;
+  return unless({ forbidden: isOutsider(table, id), conflict: !isOpen }, () => undefined);
+}
+
+export function sharePlan(world: World, table: Table, id: string): Answers {
+  const table_closed = table.cancelledAt !== undefined || world.now >= table.end + 72 * HOUR;
+  return unless({ forbidden: !seated(table).includes(id), table_closed }, () => undefined);
+}
+
+export const dispute = (_world: World, table: Table, id: string): Answers =>
+  unless({ conflict: !isNoShow(table, id) }, () => undefined);
+
 export function chat(world: World, table: Table, id: string): Answers {
-  const isOutsider = !seated(table).includes(id) || (id !== table.host && isNoShow(table, id));
   const chat_closed = world.now >= (table.cancelledAt ?? table.end) + DAY;
-  return unless({ forbidden: isOutsider, chat_closed }, () => undefined);
+  return unless({ forbidden: isOutsider(table, id), chat_closed }, () => undefined);
 }
 
 /** Counted afresh from every table. */

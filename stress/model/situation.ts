@@ -2,7 +2,7 @@ import { dice } from '../support/dice';
 import { MARKING, RATING } from './meal-rules';
 import { seatsLeft } from './seating';
 import type { Stage } from './stage';
-import { hasStarted, HOUR, isUpcoming, MINUTE, placeOf, upcoming } from './world';
+import { DAY, hasStarted, HOUR, isUpcoming, MINUTE, placeOf, upcoming } from './world';
 import type { Plan, Table, World } from './world';
 
 const MOST_UPCOMING = 4;
@@ -47,7 +47,8 @@ export function situation(stage: Stage, world: World, seed: number) {
     usually: (id: string) => (below(ODD_ONE_IN) && !world.members.get(id)?.deleted ? id : anyone()),
     some: (ids: string[]) => ids.filter(() => below(2)),
     nameOf: (text: string) => names.reduce((all, [id, name]) => all.replaceAll(id, name), text),
-    hasRoomForATable: () => upcoming(world).length < MOST_UPCOMING,
+    hasRoomForATable: () =>
+      upcoming(world).filter(({ start }) => start < world.now + 2 * DAY).length < MOST_UPCOMING,
 
     find(role: keyof typeof roles) {
       const pairs = [...world.tables.values()].flatMap((table) =>
@@ -68,6 +69,7 @@ export function situation(stage: Stage, world: World, seed: number) {
         venue: below(2),
         womenOnly: below(4) === 0,
         manual: below(3) === 0,
+        weekly: below(10) === 0,
       };
     },
   };

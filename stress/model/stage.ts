@@ -22,8 +22,8 @@ export async function openStage(run: Run, postgresUrl: string) {
   const venues = [await addVenue('Sample Kitchen'), await addVenue('Sample Canteen')];
   const accounts = new Map<string, TestAccount>();
 
-  function formFor({ start, end, seats, venue, womenOnly, manual }: Partial<Plan>) {
-    const form: Partial<NewTable> = { seats, womenOnly };
+  function formFor({ start, end, seats, venue, womenOnly, manual, weekly }: Partial<Plan>) {
+    const form: Partial<NewTable> = { seats, womenOnly, repeatWeekly: weekly };
     if (start && end) {
       form.startLocal = new Date(start).toISOString().slice(0, 16);
       form.durationMin = (end - start) / MINUTE;

@@ -28,10 +28,13 @@ export interface Plan {
   venue: number;
   womenOnly: boolean;
   manual: boolean;
+  weekly: boolean;
 }
 
 export interface Table extends Plan {
   id: string;
+  /** The id of the first of its weekly repeats. */
+  series: string;
   host: string;
   cancelledAt?: number;
   guests: Map<string, Seat>;
@@ -57,6 +60,8 @@ export interface World {
   members: Map<string, Member>;
   tables: Map<string, Table>;
   turns: number;
+  /** The ids that the server gave to the weekly repeats that it just posted, by series. */
+  newIds: Map<string, string>;
   /** See `either`. */
   choices: { given: boolean[]; asked: number };
 }

@@ -46,7 +46,7 @@ export async function withdrawClashes(work: Work, memberIds: string[], table: Sl
     .set({ status: 'left', offerExpiresAt: null, approved: false, promotionUnseen: false })
     .whereRef('tables.id', '=', 'seats.tableId')
     .where('memberId', '=', anyOf(memberIds))
-    .where('status', 'in', literals(['requested', 'offered']))
+    .where('status', 'in', literals(['requested', 'offered'] as const))
     .where('tableId', '<>', table.id)
     .where('startAt', '<', table.endAt)
     .where('endAt', '>', table.startAt)
