@@ -7,7 +7,10 @@ import { hasBlocked } from '../people/block-sql';
 
 const FREE_LEAVE_EVERY = 90 * DAY;
 
-/** Whether a member has blocked or reported someone who is seated at a table. */
+/**
+ * Whether a member has blocked or reported someone who is seated at a table. A man's report of a
+ * women-only table does not count: a free leave elsewhere would tell him who hosts it.
+ */
 export const isUneasyAt = (memberId: Value<string>, tableId: Value<string>) => sql<boolean>`
   exists (
     select from seats other
@@ -15,7 +18,9 @@ export const isUneasyAt = (memberId: Value<string>, tableId: Value<string>) => s
       and (${hasBlocked(memberId, sql.ref('other.memberId'))}
         or exists (select from reports
                    where reporter_id = ${memberId} and target_id = other.member_id
-                     and kind in ('report', 'unsafeFlag'))))`;
+                     and kind in ('report', 'unsafeFlag')
+                     and (not evidence @> '{"table": {"womenOnly": true}}'
+                       or created_at >= (select women_only_from from members where id = ${memberId})))))`;
 
 /** Someone who is uneasy may leave late without a mark, once in 90 days. */
 export const hasFreeLeave = (member: Pick<MemberRow, 'freeLeaveUsedAt'>, now: Date): boolean =>
