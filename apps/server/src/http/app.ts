@@ -5,7 +5,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { Refusal } from '../refusal';
-import { sendError } from './errors';
+import { sendClientError, sendError } from './errors';
 import { openApiDocument } from './openapi';
 import { shedOverload } from './overload';
 import { registerRoutes } from './register-routes';
@@ -20,6 +20,7 @@ export async function buildApp(ctx: Context, features: Feature[]): Promise<Fasti
     bodyLimit: MAX_BODY_BYTES,
     routerOptions: { maxParamLength: 4096 },
     frameworkErrors: sendError,
+    clientErrorHandler: sendClientError,
     trustProxy: ctx.settings.trustProxy,
     requestTimeout: 5 * MINUTE,
     // A request that arrives on an open connection during shutdown is still answered.

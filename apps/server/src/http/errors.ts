@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import {
   errorStatuses,
   explain,
@@ -57,4 +59,22 @@ export function sendError(error: unknown, request: FastifyRequest, reply: Fastif
     },
   };
   void reply.status(status).type('application/json').send(JSON.stringify(body));
+}
+
+/**
+ * Answers what Node could not read as HTTP. Fastify's own answer does not say that the connection
+ * ends, so a proxy would send someone else's request down it.
+ */
+export function sendClientError({ code: cause }: { code?: string }, socket: Socket): void {
+  const code = cause === 'HPE_HEADER_OVERFLOW' ? 'too_large' : 'invalid';
+  const status = cause === 'ERR_HTTP_REQUEST_TIMEOUT' ? 408 : errorStatuses[code];
+  const body = JSON.stringify({ error: { code, message: explain({ key: code }, 'en') } });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }
