@@ -5,9 +5,9 @@ import { shapes, type Shape } from './shapes';
 import { openSharp } from './sharp';
 
 const MAX_SIDE = 16_384;
-const MAX_PIXELS = 110e6;
-/** For files that must be held whole. A 12-megapixel photo fits in any 8-bit format. */
-const MAX_HELD_BYTES = 75e6;
+const MAX_PIXELS = 65e6;
+/** For files that must be held whole. A 12-megapixel progressive JPEG fits. */
+const MAX_HELD_BYTES = 40e6;
 const PNG_ROWS_HELD = 2000;
 
 /** One at a time, so that uploads cannot add up past the process's memory. */
