@@ -1,6 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';
 import { MINUTE, SECOND } from '@sdt/core';
+import { badInputEmbedded, badInputOnPostgres } from './bad-input';
+import { largePhotos } from './bad-input/photos';
 import { contention, control } from './contention';
 import { fullDisk } from './crashes/full-disk';
 import { killEmbedded, killOnPostgres } from './crashes/kills';
@@ -22,8 +24,14 @@ const everywhere = {
   failover,
   providers,
 };
-/** Mounting a filesystem takes root on Linux, so the quick run leaves that one out. */
-const scenarios: Record<string, Scenario> = { ...everywhere, 'full-disk': fullDisk };
+/** The quick run leaves these out: they need Linux, and mounting a filesystem takes root. */
+const scenarios: Record<string, Scenario> = {
+  ...everywhere,
+  'bad-input-embedded': badInputEmbedded,
+  'bad-input-postgres': badInputOnPostgres,
+  photos: largePhotos,
+  'full-disk': fullDisk,
+};
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,

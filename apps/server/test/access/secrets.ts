@@ -1,0 +1,53 @@
+import { roles } from './outcomes';
+
+const seated = ['host', 'guest'];
+const women = [...seated, 'stranger', 'requester', 'waiting', 'removed'];
+const unblocked = [...women, 'nonWoman', 'staff'];
+
+/**
+ * Each private string of a scene, and who may be given it. `console` is a curator on a staff
+ * route, where the guest's report of a message has shown its table, its sender and herself.
+ */
+export function secretsOf(scene) {
+  const { cast, mark, table, venue, position, planPath, photoPath, channel } = scene;
+  const seeHost = [...(table.womenOnly ? women : unblocked), 'console'];
+  // The venue of a table that is open to all is suggested to every member.
+  const seeVenue = table.womenOnly ? seated : [...unblocked, 'blocked'];
+  const secrets = [
+    [[venue.id, venue.name, venue.address, venue.lat, venue.lon], seeVenue],
+    [[mark('description'), cast.host.id, mark('hostName'), mark('hostBio'), photoPath], seeHost],
+    [[mark('meetingNote'), mark('message'), channel], seated],
+    [[mark('reportedMessage')], [...seated, 'console']],
+    [[mark('reportNote')], ['guest', 'console']],
+    [[mark('staffNote'), mark('draft')], ['console']],
+    [[scene.tripId, scene.wishId], ['stranger']],
+    [[scene.groupId], ['stranger', 'requester', 'removed']],
+    [[mark('offer')], ['stranger', 'console']],
+    [[planPath.slice('/plan/'.length)], ['guest']],
+    [
+      [cast.guest.id, mark('guestName'), mark('guestBio')],
+      [...seated, 'console'],
+    ],
+    [['"gender":"man"'], ['nonWoman']],
+    [['"gender":"nonBinary"'], ['staff']],
+    [['"gender":"woman"'], [...women, 'blocked', 'suspended']],
+    [[position.lat, position.lon, cast.host.password], []],
+    [[mark('deletedName'), mark('deletedBio')], []],
+  ];
+  for (const role of ['requester', 'waiting', 'removed', 'blocked']) {
+    secrets.push([
+      [cast[role].id, mark(`${role}Name`)],
+      [role, 'host'],
+    ]);
+  }
+  for (const role of roles.filter((role) => role in cast)) {
+    secrets.push([[cast[role].email], [role]], [[mark(`${role}Device`)], []]);
+  }
+  return secrets.flatMap(([texts, knownTo]) => texts.map((text) => ({ text: `${text}`, knownTo })));
+}
+
+/** The secrets in `output` that are not for this reader. */
+export const leaksIn = (output, reader, secrets) =>
+  secrets
+    .filter(({ text, knownTo }) => !knownTo.includes(reader) && output.includes(text))
+    .map(({ text }) => text);
