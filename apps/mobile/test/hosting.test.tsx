@@ -117,6 +117,24 @@ test('a host accepts, declines and removes, and is warned before moving a table 
   expect((await ok(ben.api.getTable(on(table)))).viewer.seatStatus).toBe('declined');
 });
 
+test('a host can accept a request that came from the waitlist, for which the seat is kept', async () => {
+  const [host, ana, ben] = await Promise.all(
+    ['Marta', 'Ana', 'Ben'].map((displayName) => createMember(server, { displayName })),
+  );
+  const options = { at: freshPlace(), approvalMode: 'manual', seats: 2 };
+  const table = await hostTable(server, host, options);
+  await seatGuests(table, ana);
+  const params = { id: table.id, userId: ana.id };
+  await ok(host.api.decideSeat({ params, body: { status: 'confirmed' } }));
+  await ok(ben.api.joinWaitlist(on(table)));
+  await ok(ana.api.leaveSeat(on(table)));
+
+  await signInAs(host, managing(table));
+  await press('Accept Ben');
+  await see('Ben has a seat');
+  expect((await ok(ben.api.getTable(on(table)))).viewer.seatStatus).toBe('confirmed');
+});
+
 test('cancelling suggests a hand-over first, and the guest who accepts becomes the host', async () => {
   const [host, guest] = await createMembers(server, 2);
   const table = await hostTable(server, host, { at: freshPlace() });

@@ -13,12 +13,12 @@ export const Requests = observer(function Requests({
   list,
   ...props
 }: TableProps & { list: SeatList }) {
-  const { seatsLeft, viewer } = props.table;
+  const { status, viewer } = props.table;
   const requests = (list.items ?? []).filter((seat) => seat.status === 'requested');
   return (
     <Section title={t('manage.requests')} aside={<CountBadge count={viewer.pendingRequests} />}>
       {requests.length === 0 && <Text color="muted">{t('manage.noRequests')}</Text>}
-      {requests.length > 0 && seatsLeft === 0 && <Text color="muted">{t('manage.noSeat')}</Text>}
+      {requests.length > 0 && status === 'full' && <Text color="muted">{t('manage.noSeat')}</Text>}
       {requests.map(({ user }) => (
         <RequestCard key={user.id} person={user} list={list} {...props} />
       ))}
@@ -79,7 +79,8 @@ function RequestCard({
           grow
           label={t('manage.accept')}
           spokenLabel={t('manage.acceptName', { name })}
-          disabled={table.seatsLeft === 0}
+          // Not `seatsLeft`: a seat kept for a request from the waitlist is the host's to give.
+          disabled={table.status === 'full'}
           onPress={accept}
         />
       </Row>
