@@ -14,6 +14,23 @@ const PAPER = '#FAF4E8';
 const NIGHT = '#191310';
 const TERRACOTTA = '#B2401C';
 
+/** What iOS shows when it asks for a permission. */
+const prompts = {
+  en: {
+    location: 'Your location finds your city and the tables near you. Other members never see it.',
+    photos: 'Choose a profile photo, so that your table can recognise you.',
+  },
+  es: {
+    location: 'Tu ubicación sirve para encontrar tu ciudad y las mesas cercanas. Nadie más la ve.',
+    photos: 'Elige una foto de perfil para que te reconozcan en la mesa.',
+  },
+  pt: {
+    location:
+      'Sua localização serve para achar sua cidade e as mesas por perto. Ninguém mais a vê.',
+    photos: 'Escolha uma foto de perfil para que reconheçam você na mesa.',
+  },
+};
+
 const collected = (type: string) => ({
   NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
   NSPrivacyCollectedDataTypeLinked: true,
@@ -33,6 +50,17 @@ export default {
   scheme: 'socialdiningtable',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(prompts).map(([locale, { location, photos }]) => [
+      locale,
+      {
+        ios: {
+          NSLocationWhenInUseUsageDescription: location,
+          NSPhotoLibraryUsageDescription: photos,
+        },
+      },
+    ]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     usesAppleSignIn: true,
@@ -89,13 +117,12 @@ export default {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-apple-authentication',
-    ['expo-localization', { supportedLocales: ['en', 'es', 'pt'] }],
+    ['expo-localization', { supportedLocales: Object.keys(prompts) }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Your location finds your city and the tables near you. Other members never see it.',
+        locationWhenInUsePermission: prompts.en.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -104,7 +131,7 @@ export default {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose a profile photo, so that your table can recognise you.',
+        photosPermission: prompts.en.photos,
         cameraPermission: false,
         microphonePermission: false,
       },

@@ -26,6 +26,13 @@ function checkIos() {
     'NSPhotoLibraryUsageDescription',
   ]);
   for (const key of prompts) assert.doesNotMatch(info[key], /PRODUCT_NAME/, `${key} is stock text`);
+  for (const locale of info.CFBundleLocalizations) {
+    const file = join(
+      scratch,
+      `ios/SocialDiningTable/Supporting/${locale}.lproj/InfoPlist.strings`,
+    );
+    for (const key of prompts) assert.match(readFileSync(file, 'utf8'), new RegExp(key));
+  }
   assert.equal(info.UIBackgroundModes, undefined);
   assert.equal(info.UIUserInterfaceStyle, 'Automatic');
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);

@@ -144,7 +144,7 @@ test('a photo is uploaded as bytes, and can be removed', async () => {
   expect((await ok(member.api.getMe())).photoUrl).toBeNull();
 });
 
-test('Profile saves a notification toggle, and exports the member’s data', async () => {
+test('Profile saves a notification toggle, and exports the member’s data until they sign out', async () => {
   const member = await createMember(server, { bio: 'Collects hot sauces' });
   await signInAs(member, { link: '/profile' });
   await press('Join requests');
@@ -154,6 +154,9 @@ test('Profile saves a notification toggle, and exports the member’s data', asy
     expect((await ok(member.api.getMe())).notifyPrefs.joinRequests).toBe(false);
     expect(device.files.get('social-dining-table.json')).toContain('Collects hot sauces');
   });
+  await press('Sign out');
+  await see('Forgot password');
+  expect(device.files.size).toBe(0);
 });
 
 test('a member suspended with the app open is cut off at once, and can still export', async () => {

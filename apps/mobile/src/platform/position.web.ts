@@ -1,4 +1,4 @@
-import { roughly, type Fix } from './position-fix';
+import { FIX_WITHIN_MS, roughly, type Fix } from './position-fix';
 
 export async function findPosition({ ask = false, exact = false }): Promise<Fix> {
   if (!ask && (await navigator.permissions.query({ name: 'geolocation' })).state !== 'granted') {
@@ -8,7 +8,7 @@ export async function findPosition({ ask = false, exact = false }): Promise<Fix>
     navigator.geolocation.getCurrentPosition(
       ({ coords }) => resolve(roughly({ lat: coords.latitude, lon: coords.longitude })),
       (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
-      { enableHighAccuracy: exact, timeout: 15_000 },
+      { enableHighAccuracy: exact, timeout: FIX_WITHIN_MS },
     ),
   );
 }

@@ -5,3 +5,6 @@ export async function saveFile(name: string, mimeType: string, text: string): Pr
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** Downloads are the member's own, and a page cannot empty the browser's cache. */
+export async function forgetFiles(): Promise<void> {}

@@ -1,3 +1,4 @@
+import { forgetFiles } from '../platform/save-file';
 import type { Cache } from './base/cache';
 import type { Lifetime } from './base/lifetime';
 import { ChatsStore } from './chat/chats';
@@ -23,6 +24,7 @@ export function createStores(cache: Cache, lifetime: Lifetime) {
   const myTables = new MyTablesStore(services, tables);
   const chats = new ChatsStore(services, tables, myTables);
   const inbox = new InboxStore(services);
+  lifetime.own(services.session.ended.on(forgetFiles));
   return {
     ...services,
     location,

@@ -42,6 +42,8 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           maxFontSizeMultiplier={2}
+          // iOS brings a multiline field above the keyboard only if it does not scroll by itself.
+          scrollEnabled={false}
           {...input}
           onFocus={(event) => {
             setFocused(true);

@@ -1,6 +1,6 @@
 import { radius, space } from '@sdt/design';
 import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
-import { Modal, Platform, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { t } from '../i18n';
 import { Button } from './Button';
@@ -29,6 +29,8 @@ export function DialogProvider({ children }: { children: ReactNode }) {
   const [question, setQuestion] = useState<Question | null>(null);
   const settle = useRef<(agreed: boolean) => void>(null);
   const confirm = useCallback<Confirm>((next) => {
+    // On iOS it would stay up, over the answers.
+    Keyboard.dismiss();
     settle.current?.(false);
     setQuestion(next);
     return new Promise((resolve) => (settle.current = resolve));

@@ -86,4 +86,5 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('../../src/platform/save-file', () => ({
   saveFile: async (name, _type, text) => void mockDevice.device.files.set(name, text),
+  forgetFiles: async () => mockDevice.device.files.clear(),
 }));

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { t } from '../../i18n';
-import { saveFile } from '../../platform/save-file';
 import { useStores } from '../../stores';
-import { ListCard, ListRow, useConfirm, useToast } from '../../ui';
+import { ListCard, ListRow, useConfirm } from '../../ui';
 import { useErrorToast } from '../shared/use-error-toast';
+import { useSaveFile } from '../shared/use-save-file';
 
 /** What even a suspended member may do. */
 export function AccountActions() {
   const { api, session } = useStores();
   const confirm = useConfirm();
-  const toast = useToast();
+  const saveFile = useSaveFile();
   const showError = useErrorToast();
   const [busy, setBusy] = useState(false);
   const alone = (task: () => Promise<unknown>) => ({
@@ -25,11 +25,7 @@ export function AccountActions() {
       .exportMe()
       .match(
         (data) =>
-          saveFile(
-            'social-dining-table.json',
-            'application/json',
-            JSON.stringify(data, null, 2),
-          ).catch(() => toast(t('profile.exportFailed'), 'error')),
+          saveFile('social-dining-table.json', 'application/json', JSON.stringify(data, null, 2)),
         showError,
       );
 

@@ -3,10 +3,10 @@ import { isSeated } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { t } from '../../i18n';
-import { errorText } from '../../i18n/errors';
-import { saveFile } from '../../platform/save-file';
 import { useMe, useStores } from '../../stores';
-import { ListCard, ListRow, useToast } from '../../ui';
+import { ListCard, ListRow } from '../../ui';
+import { useErrorToast } from '../shared/use-error-toast';
+import { useSaveFile } from '../shared/use-save-file';
 import { PlanSheet } from './PlanSheet';
 import { useLeave } from './use-table-actions';
 import type { TableProps } from './WithTable';
@@ -16,16 +16,16 @@ export const TableOptions = observer(function TableOptions({ table, entry }: Tab
   const { id, viewer, status } = table;
   const navigation = useNavigation();
   const { api } = useStores();
-  const toast = useToast();
+  const saveFile = useSaveFile();
+  const showError = useErrorToast();
   const leave = useLeave(entry);
   const [planning, setPlanning] = useState(false);
   const hosting = useMe().id === table.host?.id;
 
   const addToCalendar = () =>
-    api.getCalendarFile({ params: { id } }).match(
-      (file) => saveFile('table.ics', 'text/calendar', file),
-      (error) => toast(errorText(error), 'error'),
-    );
+    api
+      .getCalendarFile({ params: { id } })
+      .match((file) => saveFile('table.ics', 'text/calendar', file), showError);
 
   return (
     <>

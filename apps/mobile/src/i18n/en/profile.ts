@@ -59,7 +59,6 @@ export const profile = {
   copyId: 'Copy member id',
   copied: 'Copied.',
   export: 'Export my data',
-  exportFailed: 'We couldn’t save the file. Try again.',
   delete: 'Delete account',
   deleteTitle: 'Delete your account?',
   deleteCost:

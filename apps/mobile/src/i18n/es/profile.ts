@@ -60,7 +60,6 @@ export const profile = {
   copyId: 'Copiar id de miembro',
   copied: 'Copiado.',
   export: 'Exportar mis datos',
-  exportFailed: 'No pudimos guardar el archivo. Inténtalo de nuevo.',
   delete: 'Eliminar cuenta',
   deleteTitle: '¿Eliminar tu cuenta?',
   deleteCost:

@@ -60,7 +60,6 @@ export const profile = {
   copyId: 'Copiar id de membro',
   copied: 'Copiado.',
   export: 'Exportar meus dados',
-  exportFailed: 'Não foi possível salvar o arquivo. Tente de novo.',
   delete: 'Excluir conta',
   deleteTitle: 'Excluir sua conta?',
   deleteCost:
