@@ -1,4 +1,4 @@
-import { languageName, type TableCard } from '@sdt/core';
+import { isStillToCome, languageName, type TableCard } from '@sdt/core';
 import type { TableTone } from '@sdt/design';
 import { t } from '../i18n';
 import { formatReputation } from '../i18n/format';
@@ -7,9 +7,6 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Row } from './layout';
 import { Text } from './Text';
-
-export const isStillToCome = (table: TableCard) =>
-  table.status === 'open' || table.status === 'full';
 
 export function toneOfTable(table: TableCard): TableTone {
   if (table.status === 'cancelled') return 'neutral';

@@ -4,6 +4,8 @@ export interface Point {
 }
 
 export const NEARBY_KM = 15;
+/** As far as the largest city reaches from its centre. */
+export const CITY_REACH_KM = 25;
 export const EARTH_RADIUS_KM = 6371;
 
 export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;

@@ -3,6 +3,10 @@ import { after, before, DAY, HOUR, MINUTE } from './time';
 export const tableStatuses = ['open', 'full', 'started', 'completed', 'cancelled'] as const;
 export type TableStatus = (typeof tableStatuses)[number];
 
+/** For a table as the API shows it, what `isUpcoming` is for its schedule. */
+export const isStillToCome = (table: { status: string } | null): boolean =>
+  table?.status === 'open' || table?.status === 'full';
+
 export const LATE_LEAVE_WINDOW = 3 * HOUR;
 export const OFFER_HOLD = 20 * MINUTE;
 export const FIRST_REMINDER = 24 * HOUR;

@@ -1,3 +1,4 @@
+import { isStillToCome } from '@sdt/core';
 import type { Original } from '@sdt/core/staff';
 import type { Tone } from '@sdt/design';
 import { Badge } from '../../ui/controls';
@@ -16,8 +17,7 @@ const answers = { offered: 'has not answered yet', accepted: 'accepted', decline
 export const describeOffer = ({ member, status }: NonNullable<Original['offer']>) =>
   `${member.displayName} ${answers[status]}`;
 
-export const canChange = ({ status }: Original) =>
-  status === 'draft' || status === 'open' || status === 'full';
+export const canChange = ({ status }: Original) => status === 'draft' || isStillToCome({ status });
 
 export const OriginalBadges = ({ original }: { original: Original }) => (
   <span className="row">

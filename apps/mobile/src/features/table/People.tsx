@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Guest, Person, Table } from '@sdt/core';
+import { isStillToCome, type Guest, type Person, type Table } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import { useMe } from '../../stores';
@@ -9,7 +9,6 @@ import {
   Card,
   Column,
   Icon,
-  isStillToCome,
   ListCard,
   ListRow,
   RoundTable,

@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { tableCard, type Events, type Table, type TableCard } from '@sdt/core';
+import { isStillToCome, tableCard, type Events, type Table, type TableCard } from '@sdt/core';
 import { action, makeObservable, observable, observableRef, observableStruct } from 'mobx';
 import type { ResultAsync } from 'neverthrow';
 import type { Api } from '../api';
@@ -48,7 +48,7 @@ export class TableEntry {
   }
 
   get isUpcoming(): boolean {
-    return this.card?.status === 'open' || this.card?.status === 'full';
+    return isStillToCome(this.card);
   }
 
   load = merged(async () => {

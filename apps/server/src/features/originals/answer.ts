@@ -1,4 +1,4 @@
-import { api, type HostOffer } from '@sdt/core';
+import { api, isStillToCome, type HostOffer } from '@sdt/core';
 import type { Context } from '../../context';
 import type { Viewer } from '../../http/authenticate';
 import { route } from '../../http/route';
@@ -19,7 +19,7 @@ async function loadHostOffer(ctx: Context, viewer: Viewer, id: string): Promise<
   const { offer, host, status, ...plan } = await loadOriginal(ctx, id);
   if (plan.womenOnly && !canUseWomenOnly(viewer, ctx.clock.now())) throw new Refusal('not_found');
   if (host?.id === viewer.id) return { ...plan, status: 'hosting' };
-  const stands = status === 'draft' || status === 'open' || status === 'full';
+  const stands = status === 'draft' || isStillToCome({ status });
   if (!stands || offer?.member.id !== viewer.id || offer.status === 'declined') {
     throw new Refusal('not_found');
   }

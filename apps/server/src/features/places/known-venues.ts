@@ -1,4 +1,4 @@
-import { distanceKm, type Point } from '@sdt/core';
+import { CITY_REACH_KM, distanceKm, type Point } from '@sdt/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import type { VenueRow } from '../../db/schema/tables';
@@ -6,8 +6,6 @@ import { anyOf } from '../../db/sql';
 import { cellsAround } from '../../geo/cells';
 import { fold } from '../../geo/fold';
 
-/** As far as the largest city reaches. */
-const REACH_KM = 25;
 const MAX_ROWS = 100;
 
 /**
@@ -26,7 +24,7 @@ export async function knownVenues(
   const matching = db
     .selectFrom('venues')
     .selectAll()
-    .where('cell', '=', anyOf(cellsAround(point, REACH_KM)))
+    .where('cell', '=', anyOf(cellsAround(point, CITY_REACH_KM)))
     .where(sql<boolean>`search_text like all(${patterns}::text[])`)
     .where(isWithinBox(point))
     .limit(MAX_ROWS);
@@ -41,14 +39,14 @@ export async function knownVenues(
     Number(fold(name).startsWith(typed)) + Number(fold(name).includes(typed));
   return [...own, ...used]
     .map((venue) => ({ venue, match: nameMatch(venue), km: distanceKm(point, venue) }))
-    .filter(({ km }) => km <= REACH_KM)
+    .filter(({ km }) => km <= CITY_REACH_KM)
     .sort((a, b) => b.match - a.match || b.venue.publicUses - a.venue.publicUses || a.km - b.km)
     .map(({ venue }) => venue);
 }
 
 /** Keeps a busy city in the same cells from filling the limit. Longitude wraps at 180°. */
 function isWithinBox({ lat, lon }: Point) {
-  const reach = REACH_KM / 111;
+  const reach = CITY_REACH_KM / 111;
   return sql<boolean>`abs(lat - ${lat}) <= ${reach}
     and least(abs(lon - ${lon}), 360 - abs(lon - ${lon})) * cos(radians(lat)) <= ${reach}`;
 }

@@ -5,7 +5,7 @@ import { Refusal } from '../../refusal';
 import type { Account } from '../../services/identity';
 import { transact } from '../../work';
 import { assertFriendly } from '../moderation/assert-friendly';
-import { assertActive, lockMembers } from '../seats/locking';
+import { lockActiveMember } from '../seats/locking';
 import { emailColumnsOf } from './email';
 import { ALWAYS, changeGender } from './gender';
 import { loadMe } from './me';
@@ -62,7 +62,7 @@ async function save(ctx: Context, account: Account, changes: Partial<ProfileFiel
   const columns = columnsOf(changes);
   await transact(ctx, async (work) => {
     if (changes.gender) await changeGender(work, account.id, changes.gender);
-    assertActive((await lockMembers(work.db, [account.id])).get(account.id));
+    await lockActiveMember(work.db, account.id);
     if (Object.values(columns).some((value) => value !== undefined)) {
       await work.db.updateTable('members').set(columns).where('id', '=', account.id).execute();
     }

@@ -38,6 +38,13 @@ export function assertActive(member: LockedMember | undefined): asserts member i
   if (member.suspendedAt) throw new Refusal('suspended');
 }
 
+/** For a change that is about one member and no table. */
+export async function lockActiveMember(db: Db, memberId: string): Promise<LockedMember> {
+  const member = (await lockMembers(db, [memberId])).get(memberId);
+  assertActive(member);
+  return member;
+}
+
 /** Tables that do not exist or fail `only` (about alias `t`) are left out. */
 export async function lockTables(
   work: Work,

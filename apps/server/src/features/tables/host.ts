@@ -3,7 +3,7 @@ import { route } from '../../http/route';
 import { transact } from '../../work';
 import { assertFriendly } from '../moderation/assert-friendly';
 import { assertVerified } from '../profile/verification';
-import { assertActive, lockMembers } from '../seats/locking';
+import { lockActiveMember } from '../seats/locking';
 import { inviteGuestsOf } from './invite';
 import { loadTable } from './load';
 import { openTable } from './open-table';
@@ -16,8 +16,7 @@ export const hostTable = route(
     assertVerified(ctx, account);
     assertFriendly({ title: body.title, description: body.description });
     const { id } = await transact(ctx, async (work) => {
-      const host = (await lockMembers(work.db, [viewer.id])).get(viewer.id);
-      assertActive(host);
+      const host = await lockActiveMember(work.db, viewer.id);
       const retried =
         body.id &&
         (await work.db

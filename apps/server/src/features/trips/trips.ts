@@ -8,7 +8,7 @@ import { route } from '../../http/route';
 import { invalid, Refusal } from '../../refusal';
 import { transact, type Work } from '../../work';
 import { pageOfList } from '../places/short-list';
-import { assertActive, lockMembers } from '../seats/locking';
+import { lockActiveMember, lockMembers } from '../seats/locking';
 import { cityMeantBy, clockIn, storedCity } from '../wishes/occasion';
 import { withdrawWishes } from '../wishes/review';
 
@@ -40,7 +40,7 @@ export const addTrip = route(api.addTrip, (ctx, { viewer, body }) =>
     if (body.from > addDays(dateOf(clockIn(city, now)), days))
       throw invalid('from', 'dayTooFar', { days });
 
-    assertActive((await lockMembers(db, [viewer.id])).get(viewer.id));
+    await lockActiveMember(db, viewer.id);
     const trip = await db
       .insertInto('trips')
       .values({

@@ -1,12 +1,9 @@
-import { NEARBY_KM } from '@sdt/core';
+import { CITY_REACH_KM, NEARBY_KM } from '@sdt/core';
 import { sql } from 'kysely';
 import { areNear } from '../../geo/near-sql';
 import { mayBeToldOf } from '../tables/audience';
 
 // All of these are about a wish `w`, its member `m` and a table `t`.
-
-/** As far as the largest city reaches from its centre. */
-export const CITY_REACH_KM = 25;
 
 export const isLive = (now: Date) => sql<boolean>`(
   w.lapses_at > ${now} and m.deleted_at is null and m.suspended_at is null

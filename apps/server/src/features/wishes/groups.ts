@@ -13,7 +13,7 @@ import { assertFriendly } from '../moderation/assert-friendly';
 import { notify } from '../notifications/notify';
 import { presentVenue } from '../places/present';
 import { assertVerified } from '../profile/verification';
-import { assertActive, lockMembers } from '../seats/locking';
+import { lockActiveMember } from '../seats/locking';
 import { oncePerTable } from '../tables/audience';
 import { TABLES } from '../tables/host';
 import { loadTable } from '../tables/load';
@@ -86,8 +86,7 @@ export const hostGroup = route(
     assertFriendly({ title: body.title, description: body.description });
     const tableId = await transact(ctx, async (work) => {
       const { db } = work;
-      const host = (await lockMembers(db, [viewer.id])).get(viewer.id);
-      assertActive(host);
+      const host = await lockActiveMember(db, viewer.id);
       await db
         .selectFrom('groups')
         .select('id')

@@ -1,4 +1,13 @@
-import { addDays, api, dateOf, HOUR, limits, mealWindow, type Wish } from '@sdt/core';
+import {
+  addDays,
+  api,
+  CITY_REACH_KM,
+  dateOf,
+  HOUR,
+  limits,
+  mealWindow,
+  type Wish,
+} from '@sdt/core';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { cellOf, cellsAround } from '../../geo/cells';
@@ -8,8 +17,8 @@ import { invalid, Refusal } from '../../refusal';
 import { transact } from '../../work';
 import { canUseWomenOnly } from '../people/women-only';
 import { pageOfList } from '../places/short-list';
-import { assertActive, lockMembers } from '../seats/locking';
-import { CITY_REACH_KM, fittingTables, isLive, ownTable } from './fit';
+import { lockActiveMember } from '../seats/locking';
+import { fittingTables, isLive, ownTable } from './fit';
 import { cityMeantBy, clockIn, storedCity } from './occasion';
 import { AT_ONCE, withdrawWishes } from './review';
 
@@ -21,8 +30,7 @@ export const addWish = route(
     transact(ctx, async ({ db, now }) => {
       const { date, meal, womenOnly = false } = body;
       const city = cityMeantBy(ctx, body.cityId, now);
-      const member = (await lockMembers(db, [viewer.id])).get(viewer.id);
-      assertActive(member);
+      const member = await lockActiveMember(db, viewer.id);
       if (womenOnly && !canUseWomenOnly(member, now)) {
         throw new Refusal('women_only', { problem: 'womenOnlyWish', field: 'womenOnly' });
       }

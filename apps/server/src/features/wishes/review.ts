@@ -1,4 +1,4 @@
-import { eveningOf, mealsAt, type Meal, type Point } from '@sdt/core';
+import { CITY_REACH_KM, eveningOf, mealsAt, type Meal, type Point } from '@sdt/core';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { job, worker } from '../../background/jobs';
 import type { Db } from '../../db/schema';
@@ -6,7 +6,6 @@ import type { TableRow } from '../../db/schema/tables';
 import { anyOf } from '../../db/sql';
 import { cellsAround } from '../../geo/cells';
 import type { Work } from '../../work';
-import { CITY_REACH_KM } from './fit';
 
 /*
  * Whatever could change a wish's prospects only sets its `reviewAt`; match.ts does the rest.
