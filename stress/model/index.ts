@@ -111,10 +111,10 @@ async function play(stage: Stage, sequence: [string, number][], tally: Tally): P
     if (!deleted) await stage.apiOf(id).deleteMe();
 }
 
-/** The long run plays on one server for each core. */
+/** The long run plays on one server for every two cores. */
 export const model: Scenario = async (run) => {
   const goal = run.size({ quick: 700, long: 100_000 });
-  const lanes = goal < 10 * THROWS ? 1 : availableParallelism();
+  const lanes = goal < 10 * THROWS ? 1 : Math.ceil(availableParallelism() / 2);
   const postgres = await ownPostgres(run, { settings: { fsync: 'off' } });
   const tally = new Tally();
   let sequences = 0;
@@ -129,7 +129,7 @@ export const model: Scenario = async (run) => {
         seed,
         numRuns: 1,
         unbiased: true,
-        skipAllAfterTimeLimit: Number(process.env.SHRINK_MS ?? SHRINK_FOR),
+        skipAllAfterTimeLimit: SHRINK_FOR,
       });
       failed ||= Boolean(errorInstance);
       if (errorInstance)
