@@ -4,7 +4,7 @@ import { MINUTE } from '@sdt/core';
 import type pg from 'pg';
 import { figure, Tally, type Run, type Scenario } from '../scenario';
 import { dice } from '../support/dice';
-import { ownConnection, ownPostgres, ownServer, ownStorage } from '../support/rig';
+import { connectTo, ownPostgres, ownServer, ownStorage } from '../support/rig';
 import { gatherCrowd } from './crowd';
 import { findBreaches, findLeftovers } from './invariants';
 import { operations, type Turn } from './operations';
@@ -25,7 +25,7 @@ async function stage(run: Run, env?: Record<string, string>) {
   const start = () => ownServer(run, storage, { env });
   const servers = await Promise.all([start(), start(), start()]);
   const crowd = await gatherCrowd(servers);
-  const db = await ownConnection(run, storage);
+  const db = await connectTo(storage);
 
   const { pick, below } = dice(run.seed);
   const tally = { sent: 0, snapshots: 0, done: new Tally(), failed: new Tally() };

@@ -2,7 +2,7 @@ import type { NewTable } from '@sdt/core';
 import { createCurator, createMember, ok, type TestAccount } from '@sdt/testkit';
 import type { Run } from '../scenario';
 import { places } from '../support/places';
-import { ownConnection, ownServer, ownStorage } from '../support/rig';
+import { connectTo, ownServer, ownStorage } from '../support/rig';
 import { MINUTE, type Plan, type World } from './world';
 
 const MEMBERS = 8;
@@ -14,7 +14,7 @@ export async function openStage(run: Run, postgresUrl: string) {
   const storage = await ownStorage(run, postgresUrl);
   const server = await ownServer(run, storage, { frozen: true });
   await server.travelTo('2030-01-07T09:00Z');
-  const db = await ownConnection(run, storage);
+  const db = await connectTo(storage);
 
   const curator = await createCurator(server);
   const addVenue = (name: string) =>

@@ -28,10 +28,11 @@ export async function ownServer(run: Run, storage: TestStorage, options?: Server
 }
 
 /** To look at the rows themselves. */
-export async function ownConnection(run: Run, storage: TestStorage): Promise<pg.Client> {
+export async function connectTo(storage: TestStorage): Promise<pg.Client> {
   const db = new pg.Client(storage.env.DATABASE_URL);
   await db.connect();
-  run.defer(() => db.end());
+  // It ends with its database.
+  db.on('error', () => undefined);
   return db;
 }
 
