@@ -23,5 +23,6 @@ export async function serve(options: ServerOptions): Promise<RunningServer> {
   });
 
   console.log(welcome(server));
+  void server.context.gazetteer.prepareSearch();
   return server;
 }

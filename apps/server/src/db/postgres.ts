@@ -25,6 +25,8 @@ export function postgresPool(url: string, size: number, log: Logger): PostgresPo
     connectionTimeoutMillis: 20_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    // Else the system waits two hours before it probes a primary that vanished without a word.
+    keepAliveInitialDelayMillis: 10_000,
   });
   const logLoss = (error: Error) => log.warn({ reason: error.message }, 'database connection lost');
   pool.on('connect', (client) => client.on('error', logLoss));

@@ -7,13 +7,3 @@ export const anyOf = <Item>(values: Value<readonly Item[]>) => sql<Item>`any(${v
 /** `where('status', 'in', literals(SEATED))`: constants that the planner can see. */
 export const literals = <Item extends string>(values: readonly Item[]) =>
   sql<Item>`(${sql.join(values.map((value) => sql.lit(value)))})`;
-
-/** Columns under the names that the code knows them by, so that their rows need no renaming. */
-export const named = (alias: string, columns: readonly string[] | Record<string, string>) => {
-  const pairs = Array.isArray(columns)
-    ? columns.map((c: string) => [c, c])
-    : Object.entries(columns);
-  return sql.join(
-    pairs.map(([name, column]) => sql`${sql.ref(`${alias}.${column}`)} as ${sql.raw(`"${name}"`)}`),
-  );
-};

@@ -2,8 +2,8 @@ import type { Access } from '@sdt/core';
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { columnsOf, named } from '../db/columns';
 import type { MemberRow } from '../db/schema/people';
-import { named } from '../db/sql';
 import { statement } from '../db/statement';
 import { Refusal } from '../refusal';
 import type { Account } from '../services/identity/types';
@@ -32,7 +32,7 @@ type Standing = (Viewer | { id: null }) & { generation: number | null };
 /** One row for each id, in their order. */
 const readStandings = statement<{ ids: readonly string[] }, Standing>(
   ({ ids }) => sql`
-    select ${named('m', viewerColumns)},
+    select ${named(columnsOf('m', viewerColumns))},
       (select generation from sign_in_accounts where id = asked.id) as generation
     from unnest(${ids}::text[]) with ordinality asked (id, place)
     left join members m on m.id = asked.id

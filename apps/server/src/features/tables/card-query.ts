@@ -1,8 +1,8 @@
 import type { SeatStatus } from '@sdt/core';
 import { sql, type Expression } from 'kysely';
+import { columnsOf, packed, type Columns } from '../../db/columns';
 import type { MemberRow } from '../../db/schema/people';
 import type { TableRow } from '../../db/schema/tables';
-import { named } from '../../db/sql';
 
 const tableColumns = [
   'id',
@@ -54,13 +54,19 @@ export interface CardRow
   offerExpiresAt: Date | null;
 }
 
-export const cardColumns = sql.join([
-  named('t', tableColumns),
-  named('host', hostColumns),
-  named('venue', { venueName: 'name', venueLat: 'lat', venueLon: 'lon' }),
-  named('theme', { themeName: 'name', coverId: 'coverId' }),
-  named('seat', { seatStatus: 'status', offerExpiresAt: 'offerExpiresAt' }),
-]);
+export const cardColumns: Columns<CardRow> = {
+  ...columnsOf('t', tableColumns),
+  ...columnsOf('host', hostColumns),
+  venueName: 'venue.name',
+  venueLat: 'venue.lat',
+  venueLon: 'venue.lon',
+  themeName: 'theme.name',
+  coverId: 'theme.coverId',
+  seatStatus: 'seat.status',
+  offerExpiresAt: 'seat.offerExpiresAt',
+};
+
+export const packedCard = packed(cardColumns, ['startAt', 'endAt', 'cancelledAt', 'offerExpiresAt']);
 
 /** What `cardColumns` needs beside `t`. */
 export const cardJoins = (viewerId: Expression<string>) => sql`

@@ -1,7 +1,8 @@
 import { PARTICIPATING } from '@sdt/core';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { columnsOf, named } from '../../db/columns';
 import type { SeatRow, TableRow, VenueRow } from '../../db/schema/tables';
-import { literals, named } from '../../db/sql';
+import { literals } from '../../db/sql';
 import { statement, type Slots } from '../../db/statement';
 import { hasBlocked } from '../people/block-sql';
 import { personColumns, type PersonRow } from '../people/present';
@@ -75,7 +76,7 @@ export const detailsOf = <Values>(
   });
 
 const selectDetails = (viewerId: Expression<string>) => sql`
-    select ${cardColumns}, ${named('t', tableColumns)}, ${named('seat', seatColumns)},
+    select ${named({ ...cardColumns, ...columnsOf('t', tableColumns), ...columnsOf('seat', seatColumns) })},
       json_build_object(${pairs('host', personColumns)}) as host,
       json_build_object(${pairs('venue', venueColumns)}) as venue,
       (select json_agg(json_build_object(

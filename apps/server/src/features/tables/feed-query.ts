@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { statement } from '../../db/statement';
 import { isNear } from '../../geo/near-sql';
-import { cardColumns, cardJoins, type CardRow } from './card-query';
+import { cardJoins, packedCard, type CardRow } from './card-query';
 import { notBlockedFor, type Onlooker } from './visibility';
 
 type Filters = Pick<
@@ -21,9 +21,9 @@ interface Feed extends Onlooker, Point, Filters {
 
 /** Takes one page from the index of each nearby cell and merges them, so size hardly matters. */
 const feedOf = (kind: 'all' | 'originals') =>
-  statement<Feed, CardRow>(
+  statement<Feed, { card: unknown[] }>(
     (feed) => sql`
-      select ${cardColumns}
+      select ${packedCard.sql} as card
       from (
         select t.* from unnest(${feed.cells}::int[]) nearby (cell)
         cross join lateral (
@@ -51,5 +51,7 @@ const feedOf = (kind: 'all' | 'originals') =>
 // Originals are rare, so they have an index of their own, which takes a statement of its own.
 const [all, originals] = [feedOf('all'), feedOf('originals')];
 
-export const queryFeed = (db: Db, feed: Feed): Promise<CardRow[]> =>
-  (feed.originals ? originals : all)(db, feed);
+export async function queryFeed(db: Db, feed: Feed): Promise<CardRow[]> {
+  const rows = await (feed.originals ? originals : all)(db, feed);
+  return rows.map(({ card }) => packedCard.unpack(card));
+}

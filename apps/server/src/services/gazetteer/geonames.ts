@@ -79,18 +79,21 @@ export class GeoNames {
   /** Every row's name, and its other names with commas between them. Largest place first. */
   *names(): Generator<{ row: number; name: string; otherNames: string }> {
     const { populations } = this.columns;
-    const rows = Uint32Array.from(populations.keys()).sort(
-      (a, b) => (populations[b] ?? 0) - (populations[a] ?? 0) || a - b,
-    );
-    for (const row of rows) {
-      const cells = this.line(row).split('\t', COLUMN.otherNames + 1);
+    // One number holds both, since sorting with a callback would hold up requests.
+    const count = populations.length;
+    const keys = new Float64Array(populations).map((people, row) => (2 ** 32 - people) * count + row);
+    for (const key of keys.sort()) {
+      const row = key % count;
+      const cells = this.line(row).toString().split('\t', COLUMN.otherNames + 1);
       yield { row, name: cells[COLUMN.name] ?? '', otherNames: cells[COLUMN.otherNames] ?? '' };
     }
   }
 
   read(row: number): CityEntry {
-    const cells = this.line(row).split('\t');
-    const cell = (column: keyof typeof COLUMN) => cells[COLUMN[column]] ?? '';
+    // A slice of the whole line would be as wide as its widest script, and so would every reply.
+    const cells = this.line(row).toString('latin1').split('\t');
+    const cell = (column: keyof typeof COLUMN) =>
+      Buffer.from(cells[COLUMN[column]] ?? '', 'latin1').toString();
     return {
       id: cell('id'),
       name: cell('name'),
@@ -103,11 +106,11 @@ export class GeoNames {
     };
   }
 
-  private line(row: number): string {
+  private line(row: number): Buffer {
     const start = this.columns.starts[row] ?? 0;
     const line = Buffer.allocUnsafe((this.columns.starts[row + 1] ?? 0) - start);
     readSync(this.file, line, 0, line.length, start);
-    return line.toString();
+    return line;
   }
 
   site(row: number): Site {

@@ -33,18 +33,18 @@ class Gazetteer {
   }));
   private readonly townsById = new Map(this.towns.map(({ entry }) => [entry.id, entry]));
   private readonly entries = new LRUCache<number, CityEntry>({ max: 10_000 });
-  private readonly rowsById = new LRUCache<string, number>({ max: 10_000 });
-  /** Built by the first search, so that a server starts quickly. */
+  private readonly entriesById = new LRUCache<string, CityEntry>({ max: 10_000 });
+  /** Built by `prepareSearch`, so that a server starts quickly. */
   private indexes: Promise<[NameIndex, NameIndex]> | undefined;
 
   readonly timeZoneAt = timeZoneAt;
 
   byId(id: string): CityEntry | undefined {
-    const town = this.townsById.get(id);
-    if (town) return town;
-    const row = this.rowsById.get(id) ?? this.geoNames.rowOf(id);
+    const known = this.entriesById.get(id) ?? this.townsById.get(id);
+    if (known) return known;
+    const row = this.geoNames.rowOf(id);
     if (row === undefined) return undefined;
-    this.rowsById.set(id, row);
+    this.entriesById.set(id, this.entryOf(row));
     return this.entryOf(row);
   }
 
@@ -90,8 +90,9 @@ class Gazetteer {
     return [];
   }
 
-  private async named(query: string): Promise<CityEntry[]> {
-    const [cities, towns] = await (this.indexes ??= Promise.all([
+  /** Takes a second or two, in short turns between requests. The first search waits for it. */
+  prepareSearch(): Promise<[NameIndex, NameIndex]> {
+    return (this.indexes ??= Promise.all([
       indexNames(this.geoNames.names()),
       indexNames(
         this.towns.map(({ entry, otherNames }, row) => ({
@@ -101,6 +102,10 @@ class Gazetteer {
         })),
       ),
     ]));
+  }
+
+  private async named(query: string): Promise<CityEntry[]> {
+    const [cities, towns] = await this.prepareSearch();
     const matches = [
       ...[...towns(query)].map(([row, weight]) => ({
         score: weight * TOWN_SIZE,

@@ -17,46 +17,59 @@ interface Named {
   otherNames: string;
 }
 
-/** One list of names for each place, in a single buffer that is searched at memory speed. */
-class NameList {
+/** A shelf remembers how its words begin, for this many bytes, in a table of this many bits. */
+const LEAD = 4;
+const LEAD_BITS = 15;
+const leadAt = (bytes: Buffer, at: number) =>
+  Math.imul(bytes.readInt32LE(at), 0x9e3779b1) >>> (32 - LEAD_BITS);
+const WORD_STARTS = [NAME, ' '].map((symbol) => symbol.charCodeAt(0));
+
+/** The names of a batch of places in one buffer, which most searches can tell to pass by. */
+class Shelf {
   private readonly text: Buffer;
   private readonly starts: Uint32Array;
+  private readonly leads = new Uint8Array(2 ** LEAD_BITS / 8);
 
-  constructor(batches: Buffer[], count: number) {
-    this.text = Buffer.concat(batches);
-    let at = -1;
-    this.starts = Uint32Array.from(
-      { length: count },
-      () => (at = this.text.indexOf(PLACE, at + 1)),
-    );
+  /** Each list has commas between its names. */
+  constructor(
+    private readonly rows: Uint32Array,
+    lists: string[],
+  ) {
+    const joined = lists.map((list) => `${PLACE},${list.replace(/[|^]/g, '')},`).join('');
+    const text = Buffer.from(fold(joined.replaceAll(',', NAME)).replace(/ \| ?|\| /g, NAME));
+    let start = -1;
+    this.starts = rows.map(() => (start = text.indexOf(PLACE, start + 1)));
+    this.text = text;
+    for (let at = 1; at <= text.length - LEAD; at++) {
+      if (!WORD_STARTS.includes(text[at - 1] ?? 0)) continue;
+      const lead = leadAt(text, at);
+      this.leads[lead >> 3] = (this.leads[lead >> 3] ?? 0) | (1 << (lead & 7));
+    }
   }
 
-  static batch(lists: string[]): Buffer {
-    const text = lists.map((list) => `${PLACE},${list.replace(/[|^]/g, '')},`).join('');
-    return Buffer.from(fold(text.replaceAll(',', NAME)).replace(/ \| ?|\| /g, NAME));
-  }
-
-  /** The positions of the first places whose list holds the text. */
-  find(needle: string): number[] {
-    const found = [];
-    let at = this.text.indexOf(needle);
-    while (at >= 0 && found.length < MATCHES_OF_A_KIND) {
-      const position = this.placeAt(at);
-      found.push(position);
-      at = this.text.indexOf(needle, this.starts[position + 1] ?? this.text.length);
+  /** The rows whose list holds the needle, which starts with the symbol before a word. */
+  find(needle: Buffer): number[] {
+    const found: number[] = [];
+    if (needle.length > LEAD) {
+      const lead = leadAt(needle, 1);
+      if (!((this.leads[lead >> 3] ?? 0) & (1 << (lead & 7)))) return found;
+    }
+    for (let at = this.text.indexOf(needle); at >= 0;) {
+      const place = this.starts.findLastIndex((start) => start <= at);
+      found.push(this.rows[place] ?? 0);
+      at = this.text.indexOf(needle, this.starts[place + 1] ?? this.text.length);
     }
     return found;
   }
+}
 
-  private placeAt(offset: number): number {
-    let [low, high] = [0, this.starts.length - 1];
-    while (low < high) {
-      const middle = Math.ceil((low + high) / 2);
-      if ((this.starts[middle] ?? 0) <= offset) low = middle;
-      else high = middle - 1;
-    }
-    return low;
+function firstMatches(shelves: Shelf[], text: string): number[] {
+  const needle = Buffer.from(text);
+  const found: number[] = [];
+  for (const shelf of shelves) {
+    if (found.push(...shelf.find(needle)) >= MATCHES_OF_A_KIND) break;
   }
+  return found.slice(0, MATCHES_OF_A_KIND);
 }
 
 /** The weight of each row that matches a folded query. */
@@ -64,43 +77,40 @@ export type NameIndex = (query: string) => Map<number, number>;
 
 /** Takes places largest first, since only the first matches of each kind are looked at. */
 export async function indexNames(places: Iterable<Named>): Promise<NameIndex> {
-  const rows: number[] = [];
-  const batches = { names: [] as Buffer[], others: [] as Buffer[] };
+  const names: Shelf[] = [];
+  const others: Shelf[] = [];
   let pending: Named[] = [];
-  const flush = () => {
-    batches.names.push(NameList.batch(pending.map(({ name }) => name.replaceAll(',', ' '))));
-    batches.others.push(NameList.batch(pending.map(({ otherNames }) => otherNames)));
+  const shelve = () => {
+    const rows = Uint32Array.from(pending, ({ row }) => row);
+    const shelfOf = (listOf: (place: Named) => string) => new Shelf(rows, pending.map(listOf));
+    names.push(shelfOf(({ name }) => name.replaceAll(',', ' ')));
+    others.push(shelfOf(({ otherNames }) => otherNames));
     pending = [];
   };
   for (const place of places) {
-    rows.push(place.row);
     if (pending.push(place) < BATCH) continue;
-    flush();
+    shelve();
     await yieldToRequests();
   }
-  flush();
-  return searcher(
-    Uint32Array.from(rows),
-    new NameList(batches.names, rows.length),
-    new NameList(batches.others, rows.length),
-  );
+  shelve();
+  return searcher(names, others);
 }
 
 const searcher =
-  (rows: Uint32Array, names: NameList, others: NameList): NameIndex =>
+  (names: Shelf[], others: Shelf[]): NameIndex =>
   (query) => {
     const weights = new Map<number, number>();
     if (query.includes(PLACE) || query.includes(NAME)) return weights;
     const worstFirst: [number[], number][] = [
-      [others.find(NAME + query), WEIGHT.otherNameStart],
-      [names.find(` ${query}`), WEIGHT.laterWord],
-      [names.find(NAME + query), WEIGHT.nameStart],
+      [firstMatches(others, NAME + query), WEIGHT.otherNameStart],
+      [firstMatches(names, ` ${query}`), WEIGHT.laterWord],
+      [firstMatches(names, NAME + query), WEIGHT.nameStart],
       // Three letters are an airport's code more often than a name that anyone types.
-      [/^[a-z]{1,3}$/.test(query) ? [] : others.find(NAME + query + NAME), WEIGHT.otherName],
-      [names.find(NAME + query + NAME), WEIGHT.name],
+      [/^[a-z]{1,3}$/.test(query) ? [] : firstMatches(others, NAME + query + NAME), WEIGHT.otherName],
+      [firstMatches(names, NAME + query + NAME), WEIGHT.name],
     ];
-    for (const [positions, weight] of worstFirst) {
-      for (const position of positions) weights.set(rows[position] ?? 0, weight);
+    for (const [rows, weight] of worstFirst) {
+      for (const row of rows) weights.set(row, weight);
     }
     return weights;
   };
