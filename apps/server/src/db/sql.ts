@@ -5,5 +5,5 @@ import type { Value } from './statement';
 export const anyOf = <Item>(values: Value<readonly Item[]>) => sql<Item>`any(${values})`;
 
 /** `where('status', 'in', literals(SEATED))`: constants that the planner can see. */
-export const literals = <Item extends string>(values: readonly Item[]) =>
-  sql<Item>`(${sql.join(values.map((value) => sql.lit(value)))})`;
+export const literals = <const Item extends string>(values: readonly Item[]) =>
+  sql<NoInfer<Item>>`(${sql.join(values.map((value) => sql.lit(value)))})`;

@@ -1,6 +1,7 @@
 import { after, DAY, HOUR, MINUTE } from '@sdt/core';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { statement } from '../db/statement';
 import type { Feature } from '../feature';
 import type { Foundation } from '../foundation';
 import { Refusal } from '../refusal';
@@ -32,6 +33,15 @@ function refuseIfSpent({ hits, resetsAt }: Window, allowance: Allowance, now: Da
   throw new Refusal('rate_limited', { problem, retryAfterMs });
 }
 
+const countUse = statement<{ key: string; now: Date; resetsAt: Date }, Window>(
+  ({ key, now, resetsAt }) => sql`
+    insert into rate_limits as old (key, hits, resets_at) values (${key}, 1, ${resetsAt})
+    on conflict (key) do update set
+      hits = case when old.resets_at <= ${now} then 1 else old.hits + 1 end,
+      resets_at = case when old.resets_at <= ${now} then ${resetsAt} else old.resets_at end
+    returning hits, resets_at`,
+);
+
 /** Counts one use in the database, so that the limit holds across replicas. */
 export async function spend(
   { db, clock, settings }: Counter,
@@ -40,18 +50,8 @@ export async function spend(
 ): Promise<void> {
   if (!settings.rateLimits) return;
   const now = clock.now();
-  const lapsed = sql`rate_limits.resets_at <= ${now}`;
-  const window = await db
-    .insertInto('rateLimits')
-    .values({ key: keyOf(allowance, who), hits: 1, resetsAt: after(now, allowance.perMs) })
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet({
-        hits: sql`case when ${lapsed} then 1 else rate_limits.hits + 1 end`,
-        resetsAt: sql`case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end`,
-      }),
-    )
-    .returning(['hits', 'resetsAt'])
-    .executeTakeFirstOrThrow();
+  const [key, resetsAt] = [keyOf(allowance, who), after(now, allowance.perMs)];
+  const [window] = (await countUse(db, { key, now, resetsAt })) as [Window];
   refuseIfSpent(window, allowance, now);
 }
 

@@ -10,7 +10,7 @@ import { StartOver, transact, type Work } from '../../work';
 import { sharedChannel } from '../chat/channels';
 import { nudge } from '../notifications/notify';
 import { loadTable } from '../tables/load';
-import { onlooker, visibleTo } from '../tables/visibility';
+import { onlooker } from '../tables/visibility';
 import { reviewWishesAfter } from '../wishes/review';
 import { idsOf, type LockedTable } from './locked-table';
 import { assertActive, INVOLVED, lockTables } from './locking';
@@ -32,12 +32,7 @@ export function changeTableAs<Result>(
 ): Promise<Result> {
   return transact(ctx, async (work) => {
     const memberIds = [viewer.id, params.userId ?? viewer.id];
-    const [locked] = await lockTables(
-      work,
-      [params.id],
-      memberIds,
-      visibleTo(onlooker(viewer, work.now)),
-    );
+    const [locked] = await lockTables(work, [params.id], memberIds, onlooker(viewer, work.now));
     if (!locked) throw new Refusal('not_found');
     assertActive(locked.member(viewer.id));
     return apply([locked], () => change(locked));

@@ -3,6 +3,7 @@ import { job } from '../../background/jobs';
 import type { Db } from '../../db/schema';
 import type { TableRow } from '../../db/schema/tables';
 import { anyOf, literals } from '../../db/sql';
+import { statement, type Slots } from '../../db/statement';
 import type { Work } from '../../work';
 import { nudge } from '../notifications/notify';
 
@@ -12,15 +13,18 @@ type Slot = Pick<TableRow, 'id' | 'startAt' | 'endAt'>;
 export const heldRange = ({ startAt, endAt }: Slot): string =>
   `[${startAt.toISOString()},${endAt.toISOString()})`;
 
-/** Those of these members who hold a seat elsewhere at this table's time. */
-export async function busyMembers(db: Db, memberIds: string[], table: Slot): Promise<Set<string>> {
-  const seats = await db
+const readBusy = statement((given: Slots<{ memberIds: string[]; id: string; range: string }>, db) =>
+  db
     .selectFrom('seats')
     .select('memberId')
-    .where('memberId', '=', anyOf(memberIds))
-    .where(sql<boolean>`held && ${heldRange(table)}::tstzrange`)
-    .where('tableId', '<>', table.id)
-    .execute();
+    .where('memberId', '=', anyOf(given.memberIds))
+    .where(sql<boolean>`held && ${given.range}::tstzrange`)
+    .where('tableId', '<>', given.id),
+);
+
+/** Those of these members who hold a seat elsewhere at this table's time. */
+export async function busyMembers(db: Db, memberIds: string[], table: Slot): Promise<Set<string>> {
+  const seats = await readBusy(db, { memberIds, id: table.id, range: heldRange(table) });
   return new Set(seats.map((seat) => seat.memberId));
 }
 
@@ -38,20 +42,24 @@ export async function reopenWaitlistsOf(work: Work, memberId: string): Promise<v
   for (const wait of waits) await reopenWaitlist.enqueue(work, wait);
 }
 
-/** Withdraws these members' requests and offers at other tables at this table's time. */
-export async function withdrawClashes(work: Work, memberIds: string[], table: Slot): Promise<void> {
-  const withdrawn = await work.db
+const leaveClashing = statement((given: Slots<Slot & { memberIds: string[] }>, db) =>
+  db
     .updateTable('seats')
     .from('tables')
     .set({ status: 'left', offerExpiresAt: null, approved: false, promotionUnseen: false })
     .whereRef('tables.id', '=', 'seats.tableId')
-    .where('memberId', '=', anyOf(memberIds))
-    .where('status', 'in', literals(['requested', 'offered'] as const))
-    .where('tableId', '<>', table.id)
-    .where('startAt', '<', table.endAt)
-    .where('endAt', '>', table.startAt)
-    .returning(['tableId', 'memberId', 'hostId', 'fromWaitlist'])
-    .execute();
+    .where('memberId', '=', anyOf(given.memberIds))
+    .where('status', 'in', literals(['requested', 'offered']))
+    .where('tableId', '<>', given.id)
+    .where('startAt', '<', given.endAt)
+    .where('endAt', '>', given.startAt)
+    .returning(['tableId', 'memberId', 'hostId', 'fromWaitlist']),
+);
+
+/** Withdraws these members' requests and offers at other tables at this table's time. */
+export async function withdrawClashes(work: Work, memberIds: string[], table: Slot): Promise<void> {
+  const { id, startAt, endAt } = table;
+  const withdrawn = await leaveClashing(work.db, { memberIds, id, startAt, endAt });
   for (const { tableId, memberId, hostId, fromWaitlist } of withdrawn) {
     nudge(work, [memberId, hostId], tableId);
     if (fromWaitlist) await reopenWaitlist.enqueue(work, { tableId });

@@ -1,9 +1,11 @@
 import { PARTICIPATING, PENDING } from '@sdt/core';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/schema';
 import { anyOf, literals } from '../../db/sql';
+import { statement, type Slots } from '../../db/statement';
 import { Refusal } from '../../refusal';
 import type { Work } from '../../work';
+import { visibleTo, type Onlooker } from '../tables/visibility';
 import { lockedMemberColumns, LockedTable, type LockedMember } from './locked-table';
 
 /*
@@ -14,21 +16,56 @@ import { lockedMemberColumns, LockedTable, type LockedMember } from './locked-ta
 
 export const INVOLVED = [...PARTICIPATING, ...PENDING];
 
+const takeTables = statement((given: Slots<{ tableIds: string[] } & Partial<Onlooker>>, db) =>
+  db
+    .selectFrom('tables as t')
+    .selectAll()
+    .where('id', '=', anyOf(given.tableIds))
+    .where(sql<boolean>`(${visibleTo(given)} or ${given.viewerId} is null)`)
+    .orderBy('id')
+    .forNoKeyUpdate(),
+);
+
+type Ids = Slots<{ memberIds: string[]; tableIds: string[] }>;
+
+const takeMembers = statement(({ memberIds, tableIds }: Ids, db) => {
+  const involved = sql<string[]>`array(
+    select member_id from seats where table_id = ${anyOf(tableIds)} and status in ${literals(INVOLVED)})`;
+  return db
+    .selectFrom('members')
+    .select(lockedMemberColumns)
+    .where('id', '=', sql<string>`any(${memberIds}::text[] || ${involved})`)
+    .orderBy('id')
+    .forNoKeyUpdate();
+});
+
+/** As a second index condition, the list would be probed once for every pair. */
+const isAmong = (column: string, memberIds: Expression<string[]>) =>
+  sql<boolean>`array_position(${memberIds}::text[], ${sql.ref(column)}) > 0`;
+
+const readSeats = statement(({ memberIds, tableIds }: Ids, db) =>
+  db
+    .selectFrom('seats')
+    .selectAll()
+    .where('tableId', '=', anyOf(tableIds))
+    .where(isAmong('memberId', memberIds)),
+);
+
+const readBlocks = statement(({ memberIds }: Ids, db) =>
+  db
+    .selectFrom('blocks')
+    .select(['blockerId', 'blockedId'])
+    .where('blockerId', '=', anyOf(memberIds))
+    .where(isAmong('blockedId', memberIds)),
+);
+
 /** Locks these members and everyone involved in these tables, whose locks must already be held. */
 export async function lockMembers(
   db: Db,
   memberIds: string[],
   tableIds: string[] = [],
 ): Promise<Map<string, LockedMember>> {
-  const involved = sql<string[]>`array(
-    select member_id from seats where table_id = ${anyOf(tableIds)} and status in ${literals(INVOLVED)})`;
-  const members = await db
-    .selectFrom('members')
-    .select(lockedMemberColumns)
-    .where('id', '=', sql<string>`any(${memberIds}::text[] || ${involved})`)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  const members = await takeMembers(db, { memberIds, tableIds });
   return new Map(members.map((member) => [member.id, member]));
 }
 
@@ -45,22 +82,15 @@ export async function lockActiveMember(db: Db, memberId: string): Promise<Locked
   return member;
 }
 
-/** Tables that do not exist or fail `only` (about alias `t`) are left out. */
+/** Tables that do not exist or are hidden from `seenBy` are left out. */
 export async function lockTables(
   work: Work,
   tableIds: string[],
   memberIds: string[],
-  only: Expression<SqlBool> = sql`true`,
+  seenBy?: Onlooker,
 ): Promise<LockedTable[]> {
   const { db } = work;
-  const tables = await db
-    .selectFrom('tables as t')
-    .selectAll()
-    .where('id', '=', anyOf(tableIds))
-    .where(only)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  const tables = await takeTables(db, { tableIds, ...seenBy });
   const members = await lockMembers(
     db,
     memberIds,
@@ -68,22 +98,9 @@ export async function lockTables(
   );
   if (tables.length === 0) return [];
 
-  const ids = [...members.keys()];
-  // As a second index condition, the list would be probed once for every pair.
-  const isLocked = (column: string) =>
-    sql<boolean>`array_position(${ids}::text[], ${sql.ref(column)}) > 0`;
-  const seats = await db
-    .selectFrom('seats')
-    .selectAll()
-    .where('tableId', '=', anyOf(tableIds))
-    .where(isLocked('memberId'))
-    .execute();
-  const blocks = await db
-    .selectFrom('blocks')
-    .select(['blockerId', 'blockedId'])
-    .where('blockerId', '=', anyOf(ids))
-    .where(isLocked('blockedId'))
-    .execute();
+  const locked = { tableIds, memberIds: [...members.keys()] };
+  const seats = await readSeats(db, locked);
+  const blocks = await readBlocks(db, locked);
 
   return tables.map((table) => {
     const own = seats.filter((seat) => seat.tableId === table.id);

@@ -66,7 +66,12 @@ export const cardColumns: Columns<CardRow> = {
   offerExpiresAt: 'seat.offerExpiresAt',
 };
 
-export const packedCard = packed(cardColumns, ['startAt', 'endAt', 'cancelledAt', 'offerExpiresAt']);
+export const packedCard = packed(cardColumns, [
+  'startAt',
+  'endAt',
+  'cancelledAt',
+  'offerExpiresAt',
+]);
 
 /** What `cardColumns` needs beside `t`. */
 export const cardJoins = (viewerId: Expression<string>) => sql`

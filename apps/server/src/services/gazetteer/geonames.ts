@@ -81,10 +81,14 @@ export class GeoNames {
     const { populations } = this.columns;
     // One number holds both, since sorting with a callback would hold up requests.
     const count = populations.length;
-    const keys = new Float64Array(populations).map((people, row) => (2 ** 32 - people) * count + row);
+    const keys = new Float64Array(populations).map(
+      (people, row) => (2 ** 32 - people) * count + row,
+    );
     for (const key of keys.sort()) {
       const row = key % count;
-      const cells = this.line(row).toString().split('\t', COLUMN.otherNames + 1);
+      const cells = this.line(row)
+        .toString()
+        .split('\t', COLUMN.otherNames + 1);
       yield { row, name: cells[COLUMN.name] ?? '', otherNames: cells[COLUMN.otherNames] ?? '' };
     }
   }

@@ -106,7 +106,10 @@ const searcher =
       [firstMatches(names, ` ${query}`), WEIGHT.laterWord],
       [firstMatches(names, NAME + query), WEIGHT.nameStart],
       // Three letters are an airport's code more often than a name that anyone types.
-      [/^[a-z]{1,3}$/.test(query) ? [] : firstMatches(others, NAME + query + NAME), WEIGHT.otherName],
+      [
+        /^[a-z]{1,3}$/.test(query) ? [] : firstMatches(others, NAME + query + NAME),
+        WEIGHT.otherName,
+      ],
       [firstMatches(names, NAME + query + NAME), WEIGHT.name],
     ];
     for (const [rows, weight] of worstFirst) {
