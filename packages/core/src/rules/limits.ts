@@ -12,6 +12,8 @@ export const limits = {
   daysAhead: { max: 180 },
   wishes: { max: 60 },
   wishCount: { max: 99 },
+  /** Counting a nearby city's tables stops here. */
+  nearbyTableCount: { min: 1, max: 20 },
   trips: { max: 20 },
   tripDays: { max: 366 },
   tripDaysAhead: { max: 730 },

@@ -1,4 +1,4 @@
-import type { NearbyCity } from '@sdt/core';
+import { limits, type NearbyCity } from '@sdt/core';
 import { space } from '@sdt/design';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
@@ -29,10 +29,13 @@ export const NearestCities = observer(function NearestCities() {
               key={city.id}
               icon="pin"
               title={city.name}
-              subtitle={t('trips.tablesAway', {
-                count: tables,
-                distance: formatDistance(distanceKm),
-              })}
+              subtitle={t(
+                tables < limits.nearbyTableCount.max ? 'trips.tablesAway' : 'trips.manyTablesAway',
+                {
+                  count: tables,
+                  distance: formatDistance(distanceKm),
+                },
+              )}
               onPress={() => location.browse(city)}
             />
           ))}

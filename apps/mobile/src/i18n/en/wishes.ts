@@ -93,4 +93,5 @@ export const trips = {
   nearest: 'Nearest cities with tables',
   tablesAway_one: '1 table · {{distance}} away',
   tablesAway_other: '{{count}} tables · {{distance}} away',
+  manyTablesAway: '{{count}}+ tables · {{distance}} away',
 };

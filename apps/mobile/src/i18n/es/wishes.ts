@@ -94,4 +94,5 @@ export const trips = {
   nearest: 'Ciudades cercanas con mesas',
   tablesAway_one: '1 mesa · a {{distance}}',
   tablesAway_other: '{{count}} mesas · a {{distance}}',
+  manyTablesAway: '{{count}}+ mesas · a {{distance}}',
 };

@@ -94,4 +94,5 @@ export const trips = {
   nearest: 'Cidades próximas com mesas',
   tablesAway_one: '1 mesa · a {{distance}}',
   tablesAway_other: '{{count}} mesas · a {{distance}}',
+  manyTablesAway: '{{count}}+ mesas · a {{distance}}',
 };

@@ -7,18 +7,15 @@ import { readCursor, toPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { Refusal } from '../../refusal';
 import { presentCity } from '../places/present';
+import { withTableCities } from '../tables/table-cities';
 
-/** Hops through the index from city to city, and reads only the weeks around now in each. */
+/** Reads only the weeks around now in each city. */
 export const listCityOutlooks = route(staffApi.listCityOutlooks, async (ctx, { query }) => {
   const now = ctx.clock.now();
   const span = CITY_OUTLOOK_DAYS * DAY;
   const offset = readCursor(query.cursor, z.int32().nonnegative()) ?? 0;
   const { rows } = await sql<Omit<CityOutlook, 'city'> & { cityId: string }>`
-    with recursive cities (id) as (
-      select min(city_id) from tables
-      union all
-      select (select min(city_id) from tables where city_id > cities.id)
-      from cities where id is not null)
+    ${withTableCities}
     select id as city_id, recent_tables, upcoming_tables, upcoming_originals
     from cities cross join lateral (
       select count(*) filter (where start_at <= ${now})::int as recent_tables,

@@ -1,57 +1,49 @@
-import { api, distanceKm, NEARBY_KM, type NearbyCity, type Point } from '@sdt/core';
+import { api, distanceKm, limits, NEARBY_KM } from '@sdt/core';
 import { sql } from 'kysely';
-import type { Context } from '../../context';
-import { anyOf } from '../../db/sql';
-import { cellsAround } from '../../geo/cells';
-import type { Viewer } from '../../http/authenticate';
+import { areNear } from '../../geo/near-sql';
 import { route } from '../../http/route';
-import { canUseWomenOnly } from '../people/women-only';
 import { presentCity } from '../places/present';
 import { resolvePlace } from '../places/resolve-place';
+import { withTableCities } from '../tables/table-cities';
 import { notBlockedFor, onlooker } from '../tables/visibility';
 
-const SHOWN = 3;
-/** The search widens until it has found enough. */
-const RADII_KM = [150, 600, 2000];
-
-export const listNearestCities = route(api.listNearestCities, async (ctx, { viewer, query }) => {
-  const { point, city: here } = resolvePlace(ctx, query);
-  let found: NearbyCity[] = [];
-  for (const radiusKm of RADII_KM) {
-    const cities = await citiesWithTables(ctx, viewer, point, radiusKm);
-    found = cities.filter(({ city }) => city.id !== here?.id);
-    if (found.length >= SHOWN) break;
-  }
-  const nearest = found.sort((a, b) => a.distanceKm - b.distanceKm).slice(0, SHOWN);
-  return { items: nearest, nextCursor: null };
-});
+const SHOWN = sql.lit(3);
+const REACH_KM = 2000;
 
 /** Distances are to a city's centre, so that they say nothing of where a table is. */
-async function citiesWithTables(ctx: Context, viewer: Viewer, from: Point, radiusKm: number) {
-  const now = ctx.clock.now();
-  const spots = await ctx.db
-    .selectFrom('tables as t')
-    .select(['cityId', 'lat', 'lon', sql<number>`count(*)::int`.as('tables')])
-    .where('cell', '=', anyOf(cellsAround(from, radiusKm + NEARBY_KM)))
-    .where('cancelledAt', 'is', null)
-    .where('startAt', '>', now)
-    .where(canUseWomenOnly(viewer, now) ? sql<boolean>`true` : sql<boolean>`not t.women_only`)
-    .where(notBlockedFor(onlooker(viewer, now)))
-    .groupBy(['cityId', 'lat', 'lon'])
-    .execute();
+export const listNearestCities = route(api.listNearestCities, async (ctx, { viewer, query }) => {
+  const { point, city: here } = resolvePlace(ctx, query);
+  const who = onlooker(viewer, ctx.clock.now());
+  const known = await sql<{ id: string }>`${withTableCities} table cities`.execute(ctx.db);
+  const candidates = known.rows
+    .flatMap(({ id }) => (id !== here?.id && ctx.gazetteer.byId(id)) || [])
+    .map((city) => ({ ...city, km: distanceKm(point, city) }))
+    .filter(({ km }) => km <= REACH_KM)
+    .sort((a, b) => a.km - b.km);
 
-  const cities = new Map<string, NearbyCity>();
-  for (const spot of spots) {
-    const city = spot.cityId && ctx.gazetteer.byId(spot.cityId);
-    // Only what Home will list for that city.
-    if (!city || distanceKm(city, spot) > NEARBY_KM) continue;
-    const entry = cities.get(city.id) ?? {
-      city: presentCity(city, now),
-      distanceKm: Math.round(distanceKm(from, city)),
-      tables: 0,
-    };
-    entry.tables += spot.tables;
-    cities.set(city.id, entry);
-  }
-  return [...cities.values()].filter((entry) => entry.distanceKm <= radiusKm);
-}
+  // It counts what Home would list for each city, nearest first, and stops when it has enough.
+  const { rows } = await sql<{ id: string; tables: number }>`
+    select city.id, counted.tables
+    from rows from (json_to_recordset(${JSON.stringify(candidates)}::text::json) as (id text, lat float8, lon float8))
+      with ordinality city
+    cross join lateral (
+      select count(*)::int as tables from (
+        select from tables t
+        where t.city_id = city.id and t.start_at > ${who.now} and t.cancelled_at is null
+          and ${areNear('t', 'city', sql.lit(NEARBY_KM))}
+          and (${who.seesWomenOnly} or not t.women_only) and ${notBlockedFor(who)}
+        order by t.start_at limit ${sql.lit(limits.nearbyTableCount.max)}) found) counted
+    where counted.tables > 0
+    order by city.ordinality limit ${SHOWN}`.execute(ctx.db);
+
+  const items = candidates.flatMap(({ km, ...city }) =>
+    rows
+      .filter(({ id }) => id === city.id)
+      .map(({ tables }) => ({
+        city: presentCity(city, who.now),
+        distanceKm: Math.round(km),
+        tables,
+      })),
+  );
+  return { items, nextCursor: null };
+});

@@ -1,0 +1,121 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { addDays, api, dateOf } from '@sdt/core';
+import { staffApi } from '@sdt/core/staff';
+import {
+  bootServer,
+  createCurator,
+  createMember,
+  draftOriginal,
+  hostTable,
+  ok,
+  on,
+  places,
+  seatGuests,
+} from '@sdt/testkit';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { features } from '../src/features';
+import { buildApp } from '../src/http/app';
+
+const endpoints = { ...api, ...staffApi };
+/** Background work runs outside it, and so is not counted. */
+const tally = new AsyncLocalStorage();
+let server, app;
+
+beforeAll(async () => {
+  server = await bootServer();
+  app = await buildApp(server.context, features);
+  const connection = await server.context.db
+    .getExecutor()
+    .provideConnection(async (one) => Object.getPrototypeOf(one));
+  const { executeQuery } = connection;
+  vi.spyOn(connection, 'executeQuery').mockImplementation(function (query) {
+    tally.getStore()?.push(query.sql);
+    return executeQuery.call(this, query);
+  });
+});
+afterAll(async () => {
+  await app.close();
+  await server.close();
+});
+
+async function queriesOf(member, name, { params, query, body } = {}) {
+  const { method, path } = endpoints[name];
+  const url = path.replace(/:(\w+)/g, (_, key) => params[key]);
+  const headers = { authorization: `Bearer ${await member.token()}` };
+  const sent = [];
+  const reply = await tally.run(sent, async () =>
+    app.inject({ method, url, query, body, headers }),
+  );
+  expect(reply.statusCode, `${name}: ${reply.body}`).toBeLessThan(300);
+  return sent.length;
+}
+
+/** A host and a table, with `length` of everything that can be listed about them. */
+async function sceneOf(length, at) {
+  const [host, newcomer] = [await createMember(server), await createMember(server)];
+  const curator = await createCurator(server);
+  const table = await hostTable(server, host, { at, seats: 12 });
+  const tables = [];
+  for (let index = 0; index < length; index++) {
+    const [guest, other] = [await createMember(server), await createMember(server)];
+    await seatGuests(table, guest);
+    await ok(guest.api.sendMessage({ ...on(table), body: { body: 'Hello' } }));
+    await ok(guest.api.report({ body: { targetUserId: host.id, reason: 'other' } }));
+    await ok(host.api.block({ params: { userId: other.id } }));
+    await ok(curator.staff.warn({ ...on(other), body: { note: 'A sample.' } }));
+    await draftOriginal(server, curator, { at });
+    tables.push(await hostTable(server, host, { at, inHours: 100 + 3 * index }));
+    const [cityId, date] = [table.cityId, addDays(dateOf(table.startLocal), 10 + index)];
+    await ok(host.api.addTrip({ body: { cityId, from: date, to: date } }));
+    await ok(host.api.addWish({ body: { cityId, date, meal: 'lunch' } }));
+  }
+  await server.drain();
+  return { at, host, newcomer, curator, table, ids: tables.map(({ id }) => id).join() };
+}
+
+const callsIn = ({ at, host, newcomer, curator, table, ids }) => ({
+  listTables: [host, { query: at }],
+  listMyTables: [host],
+  getTable: [host, on(table)],
+  prefetchTables: [host, { query: { ids } }],
+  listSeats: [host, on(table)],
+  listMessages: [host, on(table)],
+  listNotifications: [host],
+  getBadges: [host],
+  listBlocks: [host],
+  listTrips: [host],
+  listWishes: [host],
+  countWishes: [host, { query: { cityId: table.cityId } }],
+  searchVenues: [host, { query: { ...at, q: 'sample' } }],
+  listNearestCities: [host, { query: at }],
+  exportMe: [host],
+  listQueue: [curator],
+  getMemberFile: [curator, on(host)],
+  listAuditLog: [curator],
+  listOriginals: [curator, { query: { list: 'drafts' } }],
+  listCityOutlooks: [curator],
+  getCityHealth: [curator, on({ id: table.cityId })],
+  listUnmetWishes: [curator],
+  askForSeat: [newcomer, on(table)],
+  sendMessage: [host, { ...on(table), body: { body: 'Welcome' } }],
+  leaveSeat: [newcomer, on(table)],
+  editTable: [host, { ...on(table), body: { title: 'Another title' } }],
+  readNotifications: [host, { body: {} }],
+  cancelTable: [host, { ...on(table), body: {} }],
+});
+
+async function countsIn(scene) {
+  const counts = {};
+  for (const [name, [member, request]] of Object.entries(callsIn(scene))) {
+    counts[name] = await queriesOf(member, name, request);
+  }
+  return counts;
+}
+
+test('a route sends the same few queries however long its lists are', async () => {
+  const short = await countsIn(await sceneOf(1, places.lisbon));
+  const long = await countsIn(await sceneOf(5, { lat: 41.15, lon: -8.61 }));
+  expect(long).toEqual(short);
+  // Reading the viewer, `begin` and `commit` are counted. Rate limits are off.
+  expect(short).toMatchInlineSnapshot();
+});
