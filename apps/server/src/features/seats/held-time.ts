@@ -32,11 +32,11 @@ export async function busyMembers(db: Db, memberIds: string[], table: Slot): Pro
 export const reopenWaitlist = job<{ tableId: string }>('reopen-waitlist');
 
 /** A member who was passed over for an overlap may be next in line once that time is free. */
-export async function reopenWaitlistsOf(work: Work, memberId: string): Promise<void> {
+export async function reopenWaitlistsOf(work: Work, memberIds: string[]): Promise<void> {
   const waits = await work.db
     .selectFrom('seats')
     .select('tableId')
-    .where('memberId', '=', memberId)
+    .where('memberId', '=', anyOf(memberIds))
     .where('status', '=', sql.lit('waiting'))
     .execute();
   for (const wait of waits) await reopenWaitlist.enqueue(work, wait);

@@ -1,9 +1,34 @@
 import { isPending, isSeated, type SeatStatus } from '@sdt/core';
 import type { SeatRow } from '../../db/schema/tables';
+import { anyOf } from '../../db/sql';
 import { nudge } from '../notifications/notify';
 import { reviewWishesOf } from '../wishes/review';
 import { heldRange, reopenWaitlistsOf, withdrawClashes } from './held-time';
 import type { LockedTable } from './locked-table';
+
+/** Changes seats that exist, all in one statement. */
+export async function writeSeats(
+  locked: LockedTable,
+  memberIds: string[],
+  changes: Partial<SeatRow>,
+): Promise<void> {
+  const { work, table } = locked;
+  const seats = await work.db
+    .updateTable('seats')
+    .set(changes)
+    .where('tableId', '=', table.id)
+    .where('memberId', '=', anyOf(memberIds))
+    .returningAll()
+    .execute();
+  const freed = [];
+  for (const seat of seats) {
+    const old = locked.seats.get(seat.memberId);
+    locked.seats.set(seat.memberId, seat);
+    if (isSeated(old?.status) && !isSeated(seat.status)) locked.moveChat();
+    if (old?.held && old.held !== seat.held) freed.push(seat.memberId);
+  }
+  if (freed.length > 0) await reopenWaitlistsOf(work, freed);
+}
 
 /** Writes one seat, making it if the member has none here yet. */
 export async function writeSeat(
@@ -11,29 +36,19 @@ export async function writeSeat(
   memberId: string,
   changes: Partial<SeatRow>,
 ): Promise<void> {
-  const { work, table } = locked;
-  const old = locked.seats.get(memberId);
-  const write = old
-    ? work.db
-        .updateTable('seats')
-        .set(changes)
-        .where('tableId', '=', table.id)
-        .where('memberId', '=', memberId)
-        .returningAll()
-    : work.db
-        .insertInto('seats')
-        .values({
-          tableId: table.id,
-          memberId,
-          status: 'requested',
-          position: locked.nextPosition(),
-          ...changes,
-        })
-        .returningAll();
-  const seat = await write.executeTakeFirstOrThrow();
+  if (locked.seats.has(memberId)) return writeSeats(locked, [memberId], changes);
+  const seat = await locked.work.db
+    .insertInto('seats')
+    .values({
+      tableId: locked.table.id,
+      memberId,
+      status: 'requested',
+      position: locked.nextPosition(),
+      ...changes,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
   locked.seats.set(memberId, seat);
-  if (isSeated(old?.status) && !isSeated(seat.status)) locked.moveChat();
-  if (old?.held && old.held !== seat.held) await reopenWaitlistsOf(work, memberId);
 }
 
 /** What a member's earlier stay at this table must not carry into the next. */
@@ -65,12 +80,20 @@ export async function moveSeat(
 export const releaseSeat = (
   locked: LockedTable,
   memberId: string,
-  status: 'left' | 'removed' | 'declined' | 'lapsed',
+  status: 'left' | 'removed' | 'declined',
 ): Promise<void> =>
   moveSeat(locked, memberId, status, {
     approved: false,
     ...(isSeated(locked.statusOf(memberId)) && { endedAt: locked.work.now }),
   });
+
+/** Ends requests, waits and offers together, of which a table can have hundreds. */
+export async function lapseSeats(locked: LockedTable, memberIds: string[]): Promise<void> {
+  if (memberIds.length === 0) return;
+  await writeSeats(locked, memberIds, { ...cleanSlate, status: 'lapsed', approved: false });
+  nudge(locked.work, [...memberIds, locked.table.hostId], locked.table.id);
+  await reviewWishesOf(locked.work, ...memberIds);
+}
 
 /** The caller has checked that a seat is free and that nothing stands in the way. */
 export async function confirmSeat(

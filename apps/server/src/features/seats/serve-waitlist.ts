@@ -2,20 +2,16 @@ import { after, isLastMinute, isPending, isSeated, isUpcoming, OFFER_HOLD } from
 import { notify } from '../notifications/notify';
 import { admit, findObstacles } from './admission';
 import { idsOf, type LockedTable } from './locked-table';
-import { moveSeat, releaseSeat } from './seat-writes';
+import { lapseSeats, moveSeat } from './seat-writes';
 
 /** Brings the waitlist up to date with the clock and the free seats. Running it again is harmless. */
 export async function serveWaitlist(locked: LockedTable): Promise<void> {
   const { work, table } = locked;
-  if (!isUpcoming(table, work.now)) {
-    for (const seat of locked.seatsWhere(isPending))
-      await releaseSeat(locked, seat.memberId, 'lapsed');
-    return;
-  }
+  const pending = locked.seatsWhere(isPending);
+  if (!isUpcoming(table, work.now)) return lapseSeats(locked, idsOf(pending));
 
-  for (const { memberId, offerExpiresAt } of locked.seatsWhere(isPending)) {
-    if (offerExpiresAt && offerExpiresAt <= work.now) await releaseSeat(locked, memberId, 'lapsed');
-  }
+  const ranOut = pending.filter((seat) => seat.offerExpiresAt && seat.offerExpiresAt <= work.now);
+  await lapseSeats(locked, idsOf(ranOut));
   const lastMinute = isLastMinute(table, work.now);
   if (lastMinute) await offerUnseenPromotions(locked);
 

@@ -4,7 +4,7 @@ import { notify } from '../notifications/notify';
 import { actOnTable } from '../seats/change';
 import { assertHost, assertUpcoming } from '../seats/guards';
 import { idsOf, type LockedTable } from '../seats/locked-table';
-import { writeSeat } from '../seats/seat-writes';
+import { writeSeats } from '../seats/seat-writes';
 import { postNextWeek } from './repeat';
 
 export const cancelTable = route(api.cancelTable, (ctx, call) =>
@@ -22,9 +22,10 @@ export async function cancel(
   const { work, table } = locked;
   assertUpcoming(locked);
   const guests = idsOf(locked.guestsWhere((status) => isSeated(status) || isPending(status)));
-  for (const seat of locked.seatsWhere(isSeated)) {
-    await writeSeat(locked, seat.memberId, { held: null, handOverOffered: false });
-  }
+  await writeSeats(locked, idsOf(locked.seatsWhere(isSeated)), {
+    held: null,
+    handOverOffered: false,
+  });
   if (options.keepRepeating) await postNextWeek(locked);
 
   table.cancelledAt = work.now;

@@ -3,7 +3,7 @@ import { Refusal } from '../../refusal';
 import { notify } from '../notifications/notify';
 import { busyMembers, heldRange, withdrawClashes } from '../seats/held-time';
 import { idsOf, type LockedTable } from '../seats/locked-table';
-import { releaseSeat, writeSeat } from '../seats/seat-writes';
+import { releaseSeat, writeSeats } from '../seats/seat-writes';
 import { milestoneAfter } from './milestones';
 import { timingOf } from './where-and-when';
 
@@ -29,6 +29,6 @@ export async function moveTable(
 
   const seated = idsOf(locked.seatsWhere(isSeated));
   const moved = { held: heldRange(table), plansChanged: true, reconfirmed: false, arrival: null };
-  for (const memberId of seated) await writeSeat(locked, memberId, moved);
+  await writeSeats(locked, seated, moved);
   await withdrawClashes(work, seated, table);
 }

@@ -41,9 +41,14 @@ export async function withdrawWishes(
 const reviewMember = job<{ memberId: string }>('review-member-wishes');
 
 /** For a member who lost a seat, changed gender, or blocked or unblocked someone. */
-export async function reviewWishesOf(work: Work, memberId: string): Promise<void> {
-  const wish = work.db.selectFrom('wishes').select('id').where('memberId', '=', memberId).limit(1);
-  if (await wish.executeTakeFirst()) await reviewMember.enqueue(work, { memberId });
+export async function reviewWishesOf(work: Work, ...memberIds: string[]): Promise<void> {
+  const wishers = await work.db
+    .selectFrom('wishes')
+    .select('memberId')
+    .distinct()
+    .where('memberId', '=', anyOf(memberIds))
+    .execute();
+  for (const wisher of wishers) await reviewMember.enqueue(work, wisher);
 }
 
 export const reviewMembers = worker(reviewMember, async ({ db }, { memberId }) => {
