@@ -1,19 +1,27 @@
 import { createClient } from '@sdt/client';
 import { api } from '@sdt/core';
-import { createMember, hostTable, refused, seatGuests } from '@sdt/testkit';
+import { createMember, hostTable, ok, on, refused, seatGuests } from '@sdt/testkit';
 import { outlineOf } from '@sdt/testkit/catalogues';
 import { serverForFile } from '@sdt/testkit/vitest';
 import { expect, test } from 'vitest';
 import { en } from '../src/features/notifications/wording/en';
 import { es } from '../src/features/notifications/wording/es';
 import { pt } from '../src/features/notifications/wording/pt';
-import { inboxOf } from './support';
+import { en as pagesEn } from '../src/pages/wording/en';
+import { es as pagesEs } from '../src/pages/wording/es';
+import { pt as pagesPt } from '../src/pages/wording/pt';
+import { inboxOf, view } from './support';
 
 const server = await serverForFile({ at: '2027-01-10T12:00Z' });
 
 test.each(Object.entries({ es, pt }))('%s lacks no notice or placeholder', (_, catalogue) => {
   expect(outlineOf(catalogue)).toEqual(outlineOf(en));
 });
+
+test.each(Object.entries({ es: pagesEs, pt: pagesPt }))(
+  '%s lacks no words of a page or a mail',
+  (_, catalogue) => expect(outlineOf(catalogue)).toEqual(outlineOf(pagesEn)),
+);
 
 test('a notification is in the language of the member who gets it', async () => {
   const host = await createMember(server, { locale: 'pt' });
@@ -37,4 +45,24 @@ test('an error is in the first language of the request that we speak', async () 
   expect((await refused(client.updateMe({ body: { displayName: 'x' } }))).fields).toEqual({
     displayName: 'Usa al menos 2 caracteres.',
   });
+});
+
+test('an invite and a shared plan are in the language of whoever opens them', async () => {
+  const host = await createMember(server, { displayName: 'Sample <b>' });
+  const table = await hostTable(server, host);
+  const { plan } = (await ok(host.api.sharePlan(on(table)))).viewer;
+  const read = async (url, language) =>
+    (await fetch(url, { headers: { 'accept-language': language } })).text();
+
+  expect(await read(table.inviteUrl, 'pt-BR')).toMatch(/<html lang="pt">.*Restam 5 lugares/s);
+  expect(await read(table.inviteUrl, 'ja')).toMatch(/<html lang="en">.*5 seats left/s);
+  expect(await read(plan.url, 'es')).toContain('<h1>El plan de Sample &#60;b&#62;</h1>');
+});
+
+test('someone who deleted their account is named in the viewer’s language', async () => {
+  const [host, guest] = [await createMember(server), await createMember(server, { locale: 'es' })];
+  const table = await hostTable(server, host);
+  await seatGuests(table, guest);
+  await ok(host.api.deleteMe());
+  expect((await view(guest, table)).host.displayName).toBe('Exmiembro');
 });

@@ -10,6 +10,7 @@ import type { Account } from '../services/identity/types';
 
 const viewerColumns = [
   'id',
+  'locale',
   'womenOnlyFrom',
   'inReview',
   'isStaff',

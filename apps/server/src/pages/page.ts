@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { Locale } from '@sdt/core';
 import { logoArt } from '@sdt/design';
 import type { FastifyReply } from 'fastify';
 import { Html, html } from './html';
@@ -11,6 +12,8 @@ export interface Page {
   title: string;
   body: Html;
   status?: number;
+  /** English unless given. The legal pages, and so the footer's links, have no other. */
+  locale?: Locale;
   /** More tags for the head. */
   head?: Html;
   /** A constant of ours. Pass it values in `data-` attributes. */
@@ -50,9 +53,9 @@ function policyOf({ script, allow = {} }: Page): string {
     .join('; ');
 }
 
-const layout = ({ title, body, head, script }: Page) =>
+const layout = ({ title, body, head, script, locale = 'en' }: Page) =>
   html`<!doctype html>
-    <html lang="en">
+    <html lang="${locale}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -68,7 +71,9 @@ const layout = ({ title, body, head, script }: Page) =>
           <h1>${title}</h1>
           ${body}
         </main>
-        <footer>${footerLinks.map(([path, name]) => html`<a href="${path}">${name}</a>`)}</footer>
+        <footer lang="en">
+          ${footerLinks.map(([path, name]) => html`<a href="${path}">${name}</a>`)}
+        </footer>
         ${script && new Html(`<script type="module">${script}</script>`)}
       </body>
     </html>`;

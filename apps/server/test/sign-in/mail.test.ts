@@ -40,6 +40,22 @@ test('a verification link starts at the public address, and only its button veri
   expect(logs.join()).not.toContain(new URL(link).search);
 });
 
+test('mail is in the language that the SDK names, and its page in the browser’s', async () => {
+  const { email } = await signUp(server);
+  await fetch(`${server.url}/identitytoolkit.googleapis.com/v1/accounts:sendOobCode`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', 'x-firebase-locale': 'pt' },
+    body: JSON.stringify({ requestType: 'PASSWORD_RESET', email }),
+  });
+  await server.drain();
+  const [mail] = smtp.mailTo(email);
+  expect(mail.text).toContain('Escolha uma nova senha');
+
+  const headers = { 'accept-language': 'es-MX' };
+  const page = await fetch(mail.link.replace(PUBLIC_URL, server.url), { headers });
+  expect(await page.text()).toContain('Usa al menos 8 caracteres.');
+});
+
 test('a caller can neither get the link nor choose where it leads', async () => {
   const { email } = await signUp(server);
   const reply = await askReset(email, { returnOobLink: true, continueUrl: 'https://example.net' });

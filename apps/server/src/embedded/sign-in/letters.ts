@@ -1,23 +1,9 @@
 import { palettes, radius } from '@sdt/design';
 import { html } from '../../pages/html';
 import { PRODUCT } from '../../pages/page';
+import type { Words } from '../../pages/wording';
 import type { Letter } from '../../services/mail';
 import type { LinkPurpose } from './links';
-
-const wording = {
-  verify: {
-    subject: 'Verify your e-mail address',
-    lead: `Welcome to ${PRODUCT}. Verify your address, and you can host tables and ask for seats.`,
-    action: 'Verify my address',
-    note: 'The link works for three days. If you did not sign up, ignore this message.',
-  },
-  reset: {
-    subject: 'Reset your password',
-    lead: `Someone asked to reset the password of your ${PRODUCT} account.`,
-    action: 'Choose a new password',
-    note: 'The link works once, for an hour. If it was not you, ignore this message: your password stays as it is.',
-  },
-};
 
 // Mail programs drop style sheets.
 const { paper, ink, muted, accent, onStrong } = palettes.light;
@@ -28,9 +14,12 @@ const styles = {
   note: `color:${muted};font-size:14px`,
 };
 
-export function letterWithLink(purpose: LinkPurpose, to: string, link: string): Letter {
-  const { subject, lead, action, note } = wording[purpose];
-  const body = html`<div lang="en" style="${styles.sheet}">
+export function letterWithLink(t: Words, purpose: LinkPurpose, to: string, link: string): Letter {
+  const subject = t(`mail.${purpose}.subject`);
+  const lead = t(`mail.${purpose}.lead`, { product: PRODUCT });
+  const action = t(`${purpose}.action`);
+  const note = t(`mail.${purpose}.note`);
+  const body = html`<div lang="${t.locale}" style="${styles.sheet}">
     <h1 style="${styles.title}">${subject}</h1>
     <p>${lead}</p>
     <p><a href="${link}" style="${styles.button}">${action}</a></p>

@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { html } from '../../pages/html';
 import { sendPage, type Page } from '../../pages/page';
+import { wordsFor, type Words } from '../../pages/wording';
 import { SignInError } from './errors';
 import { linkPaths, readLink, resetPassword, verifyEmail, type LinkPurpose } from './links';
 import type { EmbeddedSignIn } from './open';
@@ -12,29 +13,25 @@ const inputSchema = z
   .object({ oobCode: text, password: text })
   .catch({ oobCode: '', password: '' });
 
-const backToTheApp = html`<a class="button quiet" href="/">Continue in this browser</a>`;
+const backToTheApp = (t: Words, advice: string) =>
+  html`<p>${advice}</p>
+    <a class="button quiet" href="/">${t('link.continue')}</a>`;
 
 // Mail scanners open links but press no buttons, so opening one changes nothing.
-const confirmAddress = (email: string): Page => ({
-  title: 'Is this your address?',
-  body: html`<p>Verify <strong>${email}</strong>, and you can host tables and ask for seats.</p>
-    <form method="post"><button>Verify my address</button></form>
-    <p class="muted small note">If you did not sign up, close this page.</p>`,
+const confirmAddress = (t: Words, email: string): Page => ({
+  title: t('verify.title'),
+  body: html`<p><strong>${email}</strong><br />${t('verify.lead')}</p>
+    <form method="post"><button>${t('verify.action')}</button></form>
+    <p class="muted small note">${t('verify.note')}</p>`,
 });
 
-const addressVerified: Page = {
-  title: 'Your address is verified',
-  body: html`<p>Go back to the app, and pick up where you left off.</p>
-    ${backToTheApp}`,
-};
-
-const choosePassword = (email: string, refused = false): Page => ({
-  title: 'Choose a new password',
+const choosePassword = (t: Words, email: string, refused = false): Page => ({
+  title: t('reset.action'),
   status: refused ? 400 : 200,
-  body: html`<p>For <strong>${email}</strong>. Saving it signs you out on every device.</p>
+  body: html`<p><strong>${email}</strong><br />${t('reset.lead')}</p>
     <form method="post" class="card">
       <input hidden autocomplete="username" value="${email}" />
-      <label for="password">New password</label>
+      <label for="password">${t('reset.label')}</label>
       <input
         id="password"
         name="password"
@@ -46,65 +43,62 @@ const choosePassword = (email: string, refused = false): Page => ({
         aria-describedby="rule"
       />
       <p id="rule" class="small ${refused ? 'problem' : 'muted'}">
-        Use at least ${PASSWORD_LENGTH.advised} characters.
+        ${t('reset.rule', { min: PASSWORD_LENGTH.advised })}
       </p>
-      <button>Save the password</button>
+      <button>${t('reset.save')}</button>
     </form>`,
 });
 
-const passwordChanged: Page = {
-  title: 'Your password is changed',
-  body: html`<p>Go back to the app, and sign in with the new one.</p>
-    ${backToTheApp}`,
-};
+const done = (t: Words, purpose: LinkPurpose): Page => ({
+  title: t(`${purpose}.done`),
+  body: backToTheApp(t, t(`${purpose}.next`)),
+});
 
-const deadLinkAdvice = {
-  verify: 'It works for three days. Ask for a new one in the app, when you next host or join.',
-  reset: 'It works once, for an hour. Ask for a new one in the app, under Forgot password.',
-};
-
-const deadLink = (purpose: LinkPurpose): Page => ({
-  title: 'This link no longer works',
+const deadLink = (t: Words, purpose: LinkPurpose): Page => ({
+  title: t('link.dead'),
   status: 400,
-  body: html`<p>${deadLinkAdvice[purpose]}</p>
-    ${backToTheApp}`,
+  body: backToTheApp(t, t(`${purpose}.dead`)),
 });
 
 const failedWith = (error: unknown, reason: SignInError['reason']) =>
   error instanceof SignInError && error.reason === reason;
 
 export function mountPages(app: FastifyInstance, ctx: EmbeddedSignIn): void {
-  type Show = (input: z.output<typeof inputSchema>) => Promise<Page>;
+  type Show = (t: Words, input: z.output<typeof inputSchema>) => Promise<Page>;
 
   function serve(method: 'GET' | 'POST', purpose: LinkPurpose, show: Show): void {
-    async function handler({ query, body }: FastifyRequest, reply: FastifyReply) {
-      const { oobCode } = inputSchema.parse(query);
-      const page = await show({ ...inputSchema.parse(body), oobCode }).catch((error: unknown) => {
-        if (failedWith(error, 'INVALID_OOB_CODE')) return deadLink(purpose);
+    async function handler(request: FastifyRequest, reply: FastifyReply) {
+      const t = wordsFor(request);
+      const { oobCode } = inputSchema.parse(request.query);
+      const input = { ...inputSchema.parse(request.body), oobCode };
+      const page = await show(t, input).catch((error: unknown) => {
+        if (failedWith(error, 'INVALID_OOB_CODE')) return deadLink(t, purpose);
         throw error;
       });
-      return sendPage(reply, page);
+      return sendPage(reply, { ...page, locale: t.locale });
     }
     app.route({ method, url: linkPaths[purpose], handler });
   }
 
-  serve('GET', 'verify', async ({ oobCode }) => {
+  serve('GET', 'verify', async (t, { oobCode }) => {
     const { account } = await readLink(ctx, 'verify', oobCode);
-    return account.emailVerified ? addressVerified : confirmAddress(account.email);
+    return account.emailVerified ? done(t, 'verify') : confirmAddress(t, account.email);
   });
-  serve('POST', 'verify', ({ oobCode }) => verifyEmail(ctx, oobCode).then(() => addressVerified));
+  serve('POST', 'verify', (t, { oobCode }) =>
+    verifyEmail(ctx, oobCode).then(() => done(t, 'verify')),
+  );
 
-  serve('GET', 'reset', async ({ oobCode }) => {
+  serve('GET', 'reset', async (t, { oobCode }) => {
     const { account } = await readLink(ctx, 'reset', oobCode);
-    return choosePassword(account.email);
+    return choosePassword(t, account.email);
   });
-  serve('POST', 'reset', async ({ oobCode, password }) => {
+  serve('POST', 'reset', async (t, { oobCode, password }) => {
     const { account } = await readLink(ctx, 'reset', oobCode);
     try {
       await resetPassword(ctx, oobCode, password);
-      return passwordChanged;
+      return done(t, 'reset');
     } catch (error) {
-      if (failedWith(error, 'WEAK_PASSWORD')) return choosePassword(account.email, true);
+      if (failedWith(error, 'WEAK_PASSWORD')) return choosePassword(t, account.email, true);
       throw error;
     }
   });

@@ -1,4 +1,4 @@
-import { SECOND } from '@sdt/core';
+import { pickLocale, SECOND, type Locale } from '@sdt/core';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { SignInAccount } from '../../db/schema/sign-in';
@@ -24,7 +24,7 @@ const bodySchema = z.object({
   refresh_token: text,
 });
 
-type Input = z.output<typeof bodySchema> & { ip: string };
+type Input = z.output<typeof bodySchema> & { ip: string; locale: Locale };
 type Call = (ctx: EmbeddedSignIn, input: Input) => Promise<object>;
 
 const expiresIn = String(ID_TOKEN_LIFE / SECOND);
@@ -61,11 +61,11 @@ const accountCalls: Record<string, Call> = {
     return { users: [user] };
   },
 
-  async sendOobCode(ctx, { requestType, idToken, email: typed, ip }) {
+  async sendOobCode(ctx, { requestType, idToken, email: typed, ip, locale }) {
     const verifies = requestType === 'VERIFY_EMAIL';
     if (!verifies && requestType !== 'PASSWORD_RESET') throw new SignInError('INVALID_REQ_TYPE');
     const email = verifies ? (await accountOfIdToken(ctx, idToken)).email : readEmail(typed);
-    await askForLink(ctx, verifies ? 'verify' : 'reset', { email, ip });
+    await askForLink(ctx, verifies ? 'verify' : 'reset', { email, ip, locale });
     return { email };
   },
 
@@ -109,7 +109,8 @@ export function mountProtocol(app: FastifyInstance, ctx: EmbeddedSignIn): void {
   const serve = (url: string, call: Call) =>
     app.post(url, { errorHandler: sendSignInError }, (request, reply) => {
       reply.header('cache-control', 'no-store');
-      return call(ctx, { ...bodySchema.parse(request.body ?? {}), ip: request.ip });
+      const locale = pickLocale(request.headers['x-firebase-locale']?.toString());
+      return call(ctx, { ...bodySchema.parse(request.body ?? {}), ip: request.ip, locale });
     });
 
   for (const [name, call] of Object.entries(accountCalls)) {

@@ -4,25 +4,24 @@ import type { Context } from '../../context';
 import { formatWallTime } from '../../geo/format-wall-time';
 import { html } from '../../pages/html';
 import { PRODUCT, sendPage, type Page } from '../../pages/page';
+import { wordsFor, type Words } from '../../pages/wording';
+import { seatsLeftOf } from '../tables/viewer-state';
 import { PREVIEW, previewPath } from './preview-image';
 
 const APP_SCHEME = 'socialdiningtable';
 
 // Relative links, so that the page without a preview is the same for every id, byte for byte.
-const waysIn = html`
-  <a class="button" href="?open=web">See the table</a>
-  <a class="button quiet" href="?open=app">I have the app</a>
-  <p class="muted small note">
-    ${PRODUCT} seats travellers and newcomers at small hosted tables, for company and not for
-    dating. New here? You sign up first, and then land on this table.
-  </p>
+const waysIn = (t: Words) => html`
+  <a class="button" href="?open=web">${t('invite.web')}</a>
+  <a class="button quiet" href="?open=app">${t('invite.app')}</a>
+  <p class="muted small note">${t('invite.note', { product: PRODUCT })}</p>
 `;
 
-const withoutPreview: Page = {
-  title: 'You are invited to a table',
-  body: html`<p>Sign in to see whether it is still on and has a seat for you.</p>
-    ${waysIn}`,
-};
+const withoutPreview = (t: Words): Page => ({
+  title: t('invite.title'),
+  body: html`<p>${t('invite.lead')}</p>
+    ${waysIn(t)}`,
+});
 
 export function mountInvitePage(app: FastifyInstance, ctx: Context): void {
   app.get<{ Params: { id: string }; Querystring: { open?: unknown } }>(
@@ -34,8 +33,9 @@ export function mountInvitePage(app: FastifyInstance, ctx: Context): void {
       if (request.query.open === 'app') return reply.redirect(`${APP_SCHEME}://${screen}`);
 
       const table = id && (await findPublicTable(ctx, id));
-      reply.header('x-robots-tag', 'noindex');
-      return sendPage(reply, table ? previewOf(ctx, table) : withoutPreview);
+      const t = wordsFor(request);
+      const page = table ? previewOf(ctx, t, table) : withoutPreview(t);
+      return sendPage(reply.header('x-robots-tag', 'noindex'), { ...page, locale: t.locale });
     },
   );
 }
@@ -53,11 +53,14 @@ const findPublicTable = ({ db, clock }: Context, id: string) =>
 
 type PublicTable = NonNullable<Awaited<ReturnType<typeof findPublicTable>>>;
 
-function previewOf({ gazetteer, origins }: Context, table: PublicTable): Page {
-  const left = table.seats - table.seatsTaken - table.seatsReserved;
-  const seatsLeft = left === 0 ? 'Full' : `${left} ${left === 1 ? 'seat' : 'seats'} left`;
+function previewOf({ gazetteer, origins }: Context, t: Words, table: PublicTable): Page {
+  const left = seatsLeftOf(table);
+  const seatsLeft =
+    left > 1 ? t('invite.seatsLeft', { left }) : t(left === 1 ? 'invite.lastSeat' : 'invite.full');
   const city = table.cityId && gazetteer.byId(table.cityId)?.name;
-  const whereAndWhen = [city, formatWallTime(table.startLocal, 'en')].filter(Boolean).join(' · ');
+  const whereAndWhen = [city, formatWallTime(table.startLocal, t.locale)]
+    .filter(Boolean)
+    .join(' · ');
   const picture = previewPath(table.seats, left);
   const graph = {
     type: 'website',
@@ -68,7 +71,7 @@ function previewOf({ gazetteer, origins }: Context, table: PublicTable): Page {
     image: `${origins.public}${picture}`,
     'image:width': PREVIEW.width,
     'image:height': PREVIEW.height,
-    'image:alt': `A round table for ${table.seats}`,
+    'image:alt': t('invite.picture', { seats: table.seats }),
   };
   return {
     title: table.title,
@@ -80,7 +83,7 @@ function previewOf({ gazetteer, origins }: Context, table: PublicTable): Page {
         <img class="picture" src="${picture}" alt="" />
         <p><strong>${whereAndWhen}</strong><br />${seatsLeft}</p>
       </div>
-      ${waysIn}
+      ${waysIn(t)}
     `,
   };
 }

@@ -92,6 +92,9 @@ export const listBlocks = route(api.listBlocks, async (ctx, { viewer, query }) =
     rows,
     query.limit,
     (row) => row.blockedId,
-    (row) => ({ id: row.blockedId, displayName: nameOf({ displayName: row.blockedName }) }),
+    (row) => ({
+      id: row.blockedId,
+      displayName: nameOf({ displayName: row.blockedName }, viewer.locale),
+    }),
   );
 });

@@ -14,5 +14,5 @@ export const getPerson = route(api.getPerson, async (ctx, { viewer, params }) =>
     .where((eb) => eb.not(blockBetween(viewer.id, params.id)))
     .executeTakeFirst();
   if (!row) throw new Refusal('not_found');
-  return presentPerson(ctx, row);
+  return presentPerson(ctx, row, viewer.locale);
 });

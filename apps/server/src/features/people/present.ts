@@ -1,4 +1,4 @@
-import { levelOf, reputationOf, type Person } from '@sdt/core';
+import { levelOf, reputationOf, type Locale, type Person } from '@sdt/core';
 import type { Context } from '../../context';
 import type { MemberRow } from '../../db/schema/people';
 import { photoUrl } from '../photos/photos';
@@ -21,13 +21,19 @@ export const personColumns = [
 
 export type PersonRow = Pick<MemberRow, (typeof personColumns)[number]>;
 
-/** A deleted member's name is empty. They stay listed at past tables, where they can be reported. */
-export const nameOf = (member: Pick<MemberRow, 'displayName'>): string =>
-  member.displayName || 'Former member';
+const formerMember: Record<Locale, string> = {
+  en: 'Former member',
+  es: 'Exmiembro',
+  pt: 'Ex-membro',
+};
 
-export const presentPerson = (ctx: Context, row: PersonRow): Person => ({
+/** A deleted member's name is empty. They stay listed at past tables, where they can be reported. */
+export const nameOf = (member: Pick<MemberRow, 'displayName'>, locale: Locale): string =>
+  member.displayName || formerMember[locale];
+
+export const presentPerson = (ctx: Context, row: PersonRow, locale: Locale): Person => ({
   id: row.id,
-  displayName: nameOf(row),
+  displayName: nameOf(row, locale),
   photoUrl: photoUrl(ctx, row.photoId),
   bio: row.bio,
   languages: row.languages,

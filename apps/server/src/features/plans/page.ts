@@ -4,20 +4,23 @@ import { formatWallTime } from '../../geo/format-wall-time';
 import { wallTimeIn } from '../../geo/zones';
 import { html } from '../../pages/html';
 import { sendPage, type Page } from '../../pages/page';
+import { wordsFor, type Words } from '../../pages/wording';
 import { isPlanLive } from './plan';
 
-const gone: Page = {
+const gone = (t: Words): Page => ({
   status: 404,
-  title: 'This link has ended',
-  body: html`<p>It was stopped or has expired. Ask the person who sent it to you.</p>`,
-};
+  title: t('plan.ended'),
+  body: html`<p>${t('plan.endedHelp')}</p>`,
+});
 
 /** The one place where a women-only venue reaches an outsider. It names nobody but its owner. */
 export function mountPlanPage(app: FastifyInstance, ctx: Context): void {
   app.get<{ Params: { token: string } }>('/plan/:token', async (request, reply) => {
     const plan = await findPlan(ctx, request.params.token);
-    const live = plan && isPlanLive(plan, plan, ctx.clock.now());
-    return sendPage(reply.header('x-robots-tag', 'noindex, nofollow'), live ? pageOf(plan) : gone);
+    const t = wordsFor(request);
+    const page = plan && isPlanLive(plan, plan, ctx.clock.now()) ? pageOf(t, plan) : gone(t);
+    reply.header('x-robots-tag', 'noindex, nofollow');
+    return sendPage(reply, { ...page, locale: t.locale });
   });
 }
 
@@ -34,31 +37,24 @@ async function findPlan(ctx: Context, token: string) {
     .executeTakeFirst();
 }
 
-function pageOf(plan: NonNullable<Awaited<ReturnType<typeof findPlan>>>): Page {
-  const local = (at: Date) => formatWallTime(wallTimeIn(plan.timeZone, at), 'en');
+function pageOf(t: Words, plan: NonNullable<Awaited<ReturnType<typeof findPlan>>>): Page {
+  const { homeSafeAt, timeZone } = plan;
+  const local = (at: Date) => formatWallTime(wallTimeIn(timeZone, at), t.locale);
   return {
-    title: `${plan.displayName}’s plan`,
+    title: t('plan.title', { name: plan.displayName }),
     body: html`
       <div class="card">
-        <h2>${plan.homeSafeAt ? 'Home safe' : 'Not marked home yet'}</h2>
-        <p>
-          ${
-            plan.homeSafeAt
-              ? `They tapped “I’m home safe” on ${local(plan.homeSafeAt)}.`
-              : 'Reload this page to see whether they have tapped “I’m home safe”.'
-          }
-        </p>
+        <h2>${t(homeSafeAt ? 'plan.home' : 'plan.notHome')}</h2>
+        <p>${homeSafeAt ? t('plan.homeSince', { when: local(homeSafeAt) }) : t('plan.reload')}</p>
       </div>
-      <h2>Where</h2>
+      <h2>${t('plan.where')}</h2>
       <p><strong>${plan.venueName}</strong><br />${plan.address}</p>
-      <h2>When</h2>
+      <h2>${t('plan.when')}</h2>
       <p>
-        ${local(plan.startAt)} until ${local(plan.endAt)}<br />
-        <span class="muted">Local time (${plan.timeZone.replaceAll('_', ' ')})</span>
+        ${t('plan.span', { start: local(plan.startAt), end: local(plan.endAt) })}<br />
+        <span class="muted">${t('plan.zone', { zone: timeZone.replaceAll('_', ' ') })}</span>
       </p>
-      <p class="muted">
-        Nobody monitors this page. If you are worried, contact them or the local emergency services.
-      </p>
+      <p class="muted">${t('plan.unwatched')}</p>
     `,
   };
 }

@@ -29,7 +29,7 @@ export async function loadMe(ctx: Context, account: Account): Promise<Me> {
   const city = row.currentCityId === null ? undefined : ctx.gazetteer.byId(row.currentCityId);
   const womenOnlyIsOpen = canUseWomenOnly(row, now);
   return {
-    ...presentPerson(ctx, row),
+    ...presentPerson(ctx, row, row.locale),
     gender: row.gender,
     xp: row.xp,
     lateLeaveCount: row.lateLeaveCount,

@@ -50,7 +50,7 @@ export const listSeats = route(api.listSeats, async (ctx, { viewer, params, quer
     query.limit,
     (row) => [row.position, row.memberId],
     (row) => ({
-      user: presentPerson(ctx, row),
+      user: presentPerson(ctx, row, viewer.locale),
       status: currentStatus(table, row, now),
       requestedAt: (row.requestedAt ?? now).toISOString(),
       reconfirmed: row.reconfirmed,

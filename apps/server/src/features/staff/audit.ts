@@ -49,7 +49,7 @@ type AuditRow = Awaited<ReturnType<ReturnType<typeof auditQuery>['execute']>>[nu
 
 export const named = (id: string, displayName: string | null) => ({
   id,
-  displayName: nameOf({ displayName: displayName ?? '' }),
+  displayName: nameOf({ displayName: displayName ?? '' }, 'en'),
 });
 
 export const presentAuditEntry = (row: AuditRow): AuditEntry => ({

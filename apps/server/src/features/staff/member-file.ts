@@ -20,7 +20,7 @@ export const getMemberFile = route(staffApi.getMemberFile, async (ctx, { viewer,
     .limit(limits.page.max)
     .execute();
   return {
-    member: { ...presentPerson(ctx, member), lateLeaveCount: member.lateLeaveCount },
+    member: { ...presentPerson(ctx, member, 'en'), lateLeaveCount: member.lateLeaveCount },
     joinedAt: member.createdAt.toISOString(),
     inReview: member.inReview,
     suspendedAt: member.suspendedAt?.toISOString() ?? null,

@@ -51,7 +51,7 @@ export const listQueue = route(staffApi.listQueue, async (ctx, { viewer, query }
     (row) => [row.rank, row.waitingSince.getTime(), row.targetUserId],
     (row) => ({
       ...row,
-      displayName: nameOf(row),
+      displayName: nameOf(row, 'en'),
       priority: priorities[row.rank] as Priority,
       waitingSince: row.waitingSince.toISOString(),
     }),

@@ -57,7 +57,7 @@ export function presentCard(
     host: details
       ? {
           id: row.hostId,
-          displayName: nameOf(row),
+          displayName: nameOf(row, viewer.locale),
           photoUrl: photoUrl(ctx, row.photoId),
           level: levelOf(row.xp),
           reputation: reputationOf(row),
@@ -83,8 +83,8 @@ export function presentTable(ctx: Context, viewer: Viewer, row: DetailRow): Tabl
     endAt: row.endAt.toISOString(),
     endLocal: wallTimeIn(row.timeZone, row.endAt),
     venue: sight.venue ? presentVenue(row.venue, now) : null,
-    host: sight.details ? presentPerson(ctx, row.host) : null,
-    guests: presentGuests(ctx, row, sight),
+    host: sight.details ? presentPerson(ctx, row.host, viewer.locale) : null,
+    guests: presentGuests(ctx, viewer, row, sight),
     hideVenue: row.hideVenue,
     meetingNote: seated ? row.meetingNote : null,
     repeatWeekly: sight.details && row.repeatWeekly,
@@ -96,7 +96,7 @@ export function presentTable(ctx: Context, viewer: Viewer, row: DetailRow): Tabl
   };
 }
 
-function presentGuests(ctx: Context, row: DetailRow, sight: Sight): Guest[] {
+function presentGuests(ctx: Context, viewer: Viewer, row: DetailRow, sight: Sight): Guest[] {
   if (sight.guests === 'none') return [];
   const named = sight.guests === 'named';
   return row.participants
@@ -106,7 +106,7 @@ function presentGuests(ctx: Context, row: DetailRow, sight: Sight): Guest[] {
     )
     .map((guest) => ({
       id: named ? guest.id : null,
-      displayName: named ? nameOf(guest) : null,
+      displayName: named ? nameOf(guest, viewer.locale) : null,
       photoUrl: photoUrl(ctx, guest.photoId),
       initial: initialOf(guest.displayName),
       arrival: named && !guest.blockedByViewer ? guest.arrival : null,
