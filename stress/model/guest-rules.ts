@@ -1,4 +1,5 @@
 import { postNextWeek } from './host-rules';
+import { isOutsider } from './meal-rules';
 import {
   confirm,
   LAST_MINUTE,
@@ -57,8 +58,9 @@ export function wait(world: World, table: Table, id: string): Answers {
 }
 
 export function stopWaiting(world: World, table: Table, id: string): Answers {
-  const place = placeOf(table, id);
-  if (!isUpcoming(world, table) || (place !== 'waiting' && place !== 'offered')) return NO_CHANGE;
+  const { place, unseen } = table.guests.get(id) ?? {};
+  const thinksTheyWait = place === 'waiting' || place === 'offered' || unseen;
+  if (!isUpcoming(world, table) || !thinksTheyWait) return NO_CHANGE;
   return unless({}, () => release(table, id));
 }
 
@@ -92,7 +94,7 @@ export function open(_world: World, table: Table, id: string): Answers {
 
 export function reconfirm(world: World, table: Table, id: string): Answers {
   const refusals = {
-    forbidden: !seated(table).includes(id),
+    forbidden: isOutsider(table, id),
     table_closed: !isUpcoming(world, table),
   };
   return unless(refusals, () => open(world, table, id));

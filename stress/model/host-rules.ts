@@ -1,6 +1,7 @@
 import { confirm, obstacles, put, release, withdrawOverlapping } from './seating';
 import {
   DAY,
+  either,
   guestsWho,
   isBusy,
   isShutOut,
@@ -64,13 +65,17 @@ export function postNextWeek(world: World, table: Table): void {
   }
 }
 
+/** A deleted member's request may have gone with them. */
+const hasBeenAskedFor = (world: World, table: Table) =>
+  [...table.guests.keys()].some((id) => !memberOf(world, id).deleted || either(world));
+
 export function edit(world: World, table: Table, id: string, changes: Partial<Plan>): Answers {
   const next = { ...table, ...changes };
   const isMoved = next.start !== table.start || next.end !== table.end;
   const isAmiss =
     (isMoved && isBadStart(world, next)) ||
     next.seats < seated(table).length + guestsWho(table, 'offered').length ||
-    (next.womenOnly !== table.womenOnly && table.guests.size > 0);
+    (next.womenOnly !== table.womenOnly && hasBeenAskedFor(world, table));
   const refusals = {
     ...asHost(world, table, id),
     invalid: isAmiss,

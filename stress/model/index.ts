@@ -18,12 +18,12 @@ import { situation } from './situation';
 import { openStage, type Stage } from './stage';
 import type { Step } from './step';
 import { tableSteps } from './table-steps';
-import { hasStarted, MINUTE, type World } from './world';
+import { hasStarted, inAnyOrder, MINUTE, type World } from './world';
 
 /** About half of these find nothing to act on, and are not counted as steps. */
 const THROWS = 1000;
 const MOST_READINGS = 500;
-const SHRINK_FOR = 2 * MINUTE;
+const SHRINK_FOR = MINUTE;
 
 const makers = { ...tableSteps, ...lifeSteps };
 const kinds = Object.entries(makers).flatMap(([kind, [weight]]) =>
@@ -48,8 +48,10 @@ function explain(
   for (const given of readings) {
     const world = { ...structuredClone(before), newIds, choices: { given, asked: 0 } };
     const allowed = step.predict(world);
-    for (const table of world.tables.values())
-      if (hasStarted(world, table)) postNextWeek(world, table);
+    const repeating = [...world.tables.values()].filter(
+      (one) => one.weekly && hasStarted(world, one),
+    );
+    for (const table of inAnyOrder(world, repeating)) postNextWeek(world, table);
     settleSeats(world);
     const modelled = modelledFacts(world);
     const [onlyModel, onlyServer] = [without(modelled, stored), without(stored, modelled)];

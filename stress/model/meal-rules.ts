@@ -67,7 +67,7 @@ export function rate(
   );
 }
 
-const isOutsider = (table: Table, id: string) =>
+export const isOutsider = (table: Table, id: string) =>
   !seated(table).includes(id) || (id !== table.host && isNoShow(table, id));
 
 export function arrive(world: World, table: Table, id: string): Answers {

@@ -2,7 +2,7 @@ import { walkAway } from './guest-rules';
 import { callOff } from './host-rules';
 import { release } from './seating';
 import {
-  either,
+  DAY,
   HOUR,
   isWoman,
   memberOf,
@@ -39,6 +39,10 @@ export function changeGender(world: World, id: string, toWoman: boolean): Answer
     member.womanFrom = Infinity;
     const womenOnly = upcoming(world).filter((table) => table.womenOnly);
     withdraw(world, id, womenOnly);
+    // A cancelled table's chat can still be open.
+    for (const table of world.tables.values()) {
+      if (table.womenOnly && table.cancelledAt && world.now < table.end + DAY) release(table, id);
+    }
   } else if (member.womanFrom === Infinity) {
     member.womanFrom = world.now + (world.now - member.joinedAt > HOUR ? 72 * HOUR : 0);
   }
@@ -68,8 +72,5 @@ export function deleteAccount(world: World, id: string): Answers {
   withdraw(world, id);
   Object.assign(memberOf(world, id), { deleted: true, blocks: new Set() });
   for (const member of world.members.values()) member.blocks.delete(id);
-  for (const table of upcoming(world)) {
-    if (table.guests.has(id) && either(world)) table.guests.delete(id);
-  }
   return ['ok'];
 }

@@ -1,5 +1,6 @@
 import {
   blockBetween,
+  either,
   guestsWho,
   HOUR,
   inAnyOrder,
@@ -103,14 +104,24 @@ function passTime(world: World, table: Table): void {
     const isFree = seated(table).length + guestsWho(table, 'offered').length < table.seats;
     if (place === 'confirmed' || isFree) {
       put(table, id, { place: 'offered', approved, offerEnds: world.now + OFFER });
-    } else put(table, id, { place: 'waiting', turn: 0 });
+    } else put(table, id, { place: 'waiting', turn: either(world) ? -1 : 0 });
   }
 }
 
 /** All that follows by itself from a step. */
 export function settleSeats(world: World): void {
   const live = [...world.tables.values()].filter((table) => table.cancelledAt === undefined);
-  for (const table of live) passTime(world, table);
+  const hasQueue = (table: Table) =>
+    isUpcoming(world, table) &&
+    [...table.guests.values()].some(
+      ({ place, unseen }) => unseen || ['waiting', 'offered'].includes(place),
+    );
+  const queued = live.filter(hasQueue);
+  for (const table of live) if (!queued.includes(table)) passTime(world, table);
+  for (const table of inAnyOrder(world, queued)) {
+    passTime(world, table);
+    serve(world, table);
+  }
   for (;;) {
     const due = live.filter((table) => nextInLine(world, table));
     const [table] = inAnyOrder(world, due);
