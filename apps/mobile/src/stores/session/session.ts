@@ -32,6 +32,8 @@ export class SessionStore {
   readonly signingOut = new Signal();
   /** The account is gone from this device, and everything known about it must go too. */
   readonly ended = new Signal();
+  /** Once a launch, or two open devices in different languages would correct each other for ever. */
+  private toldLanguage = false;
 
   constructor(
     private api: Api,
@@ -59,7 +61,8 @@ export class SessionStore {
       if (result.isOk()) this.setMe(result.value);
       else if (result.error.code === 'profile_missing') this.phase = 'needsProfile';
     });
-    if (result.isOk() && result.value.locale !== locale) await this.update({ locale });
+    if (result.isErr() || this.toldLanguage) return;
+    this.toldLanguage = result.value.locale === locale || (await this.update({ locale })).isOk();
   });
 
   setMe(me: Me): void {
