@@ -51,6 +51,7 @@ export default defineConfig(
           property,
           message: 'Hermes lacks it.',
         })),
+        { property: 'toSorted', message: 'Not every Hermes has it. Sort a copy.' },
       ],
     },
   },

@@ -51,12 +51,14 @@ test('others get a profile without gender, address, place or XP', async () => {
   );
 });
 
-test('objectionable text is refused at its field', async () => {
-  const { api } = await createMember(server);
-  expect((await refused(api.updateMe({ body: { bio: 'fuck you all' } }))).fields).toHaveProperty(
-    'bio',
-  );
-});
+test.each([{ bio: 'fuck you all' }, { languages: ['en', 'fuck you all'] }])(
+  'objectionable text is refused at its field: %j',
+  async (body) => {
+    const { api } = await createMember(server);
+    const { fields } = await refused(api.updateMe({ body }));
+    expect(Object.keys(fields)).toEqual(Object.keys(body));
+  },
+);
 
 test('the token is checked before the body, and a body that is not JSON is invalid', async () => {
   const member = await createMember(server);

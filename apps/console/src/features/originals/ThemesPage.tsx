@@ -62,7 +62,7 @@ function ThemeTile({ id, name, coverUrl }: Theme) {
           <span className="visually-hidden"> for {name}</span>
           <input
             type="file"
-            accept="image/jpeg,image/png,image/webp,image/avif"
+            accept="image/jpeg,image/png,image/webp,image/gif"
             className="visually-hidden"
             onChange={({ target }) => {
               if (target.files?.[0]) upload.mutate(target.files[0]);

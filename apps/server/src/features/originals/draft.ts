@@ -3,7 +3,7 @@ import { staffApi, type OriginalFields } from '@sdt/core/staff';
 import { route } from '../../http/route';
 import { Refusal } from '../../refusal';
 import { transact, type Work } from '../../work';
-import { assertFriendly } from '../moderation/assert-friendly';
+import { assertFriendlyTable } from '../moderation/assert-friendly';
 import { notify } from '../notifications/notify';
 import { audit } from '../staff/audit';
 import { edit } from '../tables/edit';
@@ -17,7 +17,7 @@ import { assertTheme } from './themes';
 const terms = ['startLocal', 'durationMin', 'venueId', 'womenOnly', 'repeatWeekly'] as const;
 
 async function assertSound({ db, now }: Work, fields: OriginalFields): Promise<void> {
-  assertFriendly({ title: fields.title, description: fields.description });
+  assertFriendlyTable(fields);
   await assertTheme(db, fields.themeId);
   const { timeZone } = await findVenue(db, fields.venueId);
   timingOf(fields.startLocal, fields.durationMin, timeZone, now);
@@ -56,7 +56,7 @@ export const editOriginal = route(staffApi.editOriginal, (ctx, { viewer, params:
     },
     async published(locked) {
       const { work, table, before } = locked;
-      assertFriendly({ title: body.title, description: body.description });
+      assertFriendlyTable(body);
       if (body.themeId) await assertTheme(work.db, body.themeId);
       await edit(locked, body);
       if (table.revision === before.revision) return;

@@ -18,7 +18,7 @@ function columnsOf({
   locale,
   notifyPrefs,
 }: Partial<ProfileFields>) {
-  assertFriendly({ displayName, bio, homeBase });
+  assertFriendly({ displayName, bio, homeBase, languages: languages?.join(', ') });
   return {
     displayName,
     bio,

@@ -3,7 +3,7 @@ import { api, before, isPending, isSeated, MINUTE, type TableFields } from '@sdt
 import type { TableRow } from '../../db/schema/tables';
 import { route } from '../../http/route';
 import { invalid, Refusal } from '../../refusal';
-import { assertFriendly } from '../moderation/assert-friendly';
+import { assertFriendlyTable } from '../moderation/assert-friendly';
 import { notify } from '../notifications/notify';
 import { actOnTable } from '../seats/change';
 import { assertHost, assertUpcoming } from '../seats/guards';
@@ -20,7 +20,7 @@ type Edit = Partial<TableFields & Pick<TableRow, 'themeId'>>;
 const hostsOwn: readonly string[] = ['repeatWeekly', 'inviteBack', 'approvalMode', 'hideVenue'];
 
 export const editTable = route(api.editTable, (ctx, call) => {
-  assertFriendly({ title: call.body.title, description: call.body.description });
+  assertFriendlyTable(call.body);
   return actOnTable(ctx, call, async (locked) => {
     const { table } = locked;
     assertHost(locked, call.viewer.id);

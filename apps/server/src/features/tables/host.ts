@@ -1,7 +1,7 @@
 import { api, DAY } from '@sdt/core';
 import { route } from '../../http/route';
 import { transact } from '../../work';
-import { assertFriendly } from '../moderation/assert-friendly';
+import { assertFriendlyTable } from '../moderation/assert-friendly';
 import { assertVerified } from '../profile/verification';
 import { lockActiveMember } from '../seats/locking';
 import { inviteGuestsOf } from './invite';
@@ -14,7 +14,7 @@ export const hostTable = route(
   api.hostTable,
   async (ctx, { account, viewer, body }) => {
     assertVerified(ctx, account);
-    assertFriendly({ title: body.title, description: body.description });
+    assertFriendlyTable(body);
     const { id } = await transact(ctx, async (work) => {
       const host = await lockActiveMember(work.db, viewer.id);
       const retried =

@@ -9,7 +9,7 @@ import { isNear } from '../../geo/near-sql';
 import { route } from '../../http/route';
 import { invalid, Refusal } from '../../refusal';
 import { transact, type Work } from '../../work';
-import { assertFriendly } from '../moderation/assert-friendly';
+import { assertFriendlyTable } from '../moderation/assert-friendly';
 import { notify } from '../notifications/notify';
 import { presentVenue } from '../places/present';
 import { assertVerified } from '../profile/verification';
@@ -83,7 +83,7 @@ export const hostGroup = route(
   api.hostGroup,
   async (ctx, { account, viewer, params, body }) => {
     assertVerified(ctx, account);
-    assertFriendly({ title: body.title, description: body.description });
+    assertFriendlyTable(body);
     const tableId = await transact(ctx, async (work) => {
       const { db } = work;
       const host = await lockActiveMember(db, viewer.id);
