@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { DAY, SECOND, turningPoints } from '@sdt/core';
 import { useCallback, useEffect } from 'react';
 import { useStores } from './context';
 import type { TableEntry } from './tables/table-entry';
@@ -21,7 +22,26 @@ export function useTable(id: string): TableEntry {
   const entry = tables.entry(id);
   useFresh(entry.load);
   useEffect(() => tables.watch(id), [tables, id]);
+  useReloadInTime(entry);
   return entry;
+}
+
+/** The phone's clock may be a little ahead of the server's. */
+const CLOCK_SLACK = 3 * SECOND;
+
+/** What a member may do changes with the clock, and no event says so. */
+function useReloadInTime({ detail, load }: TableEntry): void {
+  useEffect(() => {
+    if (!detail) return;
+    const timers = turningPoints({
+      startAt: new Date(detail.startAt),
+      endAt: new Date(detail.endAt),
+    })
+      .map((at) => at.getTime() - Date.now())
+      .filter((wait) => wait > 0 && wait < DAY)
+      .map((wait) => setTimeout(() => void load(), wait + CLOCK_SLACK));
+    return () => timers.forEach(clearTimeout);
+  }, [detail, load]);
 }
 
 /** Cards that only scroll past are not worth a subscription. */

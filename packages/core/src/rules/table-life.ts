@@ -57,3 +57,10 @@ export const isAttendanceOpen = (table: Schedule, now: Date): boolean =>
 
 export const isRatingOpen = (table: Schedule, now: Date): boolean =>
   isOn(table) && now >= table.endAt && now <= after(table.endAt, RATING_WINDOW);
+
+/** The moments around the meal at which what a member may do changes. */
+export const turningPoints = ({ startAt, endAt }: Omit<Schedule, 'cancelledAt'>): Date[] => [
+  before(startAt, ARRIVAL_WINDOW),
+  startAt,
+  endAt,
+];
