@@ -5,7 +5,7 @@ import type { Result, ResultAsync } from 'neverthrow';
 import type { Dice } from '../support/dice';
 import type { Scene, SceneTable } from './scene';
 
-export const TABLES = 5;
+const TABLES = 5;
 /** Two-hour tables at these hours from now overlap in many ways. The first is a last-minute one. */
 const STARTS = [2.9, 4, 48, 49, 50, 51];
 

@@ -25,7 +25,7 @@ import {
 } from './world';
 
 /** Nothing may change, and whether that is called a refusal is up to the server. */
-export const NO_CHANGE = ['ok', 'conflict', 'forbidden', 'women_only', 'table_closed'];
+const NO_CHANGE = ['ok', 'conflict', 'forbidden', 'women_only', 'table_closed'];
 
 const admission = (world: World, table: Table, id: string) => {
   const found = obstacles(world, table, id);

@@ -21,7 +21,7 @@ const WEEK = 7 * DAY;
 const isBadStart = (world: World, { start }: Plan) =>
   start <= world.now || start > world.now + 180 * DAY;
 
-export const asHost = (world: World, table: Table, id: string) => ({
+const asHost = (world: World, table: Table, id: string) => ({
   forbidden: id !== table.host,
   table_closed: !isUpcoming(world, table),
 });

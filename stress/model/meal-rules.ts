@@ -14,7 +14,7 @@ import {
 export const MARKING = 48 * HOUR;
 export const RATING = 7 * DAY;
 
-export function isNoShow(table: Table, id: string): boolean {
+function isNoShow(table: Table, id: string): boolean {
   const flags = [...table.ratings.values()].filter((one) => one.counts && one.flagged.includes(id));
   return table.guests.get(id)?.mark === 'noShow' || flags.length >= 2;
 }

@@ -67,12 +67,12 @@ const inTurn = (table: Table) =>
 const waitlist = (table: Table) =>
   inTurn(table).flatMap(([id, { place }]) => (place === 'waiting' ? [id] : []));
 
-export function nextInLine(world: World, table: Table): string | undefined {
+function nextInLine(world: World, table: Table): string | undefined {
   if (!isUpcoming(world, table) || seatsLeft(table) === 0) return undefined;
   return waitlist(table).find((id) => !Object.values(obstacles(world, table, id)).some(Boolean));
 }
 
-export function serve(world: World, table: Table): void {
+function serve(world: World, table: Table): void {
   for (let id; (id = nextInLine(world, table));) {
     if (table.start - world.now < LAST_MINUTE) {
       put(table, id, { place: 'offered', offerEnds: world.now + OFFER });
