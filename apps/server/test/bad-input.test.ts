@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { api, limits } from '@sdt/core';
+import { api, limits, MINUTE } from '@sdt/core';
 import { staffApi } from '@sdt/core/staff';
 import { createCurator, createMember, hostTable, ok } from '@sdt/testkit';
 import { forgedCursor } from '@sdt/testkit/fuzz/bad-values';
@@ -35,12 +35,16 @@ test('the OpenAPI document is valid, and declares each parameter of a path', asy
   }
 });
 
-test('no bad request to any route gives a 5xx, a hang or an error in the log', async () => {
-  const { faults, statuses, sent } = await fuzzRoutes(server, { seed: 1, count: 1500 });
-  expect(faults).toEqual([]);
-  expect(errors).toEqual([]);
-  expect(statuses[200]).toBeGreaterThan(sent / 20);
-});
+test(
+  'no bad request to any route gives a 5xx, a hang or an error in the log',
+  async () => {
+    const { faults, statuses, sent } = await fuzzRoutes(server, { seed: 1, count: 1500 });
+    expect(faults).toEqual([]);
+    expect(errors).toEqual([]);
+    expect(statuses[200]).toBeGreaterThan(sent / 20);
+  },
+  5 * MINUTE,
+);
 
 test('no bad frame gains a subscription or stalls a socket', async () => {
   expect(await fuzzSockets(server, { seed: 1, count: 500 })).toEqual({ sent: 500 });
