@@ -98,6 +98,8 @@ export default {
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
+      // expo-notifications wants it for scheduled notifications, of which we have none.
+      'RECEIVE_BOOT_COMPLETED',
     ].map((name) => `android.permission.${name}`),
     intentFilters: linkHost
       ? [

@@ -70,7 +70,12 @@ async function checkAndroid() {
     'VIBRATE',
   ]);
   // Libraries ask for these in their own manifests, which Gradle merges in.
-  for (const name of ['CAMERA', 'RECORD_AUDIO', 'READ_EXTERNAL_STORAGE']) {
+  for (const name of [
+    'CAMERA',
+    'RECORD_AUDIO',
+    'READ_EXTERNAL_STORAGE',
+    'RECEIVE_BOOT_COMPLETED',
+  ]) {
     assert.ok(permissions(true).includes(name), `${name} is not blocked`);
   }
   assert.equal(root.manifest.application[0].$['android:allowBackup'], 'false');
