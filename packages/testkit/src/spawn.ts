@@ -62,7 +62,8 @@ export async function spawnServer(options: Options = {}): Promise<SpawnedServer>
   let lastId = 0;
   async function drainAfter(command: Omit<ChildCommand, 'id'>): Promise<void> {
     const id = ++lastId;
-    child.send({ id, ...command } satisfies ChildCommand);
+    // If the child has gone, `hear` says so.
+    child.send({ id, ...command } satisfies ChildCommand, () => undefined);
     await hear<ChildCommand>((reply) => reply.id === id);
   }
 
