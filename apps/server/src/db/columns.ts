@@ -16,14 +16,19 @@ export const named = (columns: Record<string, string>) =>
 export function packed<Row>(columns: Columns<Row>, instants: (keyof Row)[]) {
   const names = Object.keys(columns) as (keyof Row)[];
   const blank = Object.fromEntries(names.map((name) => [name, null])) as Record<keyof Row, unknown>;
+  const valueOf = (name: keyof Row) =>
+    instants.includes(name)
+      ? sql`round(date_part('epoch', ${sql.ref(columns[name])}) * 1000)::int8`
+      : sql.ref(columns[name]);
   return {
-    sql: sql`json_build_array(${sql.join(names.map((name) => sql.ref(columns[name])))})`,
+    sql: sql`json_build_array(${sql.join(names.map(valueOf))})`,
     unpack(values: unknown[]): Row {
       const row = { ...blank };
       names.forEach((name, place) => {
         if (values[place] !== null) row[name] = values[place];
       });
-      for (const name of instants) row[name] &&= new Date(row[name] as string);
+      for (const name of instants)
+        if (row[name] !== null) row[name] = new Date(row[name] as number);
       return row as Row;
     },
   };

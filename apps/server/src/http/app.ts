@@ -17,6 +17,8 @@ export async function buildApp(ctx: Context, features: Feature[]): Promise<Fasti
     loggerInstance: ctx.log as FastifyBaseLogger,
     // Fastify's own lines hold the URL, and with it a member's position.
     logController: new LogController({ disableRequestLogging: true }),
+    // No line carries a request's id, so a logger for each would be wasted.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
     routerOptions: { maxParamLength: 4096 },
     frameworkErrors: sendError,

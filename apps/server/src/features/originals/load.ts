@@ -1,4 +1,4 @@
-import { tableStatus, uuid, wallTime } from '@sdt/core';
+import { DAY, tableStatus, uuid, wallTime, wallTimeAt } from '@sdt/core';
 import { staffApi, type Original } from '@sdt/core/staff';
 import { sql } from 'kysely';
 import * as z from 'zod';
@@ -35,9 +35,9 @@ const refs = (columns: readonly string[]) => sql.join(columns.map((column) => sq
 
 /** Drafts and published Originals as one list. A draft has null for all that only a table has. */
 const everyOriginal = sql<Row>`(
-  select ${refs(planColumns)}, ${refs(tableColumns)} from tables where is_original
+  select ${refs(planColumns)}, ${refs(tableColumns)}, false as is_draft from tables where is_original
   union all
-  select ${refs(planColumns)}, null, null, null, null, null from original_drafts)`;
+  select ${refs(planColumns)}, null, null, null, null, null, true from original_drafts)`;
 
 const venueJson = sql<Parameters<typeof presentVenue>[0]>`json_build_object(
   'id', venue.id, 'name', venue.name, 'address', venue.address, 'lat', venue.lat, 'lon', venue.lon,
@@ -86,10 +86,12 @@ export const getOriginal = route(staffApi.getOriginal, (ctx, { params }) =>
 );
 
 export const listOriginals = route(staffApi.listOriginals, async (ctx, { query }) => {
-  const upcoming = sql<boolean>`(o.start_at > ${ctx.clock.now()} and o.cancelled_at is null)`;
+  const now = ctx.clock.now();
+  const upcoming = sql<boolean>`(o.start_at > ${now} and o.cancelled_at is null)`;
   const isListed = {
-    upcoming,
-    drafts: sql<boolean>`o.start_at is null`,
+    // No clock is a day behind UTC, and this bound lets the index pass over the past.
+    upcoming: sql<boolean>`${upcoming} and o.start_local > ${wallTimeAt(now.getTime() - DAY, 0)}`,
+    drafts: sql<boolean>`o.is_draft`,
     past: sql<boolean>`not ${upcoming}`,
   }[query.list];
   const [order, beyond] =

@@ -1,5 +1,5 @@
 import { CITY_REACH_KM, distanceKm, type Point } from '@sdt/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/schema';
 import type { VenueRow } from '../../db/schema/tables';
 import { anyOf } from '../../db/sql';
@@ -7,6 +7,8 @@ import { cellsAround } from '../../geo/cells';
 import { fold } from '../../geo/fold';
 
 const MAX_ROWS = 100;
+/** Bounds the work of a keystroke. A less used venue is still found by the geocoder. */
+const SEARCHED_IN_A_CELL = sql.lit(1000);
 
 /**
  * Venues nearby that the viewer added or that a table open to all has used, best known first.
@@ -21,19 +23,23 @@ export async function knownVenues(
   const typed = fold(q);
   // `fold` leaves no punctuation, and so none of LIKE's special characters.
   const patterns = typed.split(' ').map((word) => `%${word}%`);
-  const matching = db
-    .selectFrom('venues')
-    .selectAll()
-    .where('cell', '=', anyOf(cellsAround(point, CITY_REACH_KM)))
-    .where(sql<boolean>`search_text like all(${patterns}::text[])`)
-    .where(isWithinBox(point))
-    .limit(MAX_ROWS);
-  const own = await matching.where('addedBy', '=', viewerId).orderBy('createdAt', 'desc').execute();
-  const used = await matching
-    .where('publicUses', '>', sql.lit(0))
-    .orderBy('publicUses', 'desc')
-    .orderBy('id')
-    .execute();
+  const cells = cellsAround(point, CITY_REACH_KM);
+  const matching = (venues: RawBuilder<VenueRow>) =>
+    db
+      .selectFrom(venues.as('venues'))
+      .selectAll()
+      .where(sql<boolean>`search_text like all(${patterns}::text[])`)
+      .where(isWithinBox(point))
+      .limit(MAX_ROWS);
+  const added = sql<VenueRow>`(
+    select * from venues where added_by = ${viewerId} and cell = ${anyOf(cells)})`;
+  const bestKnown = sql<VenueRow>`(
+    select known.* from unnest(${cells}::int[]) nearby (cell)
+    cross join lateral (
+      select * from venues where cell = nearby.cell and public_uses > 0
+      order by public_uses desc limit ${SEARCHED_IN_A_CELL}) known)`;
+  const own = await matching(added).orderBy('createdAt', 'desc').execute();
+  const used = await matching(bestKnown).orderBy('publicUses', 'desc').orderBy('id').execute();
 
   const nameMatch = ({ name }: VenueRow) =>
     Number(fold(name).startsWith(typed)) + Number(fold(name).includes(typed));

@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/schema';
 import type { TableRow } from '../../db/schema/tables';
-import { anyOf } from '../../db/sql';
 import { cellsAround } from '../../geo/cells';
 import { isNear } from '../../geo/near-sql';
 import { route } from '../../http/route';
@@ -47,15 +46,16 @@ async function findOwnGroup({ db, now }: Pick<Work, 'db' | 'now'>, id: string, m
 
 /** Where guests have sat down most often of late. Women-only tables never count. */
 function provenVenue(db: Db, centre: Point, now: Date) {
-  const recent = db
-    .selectFrom('tables as t')
-    .select(['venueId', 'startAt'])
-    .where('cell', '=', anyOf(cellsAround(centre)))
-    .where('startAt', '<', now)
-    .where(sql<boolean>`cancelled_at is null and not women_only and seats_taken > 1`)
-    .where(isNear('t', centre))
-    .orderBy('startAt', 'desc')
-    .limit(TABLES_CONSIDERED);
+  const latest = sql`order by start_at desc limit ${sql.lit(TABLES_CONSIDERED)}`;
+  // Cell by cell, since only then does the index give the latest without reading them all.
+  const recent = sql<{ venueId: string }>`(
+    select t.* from unnest(${cellsAround(centre)}::int[]) nearby (cell)
+    cross join lateral (
+      select venue_id, start_at from tables t
+      where t.cell = nearby.cell and start_at < ${now} and ${isNear('t', centre)}
+        and cancelled_at is null and not women_only and seats_taken > 1
+      ${latest}) t
+    ${latest})`;
   return db
     .selectFrom(recent.as('recent'))
     .innerJoin('venues', 'venues.id', 'recent.venueId')
