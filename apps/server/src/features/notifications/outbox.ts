@@ -24,8 +24,9 @@ export const sendPushes = (queue: Queue): Sweep => ({
     const rows = await claim(ctx.db, queue, now, leaseEnd);
     if (rows.length === 0) return false;
 
+    const word = sharedWording();
     const tried = await Promise.all(
-      rows.map(async (row) => ({ row, attempts: await pushToDevices(ctx, row, now) })),
+      rows.map(async (row) => ({ row, attempts: await pushToDevices(ctx, row, word, now) })),
     );
     const progress = tried.map(({ row, attempts }) => progressOf(row, attempts, ctx.clock.now()));
     await settle(ctx.db, leaseEnd, progress);
@@ -37,17 +38,32 @@ export const sendPushes = (queue: Queue): Sweep => ({
   },
 });
 
+/** A batch of alerts says one thing to everyone, and wording it for each would hold up requests. */
+function sharedWording() {
+  const worded: Record<string, ReturnType<typeof wordNotification>> = {};
+  return ({ notice, facts, actorName, locale }: Claimed) =>
+    (worded[JSON.stringify([notice, facts, actorName, locale])] ??= wordNotification(
+      { notice, facts, actorName },
+      locale,
+    ));
+}
+
 function isWorthPushing(row: Claimed, now: Date): boolean {
   // Whoever has the chat open, or has been in the app during an outage, has seen it already.
   const seen = row.readAt !== null && (row.type === 'message' || row.pushAttempts > 1);
   return row.visible && !seen && now < row.pushExpiresAt;
 }
 
-async function pushToDevices({ push }: Context, row: Claimed, now: Date): Promise<Attempt[]> {
+async function pushToDevices(
+  { push }: Context,
+  row: Claimed,
+  word: ReturnType<typeof sharedWording>,
+  now: Date,
+): Promise<Attempt[]> {
   if (!isWorthPushing(row, now)) return [];
   const { type, tableId, subjectId } = row;
   const content: Omit<Push, 'token'> = {
-    ...wordNotification(row, row.locale),
+    ...word(row),
     data: { type, ...(tableId && { tableId }), ...(subjectId && { subjectId }) },
     collapseId: type === 'message' ? `chat-${tableId}` : row.id,
     expiresAt: row.pushExpiresAt,
