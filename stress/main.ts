@@ -74,7 +74,10 @@ async function perform(name: string, scenario: Scenario): Promise<void> {
     },
     defer: (undo) => void undos.unshift(undo),
   };
-  const progress = setInterval(() => console.log(`   ${name}: ${figure(done)} so far`), MINUTE);
+  const progress = setInterval(
+    () => done && console.log(`   ${name}: ${figure(done)} so far`),
+    MINUTE,
+  );
   run.defer(() => clearInterval(progress));
   const overdue = new Promise<never>((_, reject) => {
     const limit = ((quick ? 0 : minutes) + GRACE_MINUTES) * MINUTE;

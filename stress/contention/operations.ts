@@ -8,6 +8,7 @@ import type { Scene, SceneTable } from './scene';
 const TABLES = 5;
 /** Two-hour tables at these hours from now overlap in many ways. The first is a last-minute one. */
 const STARTS = [2.9, 4, 48, 49, 50, 51];
+const MEALS = { lunch: '12:00', dinner: '19:00', drinks: '20:00' };
 
 export interface Turn extends Dice {
   scene: Scene;
@@ -141,13 +142,16 @@ export const operations: Record<string, [number, Operation]> = {
     },
   ],
   'host group': [
-    4,
+    12,
     (t) => {
-      const { groupId: id, memberId } = t.pick(t.scene.wishes) ?? {};
-      if (!id || t.scene.tables.length > TABLES) return undefined;
-      return t
-        .as(memberId)
-        ?.hostGroup({ params: { id }, body: { ...newTable(t), womenOnly: false } });
+      const wish = t.pick(t.scene.wishes);
+      if (!wish?.groupId || t.scene.tables.length > TABLES) return undefined;
+      const body = {
+        ...newTable(t),
+        womenOnly: false,
+        startLocal: `${wish.date}T${MEALS[wish.meal]}`,
+      };
+      return t.as(wish.memberId)?.hostGroup({ params: { id: wish.groupId }, body });
     },
   ],
 };

@@ -1,4 +1,4 @@
-import type { SeatStatus } from '@sdt/core';
+import type { Meal, SeatStatus } from '@sdt/core';
 import type pg from 'pg';
 
 export interface SceneTable {
@@ -12,7 +12,7 @@ export interface Scene {
   tables: SceneTable[];
   blocks: { by: string; of: string }[];
   suspended: string[];
-  wishes: { id: string; memberId: string; groupId: string | null }[];
+  wishes: { id: string; memberId: string; groupId: string | null; date: string; meal: Meal }[];
 }
 
 export async function readScene(db: pg.Client): Promise<Scene> {
@@ -23,7 +23,7 @@ export async function readScene(db: pg.Client): Promise<Scene> {
   const { rows } = await db.query<Scene>(`select
     ${list(`select id, host_id as "hostId", ${guests} as guests from tables where cancelled_at is null`)} as tables,
     ${list(`select blocker_id as by, blocked_id as of from blocks`)} as blocks,
-    ${list(`select id, member_id as "memberId", group_id as "groupId" from wishes`)} as wishes,
+    ${list(`select id, member_id as "memberId", group_id as "groupId", date, meal from wishes`)} as wishes,
     array(select id from members where suspended_at is not null and deleted_at is null) as suspended`);
   return rows[0] as Scene;
 }
