@@ -159,17 +159,19 @@ test('Profile saves a notification toggle, and exports the member’s data until
   expect(device.files.size).toBe(0);
 });
 
-test('notifications take the phone’s language at launch, and yield to a later device', async () => {
-  const member = await createMember(server, { locale: 'es' });
-  const language = async () => (await ok(member.api.getMe())).locale;
+test('notifications take the phone’s language and clock at launch, and yield to a later device', async () => {
+  const member = await createMember(server, { locale: 'es', twelveHourClock: true });
+  const saved = () => ok(member.api.getMe());
   await signInAs(member, { link: '/profile' });
-  await waitFor(async () => expect(await language()).toBe('en'));
+  await waitFor(async () =>
+    expect(await saved()).toMatchObject({ locale: 'en', twelveHourClock: false }),
+  );
 
   for (const body of [{ locale: 'pt', bio: 'From the laptop' }, { bio: 'And once more' }]) {
     await ok(member.api.updateMe({ body }));
     await see(body.bio);
   }
-  expect(await language()).toBe('pt');
+  expect((await saved()).locale).toBe('pt');
 });
 
 test('a member suspended with the app open is cut off at once, and can still export', async () => {

@@ -35,6 +35,15 @@ test('a notification is in the language of the member who gets it', async () => 
   ]);
 });
 
+test.each([
+  [undefined, /Tue,? 12 Jan, 19:00$/],
+  [true, /Tue,? 12 Jan, 7:00\spm$/],
+])('a notification keeps to a 12-hour clock if asked: %s', async (twelveHourClock, time) => {
+  const host = await createMember(server, { twelveHourClock });
+  await seatGuests(await hostTable(server, host), await createMember(server));
+  expect((await inboxOf(host))[0].body).toMatch(time);
+});
+
 test('an error is in the first language of the request that we speak', async () => {
   const { token } = await createMember(server);
   const client = createClient(api, {

@@ -24,6 +24,7 @@ function wallFormat(options: Intl.DateTimeFormatOptions): (wallTimeOrDate: strin
 
 /** "19:00" or "7:00 PM" */
 export const formatTime = wallFormat(clock);
+export const usesTwelveHours = (): boolean => !formatTime('2000-01-01T13:00').includes('13');
 /** "Fri 12 Mar" */
 export const formatDate = wallFormat({ weekday: 'short', day: 'numeric', month: 'short' });
 /** "12 March" */

@@ -1,20 +1,20 @@
-import { locales, type Locale, type WallTime } from '@sdt/core';
+import type { Locale, WallTime } from '@sdt/core';
 
-const formatOf = (locale: Locale) =>
-  new Intl.DateTimeFormat(locale === 'en' ? 'en-GB' : locale, {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
+const formats: Record<string, Intl.DateTimeFormat> = {};
 
-const formats = Object.fromEntries(locales.map((locale) => [locale, formatOf(locale)])) as Record<
-  Locale,
-  Intl.DateTimeFormat
->;
-
-/** "Tue 12 Jan, 19:00". */
-export const formatWallTime = (wallTime: WallTime, locale: Locale): string =>
-  formats[locale].format(new Date(`${wallTime}Z`));
+/** "Tue 12 Jan, 19:00", or "Tue 12 Jan, 7:00 pm". */
+export function formatWallTime(wallTime: WallTime, locale: Locale, twelveHours = false): string {
+  const format = (formats[`${locale} ${twelveHours}`] ??= new Intl.DateTimeFormat(
+    locale === 'en' ? 'en-GB' : locale,
+    {
+      weekday: 'short',
+      day: 'numeric',
+      month: 'short',
+      hour: twelveHours ? 'numeric' : '2-digit',
+      minute: '2-digit',
+      hourCycle: twelveHours ? 'h12' : 'h23',
+      timeZone: 'UTC',
+    },
+  ));
+  return format.format(new Date(`${wallTime}Z`));
+}

@@ -25,6 +25,7 @@ export const me = person.extend({
   currentCity: city.nullable(),
   notifyPrefs,
   locale: z.enum(locales),
+  twelveHourClock: z.boolean(),
   canUseWomenOnly: z.boolean(),
   /** When women-only tables open, while a change of gender is waiting to take effect. */
   womenOnlyOpensAt: instant.nullable(),
@@ -43,6 +44,8 @@ export const profileFields = z.object({
   notifyPrefs: notifyPrefs.partial().optional(),
   /** The language of notifications. */
   locale: z.enum(locales).optional(),
+  /** Notifications say "7:00 pm" and not "19:00". */
+  twelveHourClock: z.boolean().optional(),
 });
 
 export const newProfile = profileFields.extend({

@@ -3,6 +3,7 @@ import { SECOND, type Me, type ProfileFields } from '@sdt/core';
 import { makeAutoObservable, observableRef, observableStruct, runInAction } from 'mobx';
 import { okAsync, type ResultAsync } from 'neverthrow';
 import { locale } from '../../i18n';
+import { usesTwelveHours } from '../../i18n/format';
 import type { Api } from '../api';
 import type { Cache } from '../base/cache';
 import { merged } from '../base/merged';
@@ -61,8 +62,7 @@ export class SessionStore {
       if (result.isOk()) this.setMe(result.value);
       else if (result.error.code === 'profile_missing') this.phase = 'needsProfile';
     });
-    if (result.isErr() || this.toldLanguage) return;
-    this.toldLanguage = result.value.locale === locale || (await this.update({ locale })).isOk();
+    if (result.isOk()) this.toldLanguage ||= await this.tellLanguage(result.value);
   });
 
   setMe(me: Me): void {
@@ -93,6 +93,13 @@ export class SessionStore {
     return this.identity
       .revokeApple()
       .andThen((go) => (go ? this.api.deleteMe().andThen(this.identity.signOut) : okAsync()));
+  }
+
+  /** Has notifications worded in this device's language, and on its clock. */
+  private async tellLanguage(me: Me): Promise<boolean> {
+    const twelveHourClock = usesTwelveHours();
+    if (me.locale === locale && me.twelveHourClock === twelveHourClock) return true;
+    return (await this.update({ locale, twelveHourClock })).isOk();
   }
 
   private setAccount(account: Account | null): void {

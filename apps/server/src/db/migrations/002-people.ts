@@ -9,6 +9,7 @@ create table members (
   home_base text not null default '',
   photo_id text,
   locale text not null default 'en',
+  twelve_hour_clock boolean not null default false,
   email text,
   email_verified boolean not null default false,
   email_hash text,

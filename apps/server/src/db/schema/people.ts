@@ -11,6 +11,7 @@ export interface PeopleSchema {
     homeBase: Generated<string>;
     photoId: string | null;
     locale: Generated<Locale>;
+    twelveHourClock: Generated<boolean>;
     /** As on the member's latest token. */
     email: string | null;
     emailVerified: Generated<boolean>;

@@ -19,7 +19,7 @@ export const listNotifications = route(api.listNotifications, async (ctx, { view
     .selectFrom('notifications as n')
     .innerJoin('members as m', 'm.id', 'n.memberId')
     .select(['n.id', 'n.seq', 'n.type', 'n.notice', 'n.facts', 'n.tableId', 'n.subjectId'])
-    .select(['n.createdAt', 'n.readAt', 'm.locale', actorName.as('actorName')])
+    .select(['n.createdAt', 'n.readAt', 'm.locale', 'm.twelveHourClock', actorName.as('actorName')])
     .where('n.memberId', '=', viewer.id)
     .where('n.seq', '<', olderThan)
     .where(isVisible)
@@ -35,7 +35,7 @@ export const listNotifications = route(api.listNotifications, async (ctx, { view
       type: row.type,
       tableId: row.tableId,
       subjectId: row.subjectId,
-      ...wordNotification(row, row.locale),
+      ...wordNotification(row),
       createdAt: row.createdAt.toISOString(),
       readAt: row.readAt?.toISOString() ?? null,
     }),

@@ -34,7 +34,7 @@ export function claim(db: Db, queue: Queue, now: Date, leaseEnd: Date) {
     .where('n.id', '=', due)
     .whereRef('m.id', '=', 'n.memberId')
     .returning(['n.id', 'n.type', 'n.notice', 'n.facts', 'n.tableId', 'n.subjectId', 'n.readAt'])
-    .returning(['n.pushExpiresAt', 'n.pushAttempts', 'n.pushedTo', 'm.locale'])
+    .returning(['n.pushExpiresAt', 'n.pushAttempts', 'n.pushedTo', 'm.locale', 'm.twelveHourClock'])
     .returning([actorName.as('actorName'), isVisible.as('visible'), devices.as('devices')])
     .execute();
 }

@@ -41,11 +41,10 @@ export const sendPushes = (queue: Queue): Sweep => ({
 /** A batch of alerts says one thing to everyone, and wording it for each would hold up requests. */
 function sharedWording() {
   const worded: Record<string, ReturnType<typeof wordNotification>> = {};
-  return ({ notice, facts, actorName, locale }: Claimed) =>
-    (worded[JSON.stringify([notice, facts, actorName, locale])] ??= wordNotification(
-      { notice, facts, actorName },
-      locale,
-    ));
+  return ({ notice, facts, actorName, locale, twelveHourClock }: Claimed) => {
+    const wording = { notice, facts, actorName, locale, twelveHourClock };
+    return (worded[JSON.stringify(wording)] ??= wordNotification(wording));
+  };
 }
 
 function isWorthPushing(row: Claimed, now: Date): boolean {

@@ -41,6 +41,7 @@ export async function loadMe(ctx: Context, account: Account): Promise<Me> {
       newInCity: row.notifyNewInCity,
     },
     locale: row.locale,
+    twelveHourClock: row.twelveHourClock,
     canUseWomenOnly: womenOnlyIsOpen,
     womenOnlyOpensAt: womenOnlyIsOpen ? null : (row.womenOnlyFrom?.toISOString() ?? null),
     mustVerifyEmail: mustVerifyEmail(ctx, account),

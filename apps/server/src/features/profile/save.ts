@@ -16,6 +16,7 @@ function columnsOf({
   homeBase,
   languages,
   locale,
+  twelveHourClock,
   notifyPrefs,
 }: Partial<ProfileFields>) {
   assertFriendly({ displayName, bio, homeBase, languages: languages?.join(', ') });
@@ -25,6 +26,7 @@ function columnsOf({
     homeBase,
     languages: languages && [...new Set(languages)],
     locale,
+    twelveHourClock,
     notifyJoinRequests: notifyPrefs?.joinRequests,
     notifyHostUpdates: notifyPrefs?.hostUpdates,
     notifyNewInCity: notifyPrefs?.newInCity,
