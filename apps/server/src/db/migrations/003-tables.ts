@@ -1,7 +1,8 @@
 export default /* sql */ `
+-- A place that a geocoder describes differently later becomes a new row with the same source.
 create table venues (
   id uuid primary key,
-  source_id text not null unique,
+  source_id text not null,
   name text not null,
   address text not null,
   search_text text not null,
@@ -16,7 +17,8 @@ create table venues (
   created_at timestamptz not null
 );
 create index venues_known on venues (cell, public_uses desc) where public_uses > 0;
-create index venues_by_member on venues (added_by) where added_by is not null;
+create unique index venues_by_member on venues (added_by, md5(search_text), lat, lon, approximate)
+  where added_by is not null;
 
 create table themes (
   id text primary key,

@@ -4,9 +4,9 @@ import tables from './003-tables';
 import afterTheMeal from './004-after-the-meal';
 import notifications from './005-notifications';
 import signIn from './006-sign-in';
-import places from './008-places';
-import staff from './010-staff';
-import wishes from './020-wishes';
+import places from './007-places';
+import staff from './008-staff';
+import wishes from './009-wishes';
 
 /** Plain SQL that imports no application code. Once released, a migration never changes. */
 export const migrations: Record<string, string> = {
@@ -16,7 +16,7 @@ export const migrations: Record<string, string> = {
   '004-after-the-meal': afterTheMeal,
   '005-notifications': notifications,
   '006-sign-in': signIn,
-  '008-places': places,
-  '010-staff': staff,
-  '020-wishes': wishes,
+  '007-places': places,
+  '008-staff': staff,
+  '009-wishes': wishes,
 };

@@ -1,11 +1,4 @@
 export default /* sql */ `
--- A place that a geocoder describes differently later becomes a new row with the same source.
-alter table venues drop constraint venues_source_id_key;
-
-drop index venues_by_member;
-create unique index venues_by_member on venues (added_by, md5(search_text), lat, lon, approximate)
-  where added_by is not null;
-
 -- When a provider that limits the whole deployment may next be asked.
 create table geocoder_turns (
   provider text primary key,
