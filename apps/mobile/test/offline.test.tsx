@@ -1,4 +1,5 @@
 import {
+  cached,
   control,
   createMember,
   device,
@@ -14,18 +15,9 @@ import {
   setAirplaneMode,
   setUpServer,
   signInAs,
-  waitFor,
 } from './harness';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const server = setUpServer();
-
-/** Waits until the offline copy holds some text, which the screen may never have shown. */
-const cached = (text) =>
-  waitFor(async () => {
-    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(entries)).toContain(text);
-  });
 
 async function restartOffline() {
   await quit();

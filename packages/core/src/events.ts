@@ -9,8 +9,11 @@ export interface Events {
   'message.removed': { id: string };
   /** On the seats channel and on chat channels, where it also means "refetch the table". */
   'seats.changed': { seats: number; seatsTaken: number; seatsLeft: number; status: TableStatus };
-  /** On a member's channel: their inbox, or their place at this table, changed. */
-  'inbox.changed': { tableId: string | null };
+  /**
+   * On a member's channel: their inbox, or their place at this table, changed. With
+   * `chatOnly` it was only a message sent or read, so no list needs fetching again.
+   */
+  'inbox.changed': { tableId: string | null; chatOnly?: true };
   /** On a member's channel: refetch `/v1/me`, which may now refuse them. */
   'account.changed': Record<string, never>;
 }

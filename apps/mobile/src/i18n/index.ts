@@ -16,12 +16,13 @@ type Paths<Messages> = {
 
 export type MessageKey = Paths<typeof en>;
 
-const catalogues: Record<Locale, typeof en> = { en, es, pt };
+// Functions, so that only the member's own language is evaluated.
+const catalogues: Record<Locale, () => typeof en> = { en: () => en, es: () => es, pt: () => pt };
 
 /** The device's first language that we speak. */
 export const locale: Locale = pickLocale(deviceLocale().tags.join(','));
 
-const translate = createTranslator(catalogues);
+const translate = createTranslator({ [locale]: catalogues[locale]() });
 
 /** A `count` value chooses between `key_one` and `key_other`. */
 export const t = (key: MessageKey, values?: MessageValues): string =>

@@ -4,13 +4,14 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ComponentType } from 'react';
 import { VerifyEmailSheet } from '../features/sign-in/VerifyEmailSheet';
 import { useStores } from '../stores';
+import { beyondHome } from './beyond-home';
 import { actionFor, documentTitle, memberLinking } from './linking';
-import type { MemberParams } from './routes';
-import { screens } from './screens';
+import { paths, type MemberParams } from './routes';
 import { Tabs } from './Tabs';
 import { useNavigationTheme } from './theme';
 
 const Stack = createNativeStackNavigator<MemberParams>();
+const pushed = (Object.keys(paths) as (keyof MemberParams)[]).filter((name) => name !== 'Tabs');
 
 export const MemberNavigator = observer(function MemberNavigator() {
   const { links } = useStores();
@@ -36,11 +37,11 @@ export const MemberNavigator = observer(function MemberNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {Object.entries(screens).map(([name, screen]) => (
+        {pushed.map((name) => (
           <Stack.Screen
             key={name}
-            name={name as keyof MemberParams}
-            component={screen as ComponentType}
+            name={name}
+            getComponent={() => beyondHome().screens[name] as ComponentType}
             // Another table's screen is another screen, and inherits nothing typed into this one.
             getId={({ params }) => (params && 'id' in params ? params.id : undefined)}
           />

@@ -1,23 +1,20 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { ProfileSetupScreen } from '../features/profile/ProfileSetupScreen';
-import { StartingScreen } from '../features/sign-in/StartingScreen';
-import { SuspendedScreen } from '../features/sign-in/SuspendedScreen';
 import { hideSplash } from '../platform/splash';
 import { useStores } from '../stores';
+import { beyondHome } from './beyond-home';
 import { MemberNavigator } from './MemberNavigator';
-import { VisitorNavigator } from './VisitorNavigator';
-
-const byPhase = {
-  signedOut: VisitorNavigator,
-  starting: StartingScreen,
-  needsProfile: ProfileSetupScreen,
-  member: MemberNavigator,
-  suspended: SuspendedScreen,
-};
 
 export const Navigation = observer(function Navigation() {
-  const Current = byPhase[useStores().session.phase];
-  useEffect(hideSplash, []);
+  const { firstPaint, session } = useStores();
+  const { phase } = session;
+  const Current = phase === 'member' ? MemberNavigator : beyondHome().beforeMembership[phase];
+
+  useEffect(() => {
+    hideSplash();
+    const frame = requestAnimationFrame(() => setTimeout(firstPaint.open));
+    return () => cancelAnimationFrame(frame);
+  }, [firstPaint]);
+
   return <Current />;
 });

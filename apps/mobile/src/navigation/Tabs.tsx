@@ -4,11 +4,12 @@ import { observer } from 'mobx-react-lite';
 import type { ComponentType } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HomeScreen } from '../features/home/HomeScreen';
 import { t } from '../i18n';
 import { useStores } from '../stores';
 import { fontStyle, Icon, useTheme, type IconName } from '../ui';
+import { beyondHome } from './beyond-home';
 import type { TabParams } from './routes';
-import { tabs } from './screens';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -57,8 +58,13 @@ export const Tabs = observer(function Tabs() {
         };
       }}
     >
-      {Object.entries(tabs).map(([name, screen]) => (
-        <Tab.Screen key={name} name={name as keyof TabParams} component={screen as ComponentType} />
+      <Tab.Screen name="Home" component={HomeScreen} />
+      {(['Host', 'MyTables', 'Profile'] as const).map((name) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          getComponent={() => beyondHome().tabs[name] as ComponentType}
+        />
       ))}
     </Tab.Navigator>
   );

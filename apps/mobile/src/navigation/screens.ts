@@ -3,7 +3,6 @@ import type { ComponentType } from 'react';
 import { AttendanceScreen } from '../features/attendance/AttendanceScreen';
 import { ChatScreen } from '../features/chat/ChatScreen';
 import { CitySearchScreen } from '../features/home/CitySearchScreen';
-import { HomeScreen } from '../features/home/HomeScreen';
 import { EditTableScreen } from '../features/host/EditTableScreen';
 import { HostAgainScreen } from '../features/host/HostAgainScreen';
 import { HostScreen } from '../features/host/HostScreen';
@@ -18,7 +17,10 @@ import { ReportScreen } from '../features/people/ReportScreen';
 import { AboutScreen } from '../features/profile/AboutScreen';
 import { EditProfileScreen } from '../features/profile/EditProfileScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { ProfileSetupScreen } from '../features/profile/ProfileSetupScreen';
 import { RateScreen } from '../features/rate/RateScreen';
+import { StartingScreen } from '../features/sign-in/StartingScreen';
+import { SuspendedScreen } from '../features/sign-in/SuspendedScreen';
 import { TableScreen } from '../features/table/TableScreen';
 import { AddTripScreen } from '../features/trips/AddTripScreen';
 import { TripScreen } from '../features/trips/TripScreen';
@@ -26,18 +28,26 @@ import { TripsScreen } from '../features/trips/TripsScreen';
 import { GroupScreen } from '../features/wishes/GroupScreen';
 import { HostGroupScreen } from '../features/wishes/HostGroupScreen';
 import type { MemberParams, ScreenProps, TabParams } from './routes';
+import { VisitorNavigator } from './VisitorNavigator';
 
-/** In the order of the tab bar. */
+export const beforeMembership = {
+  signedOut: VisitorNavigator,
+  starting: StartingScreen,
+  needsProfile: ProfileSetupScreen,
+  suspended: SuspendedScreen,
+};
+
 export const tabs: {
-  [Name in keyof TabParams]?: ComponentType<BottomTabScreenProps<TabParams, Name>>;
+  [Name in Exclude<keyof TabParams, 'Home'>]: ComponentType<BottomTabScreenProps<TabParams, Name>>;
 } = {
-  Home: HomeScreen,
   Host: HostScreen,
   MyTables: MyTablesScreen,
   Profile: ProfileScreen,
 };
 
-export const screens: { [Name in keyof MemberParams]?: ComponentType<ScreenProps<Name>> } = {
+export const screens: {
+  [Name in Exclude<keyof MemberParams, 'Tabs'>]: ComponentType<ScreenProps<Name>>;
+} = {
   About: AboutScreen,
   AddTrip: AddTripScreen,
   Attendance: AttendanceScreen,

@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { MILES_REGIONS } from './miles-regions';
 
 export function deviceLocale() {
   const preferred = getLocales();
@@ -10,6 +11,6 @@ export function deviceLocale() {
     uses24Hours: getCalendars()[0]?.uses24hourClock ?? null,
     usesMiles: first.measurementSystem
       ? first.measurementSystem !== 'metric'
-      : ['US', 'GB', 'LR', 'MM'].includes(first.regionCode ?? ''),
+      : MILES_REGIONS.includes(first.regionCode ?? ''),
   };
 }

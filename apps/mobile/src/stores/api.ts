@@ -7,6 +7,8 @@ import { serverUrl } from '../platform/server-url';
 export type Api = Client<typeof endpoints>;
 
 interface Hooks {
+  /** No request leaves before this. */
+  painted: Promise<void>;
   getToken(refresh: boolean): Promise<string | null>;
   /** Hears how every call ended. */
   onOutcome(name: keyof Api, error: ApiError | null): void;
@@ -17,16 +19,16 @@ interface Hooks {
 type Call = (request?: { signal?: AbortSignal }) => ResultAsync<unknown, ApiError>;
 
 /** The typed client, with the answers that concern the whole app handled once. */
-export function createApi({ getToken, onOutcome, verifyEmail }: Hooks): Api {
-  const client = createClient(endpoints, {
-    baseUrl: serverUrl(),
-    getToken,
-    getLocale: () => locale,
-  });
+export function createApi({ painted, getToken, onOutcome, verifyEmail }: Hooks): Api {
+  // The endpoints bring all of their schemas, so they are left untouched until the first request.
+  const client = painted.then(() =>
+    createClient(endpoints, { baseUrl: serverUrl(), getToken, getLocale: () => locale }),
+  );
 
   const watched = (name: keyof Api): Call => {
     const call: Call = (request) =>
-      (client[name] as Call)(request)
+      ResultAsync.fromSafePromise(client)
+        .andThen((methods) => (methods[name] as Call)(request))
         .andTee(() => onOutcome(name, null))
         .orTee((error) => request?.signal?.aborted || onOutcome(name, error));
     return (request) =>
@@ -39,6 +41,5 @@ export function createApi({ getToken, onOutcome, verifyEmail }: Hooks): Api {
       );
   };
 
-  const names = Object.keys(endpoints) as (keyof Api)[];
-  return Object.fromEntries(names.map((name) => [name, watched(name)])) as unknown as Api;
+  return new Proxy({} as Api, { get: (_, name) => watched(name as keyof Api) });
 }

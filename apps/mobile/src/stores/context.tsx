@@ -1,6 +1,7 @@
 import type { Me } from '@sdt/core';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { Cache } from './base/cache';
+import { Latch } from './base/latch';
 import { Lifetime } from './base/lifetime';
 import { createStores, type Stores } from './root';
 
@@ -18,6 +19,8 @@ export function StoresProvider({ onLaunch, children }: StoresProviderProps) {
 
   useEffect(() => {
     const lifetime = new Lifetime();
+    // The network, sign-in and the socket all wait for what is cached to be on screen.
+    const firstPaint = new Latch();
     let mounted = true;
     const reset = async () => {
       lifetime.end();
@@ -25,9 +28,9 @@ export function StoresProvider({ onLaunch, children }: StoresProviderProps) {
       await Cache.clear();
       setSessionsEnded(sessionsEnded + 1);
     };
-    void Cache.open(lifetime).then((cache) => {
+    void Cache.open(lifetime, firstPaint).then((cache) => {
       if (!mounted) return;
-      const opened = createStores(cache, lifetime);
+      const opened = createStores(cache, lifetime, firstPaint);
       lifetime.own(opened.session.ended.on(reset));
       if (sessionsEnded === 0) onLaunch(opened);
       setStores(opened);

@@ -5,6 +5,7 @@ import type { Options } from 'pusher-js';
 import { Pusher } from '../platform/pusher';
 import { serverUrl } from '../platform/server-url';
 import type { Api } from './api';
+import type { Latch } from './base/latch';
 import type { Lifetime } from './base/lifetime';
 import { Signal } from './base/signal';
 import type { ConfigStore } from './config';
@@ -24,6 +25,7 @@ interface Needs {
   api: Api;
   config: ConfigStore;
   connectivity: ConnectivityStore;
+  firstPaint: Latch;
   lifetime: Lifetime;
   session: SessionStore;
 }
@@ -33,18 +35,22 @@ export class RealtimeStore {
   connected = false;
   /** The member's inbox or their place at a table changed, or may have while we weren't listening. */
   readonly inboxChanged = new Signal<{ tableId: string | null }>();
+  /** A message came or was read at this table, which changes its counts and nothing else. */
+  readonly chatChanged = new Signal<{ tableId: string | null }>();
   private client: PusherClient | null = null;
   private watchers = new Map<string, Set<Watcher>>();
   private stopWatchingMember = () => {};
 
   constructor(private needs: Needs) {
-    const { config, connectivity, lifetime, session } = needs;
+    const { config, connectivity, firstPaint, lifetime, session } = needs;
     makeObservable(this, { connected: observable });
     const wanted = () =>
-      session.phase === 'member' && JSON.stringify([session.me?.id, config.current?.pusher]);
+      firstPaint.isOpen &&
+      session.phase === 'member' &&
+      JSON.stringify([session.me?.id, config.current?.pusher]);
     const timer = setInterval(() => connectivity.offline || this.poll(), POLL_EVERY);
     lifetime.own(
-      reaction(wanted, () => this.reconnect(), { fireImmediately: true }),
+      reaction(wanted, () => this.reconnect()),
       () => clearInterval(timer),
       () => this.client?.disconnect(),
     );
@@ -102,7 +108,8 @@ export class RealtimeStore {
     this.stopWatchingMember = this.watch(
       memberChannel(session.me.id),
       {
-        'inbox.changed': (change) => this.inboxChanged.emit(change),
+        'inbox.changed': ({ tableId, chatOnly }) =>
+          (chatOnly ? this.chatChanged : this.inboxChanged).emit({ tableId }),
         'account.changed': session.refresh,
       },
       () => Promise.all([session.refresh(), this.inboxChanged.emit({ tableId: null })]),

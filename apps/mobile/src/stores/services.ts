@@ -1,5 +1,6 @@
 import { createApi, type Api } from './api';
 import type { Cache } from './base/cache';
+import type { Latch } from './base/latch';
 import type { Lifetime } from './base/lifetime';
 import { ConfigStore } from './config';
 import { ConnectivityStore } from './connectivity';
@@ -19,9 +20,10 @@ const COMMITMENTS: (keyof Api)[] = [
 /** What every feature's store stands on. */
 export type Services = ReturnType<typeof createServices>;
 
-export function createServices(cache: Cache, lifetime: Lifetime) {
+export function createServices(cache: Cache, lifetime: Lifetime, firstPaint: Latch) {
   const connectivity = new ConnectivityStore(lifetime);
   const api: Api = createApi({
+    painted: firstPaint.opened(),
     getToken: (refresh) => identity.token(refresh),
     verifyEmail: () => verification.pass(),
     onOutcome: (name, error) => {
@@ -31,14 +33,25 @@ export function createServices(cache: Cache, lifetime: Lifetime) {
     },
   });
   const config = new ConfigStore(api, cache);
-  const identity = new Identity(config, lifetime);
+  const identity = new Identity(config, lifetime, firstPaint);
   const verification = new VerificationGate(identity);
   const session = new SessionStore(api, identity, cache);
-  const realtime = new RealtimeStore({ api, config, connectivity, lifetime, session });
+  const realtime = new RealtimeStore({ api, config, connectivity, firstPaint, lifetime, session });
 
   connectivity.resumed.on(() => (session.account ? session.refresh() : config.refresh()));
   void config.refresh();
   void session.refresh();
 
-  return { api, cache, config, connectivity, identity, lifetime, realtime, session, verification };
+  return {
+    api,
+    cache,
+    config,
+    connectivity,
+    firstPaint,
+    identity,
+    lifetime,
+    realtime,
+    session,
+    verification,
+  };
 }

@@ -1,8 +1,8 @@
 import { coverArt, logoArt, SPOT_SIZE, spotArt, type SpotName } from '@sdt/design';
-import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { Image } from './Image';
 import { useTheme } from './theme';
 
 export function Spot({ name }: { name: SpotName }) {

@@ -1,7 +1,7 @@
 import { initialOf } from '@sdt/core';
 import { avatarColors, avatarGround } from '@sdt/design';
-import { Image } from 'expo-image';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Image } from './Image';
 import { Text } from './Text';
 
 const PHOTO_SIZES = [96, 192, 640];

@@ -1,13 +1,11 @@
-import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { DialogProvider } from './dialog';
-import { fontFiles } from './fonts';
 import { ToastProvider } from './toast';
+import { useFontsSettled } from './use-fonts';
 
 /** Goes inside SafeAreaProvider. It waits for the fonts, so that no text jumps. */
 export function UiProvider({ children }: { children: ReactNode }) {
-  const [loaded, error] = useFonts(fontFiles);
-  if (!loaded && !error) return null;
+  if (!useFontsSettled()) return null;
   return (
     <ToastProvider>
       <DialogProvider>{children}</DialogProvider>

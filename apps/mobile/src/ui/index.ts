@@ -12,6 +12,7 @@ export * from './Field';
 export { fontStyle } from './fonts';
 export * from './Icon';
 export type { IconName } from './icons';
+export { Image } from './Image';
 export * from './layout';
 export * from './ListRow';
 export * from './ReputationBar';

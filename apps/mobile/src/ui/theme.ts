@@ -7,15 +7,13 @@ export function useTheme(): { scheme: Scheme; colors: Palette } {
   return { scheme, colors: palettes[scheme] };
 }
 
-/** Builds a style sheet once for each scheme, and returns the hook that picks one. */
+/** Gives a hook for a style sheet, which is built when a scheme first needs it. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Palette) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(build(palettes.light)),
-    dark: StyleSheet.create(build(palettes.dark)),
-  };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
   return function useStyles() {
-    return sheets[useTheme().scheme];
+    const { scheme, colors } = useTheme();
+    return (sheets[scheme] ??= StyleSheet.create(build(colors)));
   };
 }

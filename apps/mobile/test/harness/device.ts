@@ -18,7 +18,11 @@ export const device = {
   drops: () => false,
   /** Which requests reach the server, and lose their connection as it answers. */
   losesReplyTo: () => false,
-  /** The method and path of each request that the server has answered. */
+  /** While this is a promise, requests are sent but get no further. */
+  held: null,
+  /** The method and path of each request that has left the phone. */
+  sent: [],
+  /** The same for those that the server has answered. */
   answered: [],
 };
 
@@ -29,12 +33,17 @@ export async function connectDevice(serverUrl: string) {
   const relay = createServer((phone) => {
     sockets.add(phone);
     phone.on('error', () => {}).on('close', () => sockets.delete(phone));
-    phone.once('data', (start) => {
-      if (!device.connected || device.drops(start.toString())) return phone.destroy();
+    phone.once('data', async (start) => {
+      const request = start.toString().split(' HTTP/')[0];
+      device.sent.push(request);
+      phone.pause();
+      await device.held;
+      if (phone.destroyed || !device.connected || device.drops(start.toString()))
+        return phone.destroy();
       const server = connect(Number(new URL(serverUrl).port), '127.0.0.1');
       server.on('error', () => phone.destroy()).write(start);
       phone.on('close', () => server.destroy());
-      server.once('data', () => device.answered.push(start.toString().split(' HTTP/')[0]));
+      server.once('data', () => device.answered.push(request));
       phone.pipe(server);
       if (device.losesReplyTo(start.toString())) server.once('data', () => phone.destroy());
       else server.pipe(phone);
@@ -46,6 +55,14 @@ export async function connectDevice(serverUrl: string) {
     cutConnections();
     relay.close();
   };
+}
+
+/** Lets no request through until the returned function is called. */
+export function holdRequests() {
+  let release;
+  device.held = new Promise((resolve) => (release = resolve));
+  device.sent = [];
+  return release;
 }
 
 export function cutConnections() {

@@ -10,7 +10,7 @@ export * from '@sdt/testkit/places';
 export * from '@sdt/testkit/results';
 export * from '@sdt/testkit/tables';
 export { screen, waitFor, within } from '@testing-library/react-native';
-export { device, setAirplaneMode } from './device';
+export { device, holdRequests, setAirplaneMode } from './device';
 
 /** One real server for the file, and a freshly installed app for each test. */
 export function setUpServer(options = () => ({})) {
@@ -33,6 +33,7 @@ async function wipeDevice() {
   await AsyncStorage.clear();
   Object.assign(device, { position: null, launchUrl: null, connected: true, drops: () => false });
   Object.assign(device, { losesReplyTo: () => false, answered: [], wiped: true });
+  Object.assign(device, { held: null, sent: [] });
   device.keychain.clear();
   device.files.clear();
   resetPushPhone();
@@ -98,4 +99,11 @@ export const see = async (text) => (await screen.findAllByText(text))[0];
 export const gone = (text) =>
   waitFor(() => {
     if (screen.queryAllByText(text).length > 0) throw new Error(`${text} is still shown`);
+  });
+
+/** Waits until the offline copy holds some text, which the screen may never have shown. */
+export const cached = (text) =>
+  waitFor(async () => {
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(entries)).toContain(text);
   });

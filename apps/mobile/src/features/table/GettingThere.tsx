@@ -1,10 +1,9 @@
 import type { Table, Venue } from '@sdt/core';
 import { radius } from '@sdt/design';
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { openInMaps } from '../../platform/maps';
-import { Banner, Button, Column, Section, Text, useTheme } from '../../ui';
+import { Banner, Button, Column, Image, Section, Text, useTheme } from '../../ui';
 
 /** The address is always under the title, so a map that fails is simply left out. */
 function VenueMap({ url, name }: { url: string; name: string }) {

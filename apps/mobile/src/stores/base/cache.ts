@@ -1,5 +1,6 @@
 import { reaction } from 'mobx';
 import { storage } from '../../platform/storage';
+import type { Latch } from './latch';
 import type { Lifetime } from './lifetime';
 
 /** Raise the number when a cached shape changes: older entries are then dropped unread. */
@@ -11,13 +12,14 @@ export class Cache {
   private constructor(
     private saved: Map<string, string | null>,
     private lifetime: Lifetime,
+    private painted: Promise<void>,
   ) {}
 
-  static async open(lifetime: Lifetime): Promise<Cache> {
+  static async open(lifetime: Lifetime, firstPaint: Latch): Promise<Cache> {
     const keys = await cachedKeys();
     const outdated = keys.filter((key) => !key.startsWith(PREFIX));
     if (outdated.length > 0) await storage.multiRemove(outdated);
-    return new Cache(new Map(await storage.multiGet(keys)), lifetime);
+    return new Cache(new Map(await storage.multiGet(keys)), lifetime, firstPaint.opened());
   }
 
   static async clear(): Promise<void> {
@@ -37,8 +39,8 @@ export class Cache {
       // A full disk costs the offline copy and nothing else.
       storage.setItem(PREFIX + key, json).catch(console.warn);
     };
-    // One reply often changes many objects; they are saved together.
-    const scheduler = (run: () => void) => void Promise.resolve().then(run);
+    // One reply often changes many objects; they are saved together, and not during a launch.
+    const scheduler = (run: () => void) => void this.painted.then(run);
     this.lifetime.own(
       reaction(() => JSON.stringify(snapshot()), save, { scheduler, fireImmediately: true }),
     );

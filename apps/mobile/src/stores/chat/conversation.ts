@@ -118,6 +118,6 @@ export class Conversation {
     if (result.isErr()) return;
     this.readUpTo = readSeq;
     // The badges are refetched on this event, which otherwise comes over the socket.
-    if (!realtime.connected) await realtime.inboxChanged.emit({ tableId: params.id });
+    if (!realtime.connected) await realtime.chatChanged.emit({ tableId: params.id });
   });
 }

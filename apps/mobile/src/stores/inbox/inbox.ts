@@ -22,6 +22,7 @@ export class InboxStore {
     lifetime.own(
       reaction(() => session.phase, this.refresh, { fireImmediately: true }),
       realtime.inboxChanged.on(this.refresh),
+      realtime.chatChanged.on(this.refresh),
       connectivity.resumed.on(this.refresh),
     );
   }

@@ -32,7 +32,9 @@ beforeEach(() => {
     return new Response(JSON.stringify(replies[name]));
   };
   signInAsync.mockReset().mockResolvedValue({ identityToken: 'apple', authorizationCode: 'first' });
-  identity = new Identity({ current: { firebase: { apiKey: 'key', embedded: false } } }, lifetime);
+  identity = new Identity({ current: { firebase: { apiKey: 'key', embedded: false } } }, lifetime, {
+    isOpen: true,
+  });
 });
 afterEach(() => lifetime.end());
 

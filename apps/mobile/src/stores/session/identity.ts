@@ -18,15 +18,15 @@ import { ResultAsync } from 'neverthrow';
 import { locale } from '../../i18n';
 import { askApple } from '../../platform/apple';
 import { authPersistence } from '../../platform/auth-persistence';
-import { secrets } from '../../platform/secrets';
 import { serverUrl } from '../../platform/server-url';
+import type { Latch } from '../base/latch';
 import type { Lifetime } from '../base/lifetime';
 import { Signal } from '../base/signal';
 import type { ConfigStore } from '../config';
 import { authCodeOf, NO_ANSWER, toAuthError } from './auth-errors';
+import { lastToken } from './last-token';
 import { APPLE, revokeApple } from './revoke-apple';
 
-const LAST_TOKEN = 'last-id-token';
 const REJECTED_REFRESH = ['auth/invalid-refresh-token', 'auth/invalid-user-token'];
 
 export interface Account {
@@ -51,15 +51,17 @@ export class Identity {
   constructor(
     private config: ConfigStore,
     lifetime: Lifetime,
+    firstPaint: Latch,
   ) {
-    const settings = () => JSON.stringify(config.current?.firebase);
-    const connect = () => config.current && this.connect(config.current.firebase);
+    const settings = () => firstPaint.isOpen && JSON.stringify(config.current?.firebase);
+    const connect = (wanted: unknown) =>
+      wanted && config.current && this.connect(config.current.firebase);
     lifetime.own(reaction(settings, connect, { fireImmediately: true }), () => this.disconnect());
   }
 
   async token(refresh: boolean): Promise<string | null> {
     // Firebase restores a session with a request of its own, which Home need not wait for.
-    const last = this.restored || refresh ? null : await secrets.getItem(LAST_TOKEN);
+    const last = this.restored || refresh ? null : await lastToken.read();
     if (last) return last;
     const auth = await this.ready();
     try {
@@ -122,9 +124,7 @@ export class Identity {
     const stop = onIdTokenChanged(auth, (user) => {
       this.restored = true;
       void this.changed.emit(user && { uid: user.uid, email: user.email });
-      const saving = user
-        ? user.getIdToken().then((token) => secrets.setItem(LAST_TOKEN, token))
-        : secrets.removeItem(LAST_TOKEN);
+      const saving = user ? user.getIdTokenResult().then(lastToken.save) : lastToken.forget();
       // Without it the next launch only waits for Firebase.
       saving.catch(() => {});
     });

@@ -25,9 +25,9 @@ export class TablesStore {
   private wanted = new Set<string>();
 
   constructor(private services: Services) {
-    services.realtime.inboxChanged.on(({ tableId }) => {
-      if (tableId && this.entries.has(tableId)) this.prefetch([tableId]);
-    });
+    for (const news of [services.realtime.inboxChanged, services.realtime.chatChanged]) {
+      news.on(({ tableId }) => tableId && this.entries.has(tableId) && this.prefetch([tableId]));
+    }
   }
 
   entry(id: string): TableEntry {

@@ -74,6 +74,6 @@ export const updateChat = route(api.updateChat, (ctx, call) =>
         .where((eb) => eb.and({ memberId: seat.memberId, tableId: table.id, type: 'message' }))
         .execute();
     }
-    nudge(work, [seat.memberId], table.id);
+    nudge(work, [seat.memberId], table.id, { chatOnly: true });
   }),
 );

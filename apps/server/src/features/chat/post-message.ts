@@ -50,7 +50,7 @@ async function tellListeners(locked: LockedTable, senderId: string): Promise<voi
     .where('type', '=', 'message')
     .execute();
   await notify(work, 'message', { to, table, actorId: senderId, expiresAt: after(work.now, DAY) });
-  nudge(work, idsOf(listeners.filter((seat) => seat.chatMuted)), table.id);
+  nudge(work, idsOf(listeners.filter((seat) => seat.chatMuted)), table.id, { chatOnly: true });
 }
 
 /** Deletes a sender's messages at a table, or just one, and takes them off open screens. */

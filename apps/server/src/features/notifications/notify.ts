@@ -22,9 +22,15 @@ interface Details {
 }
 
 /** Tells these members' open apps to look again, whether or not they get a notification. */
-export function nudge(work: Work, memberIds: string[], tableId: string | null): void {
+export function nudge(
+  work: Work,
+  memberIds: string[],
+  tableId: string | null,
+  scope?: { chatOnly: true },
+): void {
   if (memberIds.length === 0) return;
-  work.emit({ channels: memberIds.map(memberChannel), name: 'inbox.changed', data: { tableId } });
+  const data = { tableId, ...scope };
+  work.emit({ channels: memberIds.map(memberChannel), name: 'inbox.changed', data });
 }
 
 /** Writes inbox rows, which are also the push outbox, in the caller's transaction. */
@@ -48,5 +54,5 @@ export async function notify(work: Work, notice: Notice, details: Details): Prom
       and ${'toggle' in kind ? sql.ref(`m.${kind.toggle}`) : sql`true`}
       and not exists (select from blocks where blocker_id = m.id and blocked_id = ${actorId})
     on conflict do nothing`.execute(work.db);
-  nudge(work, to, table?.id ?? null);
+  nudge(work, to, table?.id ?? null, notice === 'message' ? { chatOnly: true } : undefined);
 }
