@@ -22,6 +22,4 @@ module.exports = {
   setupFiles: ['<rootDir>/test/harness/phone-globals.ts', ...preset.setupFiles],
   setupFilesAfterEnv: ['<rootDir>/test/harness/setup.ts'],
   testTimeout: 180_000,
-  // Firebase leaves a minute's timer behind each request that fails, as many do here on purpose.
-  forceExit: true,
 };

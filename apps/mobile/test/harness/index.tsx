@@ -12,12 +12,15 @@ export * from '@sdt/testkit/tables';
 export { screen, waitFor, within } from '@testing-library/react-native';
 export { device, holdRequests, setAirplaneMode } from './device';
 
+/** `npm test` makes one, and each file's server then starts sooner. */
+const bundle = process.env.TEST_SERVER_BUNDLE;
+
 /** One real server for the file, and a freshly installed app for each test. */
 export function setUpServer(options = () => ({})) {
   const server = {};
   let disconnect;
   beforeAll(async () => {
-    Object.assign(server, await spawnServer(await options()));
+    Object.assign(server, await spawnServer({ bundle, ...(await options()) }));
     disconnect = await connectDevice(server.url);
   });
   beforeEach(wipeDevice);
@@ -74,10 +77,13 @@ export const control = async (name) =>
 const takesTouches = (element) =>
   !element || (element.props.pointerEvents !== 'none' && takesTouches(element.parent));
 
+// These poll with queryAll, since each failure of a getAll prints the whole screen.
+
 /** A list that has just appeared ignores touches until it has placed its rows. */
 export async function press(name) {
   const target = await waitFor(() => {
-    const found = screen.getAllByRole(CONTROL, { name, disabled: false }).at(-1);
+    const found = screen.queryAllByRole(CONTROL, { name, disabled: false }).at(-1);
+    if (!found) throw new Error(`No enabled control is named ${name}`);
     if (!takesTouches(found)) throw new Error(`${name} takes no touches`);
     return found;
   });
@@ -87,7 +93,7 @@ export async function press(name) {
 export async function type(label, text) {
   const isInput = (element) => element.type === 'TextInput';
   const input = await waitFor(() => {
-    const found = screen.getAllByLabelText(label).findLast(isInput);
+    const found = screen.queryAllByLabelText(label).findLast(isInput);
     if (!found) throw new Error(`No text field is labelled ${label}`);
     return found;
   });
