@@ -95,5 +95,10 @@ async function perform(name: string, scenario: Scenario): Promise<void> {
 }
 
 console.log(`seed ${seed}`);
-for (const name of names) if (!process.exitCode) await perform(name, scenarios[name] as Scenario);
+// It mostly waits for time-outs, so it runs beside the others.
+const beside = names.includes('providers') && perform('providers', providers);
+for (const name of names.filter((one) => one !== 'providers')) {
+  if (!process.exitCode) await perform(name, scenarios[name] as Scenario);
+}
+await beside;
 process.exit();

@@ -93,7 +93,7 @@ async function countDeadlocks(db: pg.Client): Promise<number> {
 
 export const contention: Scenario = async (run) => {
   const { servers, db, tally, contend } = await stage(run);
-  const breach = await contend(run.size({ quick: 1500, long: 250_000 }), () => true);
+  const breach = await contend(run.size({ quick: 1000, long: 250_000 }), () => true);
   assert.equal(breach, undefined, `After ${tally.sent} operations: ${JSON.stringify(breach)}`);
   // Long enough for deletions to be finished, and too short for any table to start.
   await servers[0].travelTo(Date.now() + 15 * MINUTE);

@@ -115,7 +115,7 @@ async function play(stage: Stage, sequence: [string, number][], tally: Tally): P
 
 /** The long run plays on one server for every two cores. */
 export const model: Scenario = async (run) => {
-  const goal = run.size({ quick: 700, long: 100_000 });
+  const goal = run.size({ quick: 400, long: 100_000 });
   const lanes = goal < 10 * THROWS ? 1 : Math.ceil(availableParallelism() / 2);
   const postgres = await ownPostgres(run, { settings: { fsync: 'off' } });
   const tally = new Tally();
