@@ -34,3 +34,9 @@ test('days are named for a week, and dated after that', () => {
     expect.stringMatching(/^Fri,? 19 Mar$/),
   ]);
 });
+
+test('a Spanish weekday has a capital at the start of a line, and none inside a sentence', () => {
+  const { formatDay, formatLaterDay } = formatsFor('es-ES', 'metric', true);
+  expect(formatDay('2027-03-17', '2027-03-12')).toBe('Miércoles');
+  expect(formatLaterDay('2027-03-17', '2027-03-12')).toBe('miércoles');
+});

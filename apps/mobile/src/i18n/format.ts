@@ -43,11 +43,18 @@ export const onDeviceClock = (instant: string): WallTime =>
 export const todayAt = (utcOffsetMin: number): string =>
   dateOf(wallTimeAt(Date.now(), utcOffsetMin));
 
-/** "Today", "Tomorrow", a weekday of the coming week, or else the date. */
+/** A weekday of the coming week or else the date, as written inside a sentence. */
+export const formatLaterDay = (date: string, today: string): string =>
+  date > today && date < addDays(today, 7) ? formatWeekday(date) : formatDate(date);
+
+/** Spanish and Portuguese give a weekday no capital of its own. */
+export const capitalise = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
+
+/** "Today", "Tomorrow" or a later day, to begin a line. */
 export function formatDay(date: string, today: string): string {
   if (date === today) return t('common.today');
   if (date === addDays(today, 1)) return t('common.tomorrow');
-  return date > today && date < addDays(today, 7) ? formatWeekday(date) : formatDate(date);
+  return capitalise(formatLaterDay(date, today));
 }
 
 interface Start {

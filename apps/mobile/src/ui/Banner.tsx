@@ -6,6 +6,9 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
+/** An action that would leave the words less than this goes under them. */
+const NARROWEST_WORDS = 120;
+
 interface BannerProps {
   title?: string;
   message?: string;
@@ -31,9 +34,15 @@ export function Banner({ title, message, tone = 'neutral', icon, action, childre
         backgroundColor: colors[soft],
       }}
     >
-      <Row gap="md">
+      <Row gap="md" justify="flex-end" wrap>
         <Icon name={icon ?? (failed ? 'alert' : 'info')} color={strong} />
-        <Column grow accessible role={failed ? 'alert' : 'status'} aria-live="polite">
+        <Column
+          grow
+          style={{ minWidth: NARROWEST_WORDS }}
+          accessible
+          role={failed ? 'alert' : 'status'}
+          aria-live="polite"
+        >
           {title ? <Text variant="strong">{title}</Text> : null}
           {message ? <Text variant="small">{message}</Text> : null}
         </Column>

@@ -53,7 +53,7 @@ export function TableCard({ table, onPress, showDay, footer }: TableCardProps) {
           </Column>
           <Column align="center" gap="xs" style={styles.seats}>
             <RoundTable seats={table.seats} tone={toneOfTable(table)} {...seating} />
-            <Text variant="caption" color="muted" center>
+            <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.5}>
               {seatsText}
             </Text>
           </Column>

@@ -37,7 +37,7 @@ interface SectionProps {
 export function Section({ title, aside, children }: SectionProps) {
   return (
     <Column gap="md">
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text variant="heading" heading={2}>
           {title}
         </Text>

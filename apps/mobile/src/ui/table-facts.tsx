@@ -74,7 +74,7 @@ export function SeatBadge({ table }: { table: TableCard }) {
 /** "Level 3 · ★ 4.8" */
 export function Standing({ level, reputation }: { level: number; reputation: number | null }) {
   return (
-    <Row gap="xs">
+    <Row gap="xs" wrap>
       <Text variant="small" color="muted">{`${t('common.level', { level })} ·`}</Text>
       {reputation !== null && <Icon name="star" size={13} color="gold" filled />}
       <Text variant="small" color="muted">

@@ -2,7 +2,7 @@ import { space } from '@sdt/design';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
-import { dayOfTable, formatDate, formatDay, formatDayOfMonth } from '../../i18n/format';
+import { capitalise, dayOfTable, formatDate, formatDay, formatDayOfMonth } from '../../i18n/format';
 import { useFresh, useStores, type TableEntry } from '../../stores';
 import type { PagedList } from '../../stores/base/paged-list';
 import { Row, TableCardSkeletons, Text } from '../../ui';
@@ -68,7 +68,7 @@ function DayHeading({ day, today }: Day) {
       <Text variant="title" heading={2}>
         {name}
       </Text>
-      {name !== formatDate(day) && (
+      {name !== capitalise(formatDate(day)) && (
         <Text variant="small" color="muted">
           {formatDayOfMonth(day)}
         </Text>

@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { push } from '../../platform/push';
 import { useStores } from '../../stores';
-import { Banner, Button, EmptyState } from '../../ui';
+import { Banner, Button, Column, EmptyState } from '../../ui';
 import { PagedView } from '../shared/PagedView';
 import { PushedScreen } from '../shared/PushedScreen';
 import { useErrorToast } from '../shared/use-error-toast';
@@ -27,7 +27,9 @@ export const InboxScreen = observer(function InboxScreen({ navigation }: ScreenP
       scroll={false}
       actions={
         inbox.unread > 0 && (
-          <Button small variant="quiet" label={t('inbox.markAllRead')} onPress={markAllRead} />
+          <Column style={{ maxWidth: '60%' }}>
+            <Button small variant="quiet" label={t('inbox.markAllRead')} onPress={markAllRead} />
+          </Column>
         )
       }
       banner={

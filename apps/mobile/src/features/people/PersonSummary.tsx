@@ -1,5 +1,6 @@
 import { languageName, type Person } from '@sdt/core';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { t } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
 import { Avatar, Badge, Card, Column, Divider, Icon, ReputationBar, Row, Text } from '../../ui';
@@ -41,11 +42,13 @@ export function PersonIntro({ person, heading }: { person: Person; heading: 1 | 
 /** Their record at tables, which goes with them from city to city. */
 export function PersonRecord({ person, children }: { person: Person; children?: ReactNode }) {
   const counts = ['tablesAttended', 'tablesHosted', 'noShowCount'] as const;
+  // Large text moves a count to the next line, rather than breaking its words.
+  const minWidth = 76 * useWindowDimensions().fontScale;
   return (
     <Card>
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         {counts.map((name) => (
-          <Column key={name} grow accessible align="center">
+          <Column key={name} grow accessible align="center" style={{ minWidth }}>
             <Text variant="title">{formatNumber(person[name])}</Text>
             <Text variant="caption" color="muted" center>
               {t(`people.${name}`)}

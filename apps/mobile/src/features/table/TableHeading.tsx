@@ -2,14 +2,21 @@ import { addDays, dateOf, utcOffsetOf, type Table, type TableCard } from '@sdt/c
 import { radius } from '@sdt/design';
 import { View } from 'react-native';
 import { t } from '../../i18n';
-import { formatDay, formatDayOfMonth, formatWeekday, formatTime, todayAt } from '../../i18n/format';
+import {
+  capitalise,
+  formatDay,
+  formatDayOfMonth,
+  formatWeekday,
+  formatTime,
+  todayAt,
+} from '../../i18n/format';
 import { Badge, Column, Cover, IconTile, ListRow, Row, TableBadges, Text } from '../../ui';
 
 function dayOf(card: TableCard): string {
   const date = dateOf(card.startLocal);
   const today = todayAt(utcOffsetOf(card));
   const isNear = date === today || date === addDays(today, 1);
-  const day = isNear ? formatDay(date, today) : formatWeekday(date);
+  const day = isNear ? formatDay(date, today) : capitalise(formatWeekday(date));
   return t('table.dayAndDate', { day, date: formatDayOfMonth(date) });
 }
 

@@ -10,7 +10,7 @@ import {
   type WishCount,
 } from '@sdt/core';
 import { t } from '../../i18n';
-import { formatDay, todayAt } from '../../i18n/format';
+import { formatLaterDay, todayAt } from '../../i18n/format';
 
 export interface Plan extends Occasion {
   womenOnly: boolean;
@@ -42,7 +42,7 @@ function whenText(date: string, city: City): string {
   const today = todayAt(city.utcOffsetMin);
   if (date <= today) return t('wishes.when.today');
   if (date === addDays(today, 1)) return t('wishes.when.tomorrow');
-  return t('wishes.when.day', { day: formatDay(date, today) });
+  return t('wishes.when.day', { day: formatLaterDay(date, today) });
 }
 
 /** "Dinner on Thursday" */
