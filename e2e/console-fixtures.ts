@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import type { TestAccount } from '@sdt/testkit';
 import { test as base, expect } from './fixtures';
@@ -51,17 +50,5 @@ export async function confirm(page: Page, name: string, fields: Record<string, s
   await expect(dialog).toBeHidden();
 }
 
-/** Checks a page in both themes, and leaves a picture of each in the test's results. */
-export async function expectAccessible(page: Page, name: string) {
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-    expect.soft(found, `${name}, ${colorScheme}`).toEqual([]);
-    const path = test.info().outputPath(`${name}-${colorScheme}.png`);
-    await page.screenshot({ path, fullPage: true, caret: 'initial' });
-  }
-}
-
+export { expectAccessible } from './accessible';
 export { expect };

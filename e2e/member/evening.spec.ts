@@ -105,3 +105,22 @@ test('check 8: a completed table gives XP, and a rating gives the host a reputat
   await host.goto('/profile');
   await see(host, '20 XP', '4.0', 'From 1 rating as a host');
 });
+
+test('an open table shows its arrival buttons by itself, three hours before the start', async ({
+  server,
+  openPhone,
+  travelTo,
+}) => {
+  const [ana, bea] = await cast(server, 'Ana', 'Bea');
+  const table = await hostTonight(server, ana);
+  await seatGuests(table, bea);
+  // The last reminder goes out first, so that no event can be what reloads the screen.
+  await travelTo(today('15:30'));
+  const guest = await openPhone({ as: bea, path: pathOf(table) });
+  await see(guest, 'Getting there');
+  await expect(text(guest, 'I’m here')).toBeHidden();
+
+  await server.travelTo(today('16:01'));
+  await guest.clock.fastForward('31:00');
+  await see(guest, 'I’m here', 'Running late');
+});

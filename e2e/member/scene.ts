@@ -15,7 +15,7 @@ import { test as base } from '../fixtures';
 /** Every journey takes place on this Monday, in a town of its own in central Europe. */
 export const today = (time: string) => `2031-03-10T${time}:00+01:00`;
 
-interface Stage extends SpawnedServer {
+export interface Stage extends SpawnedServer {
   town: Point;
 }
 

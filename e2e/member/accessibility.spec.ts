@@ -1,0 +1,160 @@
+import { createRequire } from 'node:module';
+import type { Locator, Page } from '@playwright/test';
+import { signUp as openAccount } from '@sdt/testkit';
+import { expectAccessible } from '../accessible';
+import { busyWeek } from './busy-week';
+import { cast, expect, hostTonight, pathOf, test } from './scene';
+import { button, field, openTab, row, see, tap, text } from './steps';
+import { memberScreens, visitorScreens } from './tour';
+
+// The app is a CommonJS package, whose names Node cannot import.
+const require = createRequire(import.meta.url);
+const { en } = require('../../apps/mobile/src/i18n/en');
+const { es } = require('../../apps/mobile/src/i18n/es');
+const { paths } = require('../../apps/mobile/src/navigation/routes');
+
+const smallPhone = { viewport: { width: 360, height: 740 } };
+
+/** Words and controls that reach past a side of the screen, outside a row that scrolls sideways. */
+const overflowing = (page: Page) =>
+  page.locator('[dir=auto], button, input, textarea').evaluateAll((elements, width) => {
+    const scrolls = (element: Element | null): boolean =>
+      element !== null &&
+      (getComputedStyle(element).overflowX === 'auto' || scrolls(element.parentElement));
+    return elements
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return (left < -1 || right > width + 1) && !scrolls(element);
+      })
+      .map((element) => element.outerHTML);
+  }, smallPhone.viewport.width);
+
+async function check(page: Page, name: string) {
+  await expectAccessible(page, name);
+  expect.soft(await overflowing(page), `${name}, overflow`).toEqual([]);
+}
+
+test('every screen of a member passes axe and fits a small phone', async ({
+  server,
+  openPhone,
+}) => {
+  test.slow();
+  const week = await busyWeek(server);
+  const screens = memberScreens(week);
+  const { Tabs, ...pushed } = paths;
+  expect(Object.keys(screens).sort()).toEqual(Object.keys({ ...Tabs.screens, ...pushed }).sort());
+
+  const phone = await openPhone({ as: week.ana, ...smallPhone });
+  for (const [name, [path, ...words]] of Object.entries(screens)) {
+    await phone.goto(path);
+    await see(phone, ...words);
+    await check(phone, name);
+  }
+});
+
+test('so do the main sheets', async ({ server, openPhone }) => {
+  const { ana, joined, hosting } = await busyWeek(server);
+  const phone = await openPhone({ as: ana, ...smallPhone });
+  const sheets = [
+    ['/', 'Filters', 'Show tables'],
+    ['/', 'I’m free', 'Count me in'],
+    ['/host', 'Choose a venue', 'Sample Cantina'],
+    [pathOf(joined), 'Share my plan', 'Create my link'],
+    [pathOf(joined), 'Leave this table', 'Keep my seat'],
+    [pathOf(hosting, '/manage'), 'Cancel table', 'Hand over instead'],
+  ];
+  for (const [path, opener, words] of sheets) {
+    await phone.goto(path);
+    await row(phone, opener).click();
+    await see(phone, words);
+    // A sheet becomes a dialog once it has faded in.
+    await expect(phone.locator('[aria-modal][role$=dialog]')).toBeVisible();
+    await check(phone, opener);
+  }
+});
+
+test('so do a visitor’s screens, and profile setup', async ({ server, openPhone }) => {
+  const phone = await openPhone(smallPhone);
+  for (const [name, { from, words }] of Object.entries(visitorScreens)) {
+    if (from) await tap(phone, from);
+    await see(phone, words);
+    await check(phone, name);
+    if (from) await tap(phone, 'Back');
+  }
+
+  const newcomer = await openPhone({ as: await openAccount(server), ...smallPhone });
+  await see(newcomer, 'Introduce yourself');
+  await check(newcomer, 'ProfileSetup');
+});
+
+const MOST_TAB_STOPS = 80;
+
+async function tabTo(target: Locator) {
+  await expect(target).toBeEnabled();
+  for (let stop = 0; stop < MOST_TAB_STOPS; stop++) {
+    if (await target.evaluate((element) => element === document.activeElement)) break;
+    await target.page().keyboard.press('Tab');
+  }
+  await expect(target).toBeFocused();
+}
+
+async function enter(target: Locator) {
+  await tabTo(target);
+  await target.page().keyboard.press('Enter');
+}
+
+test('asking for a seat and hosting need only a keyboard', async ({ server, openPhone }) => {
+  const [ana, bea] = await cast(server, 'Ana', 'Bea');
+  const table = await hostTonight(server, bea, { startLocal: '2031-03-13T19:00' });
+  const page = await openPhone({ as: ana, isMobile: false, hasTouch: false });
+
+  await enter(row(page, table.title));
+  await enter(button(page, 'Request to join'));
+  await expect(button(page, 'Joined')).toBeVisible();
+
+  await enter(button(page, 'Back'));
+  await enter(page.getByRole('tab', { name: 'Host' }));
+  await tabTo(field(page, 'Title'));
+  await page.keyboard.type('Soup by keyboard');
+  await enter(button(page, 'Choose a venue'));
+  await enter(row(page.getByRole('dialog'), 'Sample Kitchen'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await enter(button(page, 'Host this table'));
+  await see(page, 'Soup by keyboard', 'Manage');
+});
+
+const messagesOf = (catalogue: object): string[] =>
+  Object.values(catalogue).flatMap((entry) =>
+    typeof entry === 'string' ? entry : messagesOf(entry),
+  );
+
+/** Matches a message with anything in the place of its values. */
+const patternOf = (message: string) =>
+  new RegExp(`^${message.replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(/{{\w+}}/g, '.+')}$`);
+
+test('in Spanish, Home and a table show no English', async ({ server, openPhone }) => {
+  const { ana, joined } = await busyWeek(server);
+  const spanish = new Set(messagesOf(es));
+  const english = messagesOf(en)
+    .filter((message) => !spanish.has(message))
+    .map(patternOf);
+  const phone = await openPhone({ locale: 'es-ES' });
+  const englishShown = async () => {
+    await expect(phone.getByRole('progressbar')).toHaveCount(0);
+    const lines = (await phone.locator('body').innerText()).split(/\n| · /);
+    return lines.filter((line) => english.some((pattern) => pattern.test(line)));
+  };
+
+  await field(phone, es.signIn.email).fill(ana.email);
+  await phone.getByLabel(es.signIn.password, { exact: true }).fill(ana.password);
+  await tap(phone, es.signIn.signIn);
+  await openTab(phone, es.common.tabs.home);
+  await see(phone, joined.title, 'Sample tacos', es.wishes.hostIt);
+  expect(await englishShown()).toEqual([]);
+
+  await row(phone, joined.title).click();
+  await see(phone, es.table.meetingNote, 'Hoy, 10 de marzo');
+  await expect(text(phone, es.table.action.joined).first()).toBeVisible();
+  expect(await englishShown()).toEqual([]);
+  await expect(phone.locator('html')).toHaveAttribute('lang', /^es/);
+});
