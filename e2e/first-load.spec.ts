@@ -20,12 +20,12 @@ test('the first load is at most 600 KB of JavaScript, and is cached for good', a
   server,
   openPhone,
 }) => {
-  const page = await openPhone({ as: await createMember(server) });
+  const page = await openPhone({ as: await createMember(server), serviceWorkers: 'block' });
+  const loaded = new Set<string>();
+  page.on('request', (request) => loaded.add(request.url()));
+  await page.reload();
   await expect(page.getByText('No tables here yet')).toBeVisible();
-  const loaded = await page.evaluate(() =>
-    performance.getEntriesByType('resource').map(({ name }) => name),
-  );
-  const files = [...new Set(loaded)].filter((url) => /\.(js|ttf)$/.test(url));
+  const files = [...loaded].filter((url) => /\.(js|ttf)$/.test(url));
   expect(files.filter((url) => url.endsWith('.js'))).not.toEqual([]);
 
   for (const encoding of ['br', 'gzip']) {

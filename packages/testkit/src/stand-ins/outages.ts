@@ -74,7 +74,7 @@ export async function serveWithOutages(
     },
     async close(): Promise<void> {
       hangUp();
-      await once(server.close(), 'close');
+      await new Promise((closed) => server.close(closed));
     },
   };
 }
