@@ -19,7 +19,7 @@ import {
 import { decide } from '../manage/decide';
 import { SeatsPlaceholder } from '../manage/SeatsPlaceholder';
 import { useSeats } from '../manage/use-seats';
-import { PushedScreen } from '../shared/PushedScreen';
+import { PushedScreen } from '../common/PushedScreen';
 import { useAct } from '../table/use-table-actions';
 import { WithTable, type TableProps } from '../table/WithTable';
 

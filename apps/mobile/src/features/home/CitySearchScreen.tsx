@@ -1,6 +1,6 @@
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { CitySearch } from './CitySearch';
 
 export function CitySearchScreen({ navigation }: ScreenProps<'CitySearch'>) {

@@ -6,8 +6,8 @@ import { capitalise, dayOfTable, formatDate, formatDay, formatDayOfMonth } from 
 import { useFresh, useStores, type TableEntry } from '../../stores';
 import type { PagedList } from '../../stores/base/paged-list';
 import { Row, TableCardSkeletons, Text } from '../../ui';
-import { LiveTableCard } from '../shared/LiveTableCard';
-import { PagedView } from '../shared/PagedView';
+import { LiveTableCard } from '../common/LiveTableCard';
+import { PagedView } from '../common/PagedView';
 import { HomeEmpty } from './HomeEmpty';
 import { HomeSections } from './HomeSections';
 

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import { useMe, useStores } from '../../stores';
 import { Button, EmptyState } from '../../ui';
-import { AlertsOffer } from '../shared/AlertsOffer';
+import { AlertsOffer } from '../common/AlertsOffer';
 import { NearestCities } from '../trips/NearestCities';
 
 export const HomeEmpty = observer(function HomeEmpty() {

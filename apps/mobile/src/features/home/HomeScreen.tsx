@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { t } from '../../i18n';
 import type { TabParams } from '../../navigation/routes';
 import { useStores } from '../../stores';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { CitySearch } from './CitySearch';
 import { Feed } from './Feed';
 import { FilterBar } from './FilterBar';

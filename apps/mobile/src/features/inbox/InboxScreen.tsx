@@ -5,9 +5,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { push } from '../../platform/push';
 import { useStores } from '../../stores';
 import { Banner, Button, Column, EmptyState } from '../../ui';
-import { PagedView } from '../shared/PagedView';
-import { PushedScreen } from '../shared/PushedScreen';
-import { useErrorToast } from '../shared/use-error-toast';
+import { PagedView } from '../common/PagedView';
+import { PushedScreen } from '../common/PushedScreen';
+import { useErrorToast } from '../common/use-error-toast';
 import { NotificationRow } from './NotificationRow';
 
 export const InboxScreen = observer(function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button, ListCard, Text, Toggle } from '../../ui';
-import { PushedScreen } from '../shared/PushedScreen';
+import { PushedScreen } from '../common/PushedScreen';
 import { trackRecordOf } from '../table/People';
 import { useAct } from '../table/use-table-actions';
 import { WithTable, type TableProps } from '../table/WithTable';

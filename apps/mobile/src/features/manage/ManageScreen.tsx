@@ -17,7 +17,7 @@ import {
   Text,
   toneOfTable,
 } from '../../ui';
-import { PushedScreen } from '../shared/PushedScreen';
+import { PushedScreen } from '../common/PushedScreen';
 import { ShareButton } from '../table/ShareButton';
 import { WithTable, type TableProps } from '../table/WithTable';
 import { CancelSheet } from './CancelSheet';

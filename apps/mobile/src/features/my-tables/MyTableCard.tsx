@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import type { TableEntry } from '../../stores';
 import { Button, Row, type IconName } from '../../ui';
-import { LiveTableCard } from '../shared/LiveTableCard';
+import { LiveTableCard } from '../common/LiveTableCard';
 import { isHomeSafeDue } from '../table/home-safe';
 
 interface Prompt {

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { t } from '../../i18n';
 import { useFresh, useStores, type TableEntry } from '../../stores';
 import { Button, EmptyState, GUTTER, Segmented, TableCardSkeletons } from '../../ui';
-import { AppScreen } from '../shared/AppScreen';
-import { PagedView } from '../shared/PagedView';
+import { AppScreen } from '../common/AppScreen';
+import { PagedView } from '../common/PagedView';
 import { MyTableCard } from './MyTableCard';
 
 const art = { upcoming: 'noUpcoming', pending: 'noPending', past: 'noPast' } as const;

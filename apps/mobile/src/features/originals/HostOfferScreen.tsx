@@ -7,8 +7,8 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFresh, useStores } from '../../stores';
 import { Button, EmptyState, ErrorState, Loading, Skeleton, useConfirm, useToast } from '../../ui';
-import { PushedScreen } from '../shared/PushedScreen';
-import { useErrorToast } from '../shared/use-error-toast';
+import { PushedScreen } from '../common/PushedScreen';
+import { useErrorToast } from '../common/use-error-toast';
 import { OfferDetails } from './OfferDetails';
 
 export const HostOfferScreen = observer(function HostOfferScreen({

@@ -6,9 +6,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useFresh, useStores } from '../../stores';
 import { PagedList } from '../../stores/base/paged-list';
 import { Avatar, Button, EmptyState, ListRow, useConfirm } from '../../ui';
-import { AppScreen } from '../shared/AppScreen';
-import { PagedView } from '../shared/PagedView';
-import { useErrorToast } from '../shared/use-error-toast';
+import { AppScreen } from '../common/AppScreen';
+import { PagedView } from '../common/PagedView';
+import { useErrorToast } from '../common/use-error-toast';
 
 export const BlockedScreen = observer(function BlockedScreen({
   navigation,

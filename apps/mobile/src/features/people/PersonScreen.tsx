@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFresh, useMe, useStores } from '../../stores';
 import { ErrorState, ListCard, ListRow, Loading, Skeleton } from '../../ui';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { PersonIntro, PersonRecord } from './PersonSummary';
 import { useBlock } from './use-block';
 

@@ -7,8 +7,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/use-leave-guard';
 import { useStores } from '../../stores';
 import { Banner, Button, ChipGroup, FieldError, TextField } from '../../ui';
-import { AppScreen } from '../shared/AppScreen';
-import { FormFooter } from '../shared/FormFooter';
+import { AppScreen } from '../common/AppScreen';
+import { FormFooter } from '../common/FormFooter';
 import { useBlock } from './use-block';
 
 export const ReportScreen = observer(function ReportScreen({

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from '../../i18n';
 import { useStores } from '../../stores';
 import { useConfirm, useToast } from '../../ui';
-import { useErrorToast } from '../shared/use-error-toast';
+import { useErrorToast } from '../common/use-error-toast';
 
 /** Blocks someone after naming the cost, and leaves any screens that were about them. */
 export function useBlock(): (userId: string) => Promise<void> {

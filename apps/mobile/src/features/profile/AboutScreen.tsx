@@ -2,7 +2,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { openUrl } from '../../platform/links';
 import { ListCard, ListRow, Section, Text } from '../../ui';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { ContactButton } from '../sign-in/ContactButton';
 import { legalPages, openLegalPage } from './legal';
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { t } from '../../i18n';
 import { useStores } from '../../stores';
 import { ListCard, ListRow, useConfirm } from '../../ui';
-import { useErrorToast } from '../shared/use-error-toast';
-import { useSaveFile } from '../shared/use-save-file';
+import { useErrorToast } from '../common/use-error-toast';
+import { useSaveFile } from '../common/use-save-file';
 
 /** What even a suspended member may do. */
 export function AccountActions() {

@@ -6,9 +6,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/use-leave-guard';
 import { useMe, useStores } from '../../stores';
 import { useConfirm, useToast } from '../../ui';
-import { AppScreen } from '../shared/AppScreen';
-import { FormFooter } from '../shared/FormFooter';
-import { useErrorToast } from '../shared/use-error-toast';
+import { AppScreen } from '../common/AppScreen';
+import { FormFooter } from '../common/FormFooter';
+import { useErrorToast } from '../common/use-error-toast';
 import { PhotoField } from './PhotoField';
 import { ProfileFields, type ProfileValues } from './ProfileFields';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { t } from '../../i18n';
 import { useMe, useStores } from '../../stores';
 import { ListCard, Toggle } from '../../ui';
-import { useErrorToast } from '../shared/use-error-toast';
+import { useErrorToast } from '../common/use-error-toast';
 
 const names = ['joinRequests', 'hostUpdates', 'newInCity'] as const;
 

@@ -19,7 +19,7 @@ import {
   useToast,
 } from '../../ui';
 import { PersonIntro, PersonRecord } from '../people/PersonSummary';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { AccountActions } from './AccountActions';
 import { NotificationToggles } from './NotificationToggles';
 

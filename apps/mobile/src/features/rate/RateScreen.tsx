@@ -18,8 +18,8 @@ import {
   TextField,
   useToast,
 } from '../../ui';
-import { FormFooter } from '../shared/FormFooter';
-import { PushedScreen } from '../shared/PushedScreen';
+import { FormFooter } from '../common/FormFooter';
+import { PushedScreen } from '../common/PushedScreen';
 import { isNamed } from '../table/People';
 import { WithTable, type TableProps } from '../table/WithTable';
 import { Stars, type Score } from './Stars';

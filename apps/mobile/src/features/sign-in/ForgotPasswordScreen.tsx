@@ -6,8 +6,8 @@ import { t } from '../../i18n';
 import type { VisitorParams } from '../../navigation/routes';
 import { useStores } from '../../stores';
 import { Button, EmptyState, Text } from '../../ui';
-import { AppScreen } from '../shared/AppScreen';
-import { FormFooter } from '../shared/FormFooter';
+import { AppScreen } from '../common/AppScreen';
+import { FormFooter } from '../common/FormFooter';
 import { ContactButton } from './ContactButton';
 import { EmailField, resetRequest } from './credentials';
 

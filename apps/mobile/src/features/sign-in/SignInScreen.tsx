@@ -9,8 +9,8 @@ import type { VisitorParams } from '../../navigation/routes';
 import { AppleButton, hasAppleSignIn } from '../../platform/apple';
 import { useStores } from '../../stores';
 import { Button, Column, FieldError, Logo, Text } from '../../ui';
-import { AppScreen } from '../shared/AppScreen';
-import { useErrorToast } from '../shared/use-error-toast';
+import { AppScreen } from '../common/AppScreen';
+import { useErrorToast } from '../common/use-error-toast';
 import { credentials, EmailField, PasswordField } from './credentials';
 
 export const SignInScreen = observer(function SignInScreen({

@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import { useStores } from '../../stores';
 import { EmptyState, Text } from '../../ui';
 import { AccountActions } from '../profile/AccountActions';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { ContactButton } from './ContactButton';
 
 export const SuspendedScreen = observer(function SuspendedScreen() {

@@ -3,7 +3,7 @@ import { useSchemaForm } from '../../forms/use-schema-form';
 import { t } from '../../i18n';
 import type { TableEntry } from '../../stores';
 import { Sheet, TextField, useToast } from '../../ui';
-import { FormFooter } from '../shared/FormFooter';
+import { FormFooter } from '../common/FormFooter';
 
 interface DisputeSheetProps {
   entry: TableEntry;

@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTable } from '../../stores';
 import { Section, Text } from '../../ui';
-import { PushedScreen } from '../shared/PushedScreen';
+import { PushedScreen } from '../common/PushedScreen';
 import { ActionBar } from './ActionBar';
 import { GettingThere } from './GettingThere';
 import { KnowBeforeYouGo } from './KnowBeforeYouGo';

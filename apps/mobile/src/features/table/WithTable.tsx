@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTable, type TableEntry } from '../../stores';
 import { EmptyState, ErrorState, Loading, Skeleton } from '../../ui';
-import { PushedScreen } from '../shared/PushedScreen';
+import { PushedScreen } from '../common/PushedScreen';
 
 export interface TableProps {
   table: Table;

@@ -8,8 +8,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores';
 import { Button, Calendar, Field, ListCard, ListRow, Segmented } from '../../ui';
 import { CityPicker } from '../home/CityPicker';
-import { FormFooter } from '../shared/FormFooter';
-import { PushedScreen } from '../shared/PushedScreen';
+import { FormFooter } from '../common/FormFooter';
+import { PushedScreen } from '../common/PushedScreen';
 
 const ends = ['from', 'to'] as const;
 

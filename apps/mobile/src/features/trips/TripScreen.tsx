@@ -14,11 +14,11 @@ import {
   Text,
   useConfirm,
 } from '../../ui';
-import { AlertsOffer } from '../shared/AlertsOffer';
-import { LiveTableCard } from '../shared/LiveTableCard';
-import { PagedView } from '../shared/PagedView';
-import { PushedScreen } from '../shared/PushedScreen';
-import { useErrorToast } from '../shared/use-error-toast';
+import { AlertsOffer } from '../common/AlertsOffer';
+import { LiveTableCard } from '../common/LiveTableCard';
+import { PagedView } from '../common/PagedView';
+import { PushedScreen } from '../common/PushedScreen';
+import { useErrorToast } from '../common/use-error-toast';
 import { WishesCard } from '../wishes/WishesCard';
 import { datesText } from './dates-text';
 

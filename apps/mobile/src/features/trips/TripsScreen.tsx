@@ -12,7 +12,7 @@ import {
   Skeleton,
   Text,
 } from '../../ui';
-import { PushedScreen } from '../shared/PushedScreen';
+import { PushedScreen } from '../common/PushedScreen';
 import { datesText } from './dates-text';
 
 export const TripsScreen = observer(function TripsScreen({ navigation }: ScreenProps<'Trips'>) {

@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import { findPosition } from '../../platform/position';
 import { useStores } from '../../stores';
 import { Button, Column, FieldError, Text, TextField } from '../../ui';
-import { FormFooter } from '../shared/FormFooter';
+import { FormFooter } from '../common/FormFooter';
 
 /** With no position a venue sits at its city's centre. Far from any city it must have one. */
 const schema = newVenue

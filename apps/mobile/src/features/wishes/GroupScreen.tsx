@@ -6,8 +6,8 @@ import { formatTime } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFresh, useStores } from '../../stores';
 import { Badge, Button, Column, ListCard, ListRow, RoundTable, Text, useToast } from '../../ui';
-import { PushedScreen } from '../shared/PushedScreen';
-import { useErrorToast } from '../shared/use-error-toast';
+import { PushedScreen } from '../common/PushedScreen';
+import { useErrorToast } from '../common/use-error-toast';
 import { occasionText } from './occasions';
 import { WithGroup } from './WithGroup';
 

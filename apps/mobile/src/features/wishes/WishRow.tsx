@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import { formatStart } from '../../i18n/format';
 import { useStores, useTable } from '../../stores';
 import { Button, IconButton, ListRow, Row, useToast } from '../../ui';
-import { useErrorToast } from '../shared/use-error-toast';
+import { useErrorToast } from '../common/use-error-toast';
 import { useAct } from '../table/use-table-actions';
 import { countText, occasionText } from './occasions';
 

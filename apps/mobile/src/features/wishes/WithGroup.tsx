@@ -5,7 +5,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
 import { useFresh, useStores } from '../../stores';
 import { Button, EmptyState, ErrorState, Loading, Skeleton } from '../../ui';
-import { PushedScreen } from '../shared/PushedScreen';
+import { PushedScreen } from '../common/PushedScreen';
 
 interface WithGroupProps {
   id: string;
