@@ -22,4 +22,6 @@ module.exports = {
   setupFiles: ['<rootDir>/test/harness/phone-globals.ts', ...preset.setupFiles],
   setupFilesAfterEnv: ['<rootDir>/test/harness/setup.ts'],
   testTimeout: 180_000,
+  // Something outlives the offline tests, and on one worker it would keep Jest from ending.
+  forceExit: true,
 };
