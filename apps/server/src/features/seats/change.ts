@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { before, DAY, isSeated, seatsChannel, tableStatus, type Table } from '@sdt/core';
+import { before, CHAT_WINDOW, isSeated, seatsChannel, tableStatus, type Table } from '@sdt/core';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { TableRow } from '../../db/schema/tables';
@@ -70,7 +70,7 @@ export async function changeTablesOf<Result>(
       .select('tables.id')
       .where('memberId', '=', anyOf(memberIds))
       .where('status', 'in', literals(INVOLVED))
-      .where('endAt', '>', before(work.now, DAY))
+      .where('endAt', '>', before(work.now, CHAT_WINDOW))
       .groupBy('tables.id')
       .having(sql<number>`count(*)`, '=', memberIds.length)
       .execute();
