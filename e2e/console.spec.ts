@@ -7,6 +7,7 @@ import {
   ok,
   on,
   places,
+  publishOriginal,
   seatGuests,
 } from '@sdt/testkit';
 import { button, confirm, expect, test } from './console-fixtures';
@@ -47,6 +48,30 @@ test('acceptance check 9: an Original published in the console is on Home with i
   await expect(teaser.getByText('Original', { exact: true })).toBeVisible();
   await teaser.click();
   await expect(button(phone, 'Request to join')).toBeVisible();
+});
+
+test('moving an Original that has guests asks first, and renaming it does not', async ({
+  server,
+  openConsole,
+}) => {
+  const [curator, guest] = [await createCurator(server), await createMember(server)];
+  const original = await publishOriginal(server, curator);
+  await seatGuests(original, guest);
+  const page = await openConsole(curator, `originals/${original.id}`);
+  const minutes = async () => (await ok(guest.api.getTable(on(original)))).durationMin;
+
+  await page.getByLabel('Title').fill('More tacos');
+  await button(page, 'Save changes').click();
+  await expect(page.getByRole('heading', { name: 'More tacos' })).toBeVisible();
+
+  await page.getByLabel('Duration').fill('180');
+  await button(page, 'Save changes').click();
+  await expect(page.getByRole('dialog')).toContainText('It has 1 guest.');
+  await button(page, 'Keep editing').click();
+  expect(await minutes()).toBe(original.durationMin);
+  await button(page, 'Save changes').click();
+  await button(page, 'Move Original').click();
+  await expect.poll(minutes).toBe(180);
 });
 
 test('a member reports a message, a curator suspends its sender, and their open app is cut off', async ({

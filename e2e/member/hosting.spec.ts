@@ -56,6 +56,12 @@ test('Host again invites the same guests, and a weekly table posts itself', asyn
   await row(guest, '24 Mar').click();
   await see(guest, 'Monday, 24 March', 'Every week');
 
+  await host.goto('/my-tables');
+  await row(host, 'Now').click();
+  await tap(host, 'Host again');
+  await tap(host, 'Open it');
+  await see(host, 'Monday, 24 March');
+
   await host.goto('/');
   await row(host, table.title).click();
   await tap(host, 'Manage');
@@ -67,6 +73,25 @@ test('Host again invites the same guests, and a weekly table posts itself', asyn
   await guest.goto('/');
   await row(guest, table.title).click();
   await see(guest, 'Monday, 31 March', /^19:00 – 21:00/);
+});
+
+test('in the evening, Host offers only what is left of today', async ({
+  server,
+  openPhone,
+  travelTo,
+}) => {
+  const [ana] = await cast(server, 'Ana');
+  await travelTo(today('19:40'));
+  const host = await openPhone({ as: ana, path: '/host' });
+  const times = host.getByRole('radiogroup', { name: 'Usual times' }).getByRole('radio');
+
+  await nameTable(host, 'Late noodles');
+  await choose(host, 'Today');
+  await expect(times).toHaveText(['20:00', '21:00']);
+  await tap(host, 'Starts at: less');
+  await expect(button(host, 'Starts at: less')).toBeDisabled();
+  await tap(host, 'Host this table');
+  await see(host, 'Today, 10 March', '19:45 – 21:45');
 });
 
 test('know before you go: set by the host, shown on cards, and found by filters', async ({

@@ -1,19 +1,23 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import {
+  cached,
   control,
   createMember,
   createMembers,
   freshPlace,
   gone,
   hostTable,
+  launch,
   ok,
   on,
   places,
   press,
+  quit,
   screen,
   seatGuests,
   see,
+  setAirplaneMode,
   setUpServer,
   signInAs,
   switchTo,
@@ -65,7 +69,7 @@ test('a venue search that times out keeps the text, and the place can be added f
   await type('Title', 'Sardines');
   await press('Choose a venue');
   await type('Search venues', 'Tasca Amostra');
-  await press('Search the map');
+  await press(/Search further/);
   await see('Venue search unavailable');
   expect(screen.getByDisplayValue('Tasca Amostra')).toBeOnTheScreen();
 
@@ -130,6 +134,7 @@ test('a host can accept a request that came from the waitlist, for which the sea
   await ok(ana.api.leaveSeat(on(table)));
 
   await signInAs(host, managing(table));
+  await see('A seat is kept for someone from the waitlist.');
   await press('Accept Ben');
   await see('Ben has a seat');
   expect((await ok(ben.api.getTable(on(table)))).viewer.seatStatus).toBe('confirmed');
@@ -157,4 +162,48 @@ test('cancelling suggests a hand-over first, and the guest who accepts becomes t
     status: 'cancelled',
     host: { id: guest.id },
   });
+});
+
+async function fullTableWithRequest() {
+  const [host, ana, ben] = await Promise.all(
+    ['Marta', 'Ana', 'Ben'].map((displayName) => createMember(server, { displayName })),
+  );
+  const options = { at: freshPlace(), approvalMode: 'manual', seats: 2, repeatWeekly: true };
+  const table = await hostTable(server, host, options);
+  await seatGuests(table, ana, ben);
+  const params = { id: table.id, userId: ana.id };
+  await ok(host.api.decideSeat({ params, body: { status: 'confirmed' } }));
+  return { host, table };
+}
+
+test('the host of a full table can add a seat for someone who is asking', async () => {
+  const { host, table } = await fullTableWithRequest();
+  await signInAs(host, managing(table));
+  await press('Add a seat');
+  await press('Accept Ben');
+  await see('Ben has a seat');
+  expect(await hostedBy(host)).toMatchObject([{ seats: 3, seatsTaken: 3 }]);
+});
+
+test('offline, Manage names the guests and counts the requests', async () => {
+  const { host, table } = await fullTableWithRequest();
+  await signInAs(host);
+  await cached(table.id);
+  await quit();
+  setAirplaneMode(true);
+  launch(managing(table));
+  await control('Remove Ana');
+  await see('1 request is waiting.');
+
+  setAirplaneMode(false);
+  expect(await control('Decline Ben')).toBeOnTheScreen();
+});
+
+test('a weekly table offers no second copy of itself, and says that edits carry over', async () => {
+  const { host, table } = await fullTableWithRequest();
+  await signInAs(host, managing(table));
+  await see('Every week');
+  expect(screen.queryByText('Host again')).toBeNull();
+  await press('Edit');
+  await see('Changes carry over to the following weeks.');
 });

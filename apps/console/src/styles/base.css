@@ -96,7 +96,7 @@ main {
 }
 .pair {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(13rem, 100%), 1fr));
   gap: var(--md);
   align-items: start;
 }
@@ -173,11 +173,15 @@ nav a[aria-current] {
   }
   .shell > header {
     position: static;
+    flex-flow: row wrap;
+    justify-content: space-between;
     height: auto;
     border-bottom: 1px solid var(--line);
   }
   .shell nav.sections {
+    flex-basis: 100%;
     flex-flow: row wrap;
+    order: 1;
   }
   .shell > main {
     padding: var(--lg);

@@ -11,6 +11,7 @@
   font: inherit;
   font-weight: 600;
   text-decoration: none;
+  white-space: nowrap;
   cursor: pointer;
 }
 .button:hover {
@@ -53,7 +54,12 @@ textarea {
 textarea {
   resize: vertical;
 }
+.checkbox {
+  display: flex;
+  gap: var(--sm);
+}
 input[type='checkbox'] {
+  flex: none;
   width: 1.125rem;
   min-height: 1.125rem;
   margin: 0;

@@ -32,6 +32,34 @@ td {
   text-align: end;
   font-variant-numeric: tabular-nums;
 }
+/* On a phone a row becomes a card, with each column's title over its value. */
+@media (width < 44rem) {
+  thead,
+  td:empty,
+  td:has(> :only-child:empty) {
+    display: none;
+  }
+  tr {
+    display: flex;
+    flex-wrap: wrap;
+    padding-block: var(--xs);
+  }
+  tr + tr {
+    border-top: 1px solid var(--line);
+  }
+  td,
+  td.number {
+    padding-block: var(--xs);
+    border: 0;
+    text-align: start;
+  }
+  td::before {
+    content: attr(data-title);
+    display: block;
+    color: var(--muted);
+    font-size: 0.75rem;
+  }
+}
 .words {
   white-space: pre-wrap;
   overflow-wrap: anywhere;

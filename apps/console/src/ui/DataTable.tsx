@@ -32,7 +32,7 @@ export function DataTable<Row>({ label, columns, keyOf, rows }: TableProps<Row> 
           {rows.map((row) => (
             <tr key={keyOf(row)}>
               {columns.map(({ title, cell, className }) => (
-                <td key={title} className={className}>
+                <td key={title} className={className} data-title={title}>
                   {cell(row)}
                 </td>
               ))}

@@ -60,7 +60,7 @@ export const Input = ({ label, hint, error, ...input }: Labelled & ComponentProp
 );
 
 export const Checkbox = ({ label, ...input }: { label: string } & ComponentProps<'input'>) => (
-  <label className="row">
+  <label className="checkbox">
     <input type="checkbox" {...input} />
     {label}
   </label>

@@ -40,10 +40,11 @@ export function Placeholder({ error, retry }: { error: Failure | null; retry: ()
       </div>
     );
   }
+  const missing = error.code === 'not_found';
   return (
     <div role="alert">
-      <Empty art={error.code === 'not_found' ? 'notFound' : 'error'} title={error.message}>
-        <Button onClick={() => retry()}>Try again</Button>
+      <Empty art={missing ? 'notFound' : 'error'} title={error.message}>
+        {missing ? 'Check the id or the link.' : <Button onClick={() => retry()}>Try again</Button>}
       </Empty>
     </div>
   );

@@ -50,6 +50,10 @@ export const tableFields = z.object({
 });
 export type TableFields = z.output<typeof tableFields>;
 
+/** Such a change frees the guests to leave and can cost them their seats, so it is warned of. */
+export const movesTable = ({ startLocal, durationMin, venueId }: Partial<TableFields>): boolean =>
+  (startLocal ?? durationMin ?? venueId) !== undefined;
+
 export const newTable = tableFields.extend({
   /** Made by the client, so that a retry creates nothing new. */
   id: uuid.optional(),

@@ -19,9 +19,9 @@ const kindNames: Record<ReportKind, string> = {
 
 const reasonNames = { unsafe: 'Unsafe', harassment: 'Harassment', fake: 'Fake profile' };
 
-/** "Other" says nothing, and is left out. */
-export const describe = (kinds: ReportKind[], reasons: ReportReason[]) =>
-  [
-    ...reasons.flatMap((reason) => (reason === 'other' ? [] : reasonNames[reason])),
-    ...kinds.map((kind) => kindNames[kind]),
-  ].join(' · ');
+/** "Other" says nothing, and nor does "Report" beside a reason. */
+export function describe(kinds: ReportKind[], reasons: ReportReason[]): string {
+  const why = reasons.flatMap((reason) => (reason === 'other' ? [] : reasonNames[reason]));
+  const telling = kinds.filter((kind) => kind !== 'report' || why.length === 0);
+  return [...why, ...telling.map((kind) => kindNames[kind])].join(' · ');
+}

@@ -1,4 +1,4 @@
-import { limits, type ApprovalMode } from '@sdt/core';
+import { limits, movesTable, type ApprovalMode } from '@sdt/core';
 import type { Original, OriginalFields } from '@sdt/core/staff';
 import { useEffect, useState, type ChangeEvent, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
@@ -8,6 +8,7 @@ import { useAction, useReply } from '../../data/queries';
 import { useAnnounce } from '../../ui/announce';
 import { Button, Checkbox, Field, Input, Refusal } from '../../ui/controls';
 import { LeaveGuard } from './LeaveGuard';
+import { MoveWarning } from './MoveWarning';
 import type { Values } from './prefill';
 import { Preview } from './Preview';
 import { VenueField } from './VenueField';
@@ -31,7 +32,13 @@ const bodyOf = ({ city, venue, seats, durationMin, ...rest }: Values): OriginalF
 });
 
 /** Only edits are held and sent, so that what the host changes meanwhile is not overwritten. */
-export function OriginalForm({ saved, submitLabel, onUnsaved, ...props }: FormProps) {
+export function OriginalForm({
+  saved,
+  seatsTaken = 1,
+  submitLabel,
+  onUnsaved,
+  ...props
+}: FormProps) {
   const announce = useAnnounce();
   const themes = useReply(['themes'], () => staff.listThemes()).data?.items ?? [];
   const [edits, setEdits] = useState<Partial<Values>>({});
@@ -42,11 +49,12 @@ export function OriginalForm({ saved, submitLabel, onUnsaved, ...props }: FormPr
   const changes = Object.entries(body).filter(
     ([name, value]) => value !== before[name as keyof OriginalFields],
   );
+  const changed = Object.fromEntries(changes);
   const unsaved = changes.length > 0;
   useEffect(() => onUnsaved?.(unsaved), [onUnsaved, unsaved]);
 
   const saving = useAction(
-    () => props.save(body, Object.fromEntries(changes)),
+    () => props.save(body, changed),
     (original) => {
       // At once, so that the guard lets the next page in.
       flushSync(() => setEdits({}));
@@ -54,6 +62,8 @@ export function OriginalForm({ saved, submitLabel, onUnsaved, ...props }: FormPr
       props.onSaved(original);
     },
   );
+  const [warning, setWarning] = useState(false);
+  const guests = seatsTaken - 1;
   const errors = saving.error?.fields ?? {};
   const bind = (
     name: 'title' | 'description' | 'themeId' | 'startLocal' | 'durationMin' | 'seats',
@@ -70,7 +80,8 @@ export function OriginalForm({ saved, submitLabel, onUnsaved, ...props }: FormPr
         className="card"
         onSubmit={(event) => {
           event.preventDefault();
-          saving.mutate();
+          if (guests > 0 && movesTable(changed)) setWarning(true);
+          else saving.mutate();
         }}
       >
         <fieldset className="stack" disabled={submitLabel === null}>
@@ -101,7 +112,7 @@ export function OriginalForm({ saved, submitLabel, onUnsaved, ...props }: FormPr
               {...bind('startLocal')}
             />
             <Input
-              label="Minutes"
+              label="Duration in minutes"
               type="number"
               step={15}
               {...limits.durationMin}
@@ -113,7 +124,7 @@ export function OriginalForm({ saved, submitLabel, onUnsaved, ...props }: FormPr
             <Input
               label="Seats"
               type="number"
-              hint="The host’s included"
+              hint="Including the host"
               {...limits.seats}
               error={errors.seats}
               {...bind('seats')}
@@ -139,7 +150,7 @@ export function OriginalForm({ saved, submitLabel, onUnsaved, ...props }: FormPr
             }
           />
           <Checkbox
-            label="Repeat weekly, at the same time on the venue’s clock"
+            label="Repeat weekly, with any changes made here"
             checked={values.repeatWeekly}
             onChange={({ target }) => set({ repeatWeekly: target.checked })}
           />
@@ -154,9 +165,16 @@ export function OriginalForm({ saved, submitLabel, onUnsaved, ...props }: FormPr
         </fieldset>
       </form>
       <div className="page stack">
-        <Preview values={values} theme={theme} seatsTaken={props.seatsTaken ?? 1} />
+        <Preview values={values} theme={theme} seatsTaken={seatsTaken} />
         {props.aside}
       </div>
+      {warning && (
+        <MoveWarning
+          guests={guests}
+          onMove={() => saving.mutate()}
+          onClose={() => setWarning(false)}
+        />
+      )}
       <LeaveGuard unsaved={unsaved} />
     </div>
   );

@@ -26,7 +26,7 @@ export function Preview({ values, theme, seatsTaken }: PreviewProps) {
             <Badge tone="gold">Original</Badge>
             {values.womenOnly && <Badge tone="plum">Women only</Badge>}
           </p>
-          <bdi className="serif clipped">{values.title || 'Its title'}</bdi>
+          <bdi className="serif clipped">{values.title || 'No title yet'}</bdi>
           <p className="muted">{facts.filter(Boolean).join(' · ')}</p>
         </div>
       </div>

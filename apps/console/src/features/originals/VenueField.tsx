@@ -91,7 +91,7 @@ export function VenueField({ city, venue, onChange, error }: VenueFieldProps) {
 
 const VenueLine = ({ name, address }: Venue) => (
   <>
-    <bdi>{name}</bdi> <bdi className="muted">{address}</bdi>
+    <bdi>{name}</bdi> · <bdi className="muted">{address}</bdi>
   </>
 );
 

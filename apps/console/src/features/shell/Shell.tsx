@@ -30,8 +30,10 @@ export const Shell = ({ curator }: { curator: Me }) => (
           </NavLink>
         ))}
       </nav>
-      <bdi className="muted">{curator.displayName}</bdi>
-      <Button onClick={endSession}>Sign out</Button>
+      <div className="row spread">
+        <bdi className="muted">{curator.displayName}</bdi>
+        <Button onClick={endSession}>Sign out</Button>
+      </div>
     </header>
     <main id="content" tabIndex={-1}>
       <Announcer>

@@ -76,7 +76,7 @@ const Attendance = observer(function Attendance({
         {list.items ? (
           <EmptyState art="noUpcoming" title={t('attendance.nobody')} />
         ) : (
-          <SeatsPlaceholder lists={[list]} />
+          <SeatsPlaceholder list={list} />
         )}
       </PushedScreen>
     );

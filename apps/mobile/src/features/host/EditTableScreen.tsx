@@ -1,9 +1,10 @@
+import { movesTable } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/use-leave-guard';
-import { useConfirm, useToast } from '../../ui';
+import { Banner, useConfirm, useToast } from '../../ui';
 import { WithTable, type TableProps } from '../table/WithTable';
 import { changesOf, draftOf } from './draft';
 import { TableForm } from './TableForm';
@@ -30,12 +31,12 @@ const EditTable = observer(function EditTable({ table, entry }: TableProps) {
       title: t('host.edit.moveTitle'),
       message: t('host.edit.moveBody'),
       confirmLabel: t('host.edit.move'),
+      cancelLabel: t('common.keepEditing'),
     });
 
   const form = useTableForm(before, async (fields) => {
     const body = changesOf(fields, before);
-    const moves = body.startLocal ?? body.durationMin ?? body.venueId;
-    if (moves && table.seatsTaken > 1 && !(await agreesToMove())) return undefined;
+    if (movesTable(body) && table.seatsTaken > 1 && !(await agreesToMove())) return undefined;
     return entry
       .act((api, params) => api.editTable({ params, body }))
       .andTee(() => {
@@ -50,6 +51,10 @@ const EditTable = observer(function EditTable({ table, entry }: TableProps) {
       title={t('host.edit.title')}
       submitLabel={t('host.edit.save')}
       seatsTaken={table.seatsTaken}
-    />
+    >
+      {table.repeatWeekly && form.values.repeatWeekly && (
+        <Banner icon="repeat" message={t('host.edit.weekly')} />
+      )}
+    </TableForm>
   );
 });

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { t } from '../../i18n';
+import { formatStart } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/use-leave-guard';
 import { newId } from '../../platform/ids';
 import { useMe, useStores } from '../../stores';
-import { ListCard, Toggle, useToast } from '../../ui';
+import { Banner, Button, ListCard, Toggle, useToast } from '../../ui';
 import { WithTable, type TableProps } from '../table/WithTable';
 import { nextWeekOf } from './draft';
 import { TableForm } from './TableForm';
@@ -29,7 +30,7 @@ export const HostAgainScreen = observer(function HostAgainScreen({
 
 const HostAgain = observer(function HostAgain({ table }: TableProps) {
   const navigation = useNavigation();
-  const { tables } = useStores();
+  const { myTables, tables } = useStores();
   const toast = useToast();
   const [id] = useState(() => newId());
   const hadGuests = table.guests.length > 0;
@@ -42,8 +43,27 @@ const HostAgain = observer(function HostAgain({ table }: TableProps) {
     }),
   );
   const leave = useLeaveGuard(form.dirty);
+  // As after a weekly table, which has posted its own next week.
+  const posted = myTables.lists.upcoming.items?.find(
+    ({ id: other, card }) =>
+      other !== id && card?.viewer.action === 'manage' && card.startLocal === form.start,
+  )?.card;
   return (
     <TableForm form={form} title={t('table.hostAgain')} submitLabel={t('host.submit')}>
+      {posted && (
+        <Banner
+          icon="repeat"
+          message={t('host.again.posted', { title: posted.title, start: formatStart(posted) })}
+          action={
+            <Button
+              small
+              variant="plain"
+              label={t('host.again.open')}
+              onPress={() => navigation.navigate('Table', { id: posted.id })}
+            />
+          }
+        />
+      )}
       <ListCard>
         {hadGuests && (
           <Toggle

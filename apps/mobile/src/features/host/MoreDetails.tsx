@@ -78,6 +78,22 @@ const Details = observer(function Details({ form }: { form: TableFormState }) {
         limit={limits.description.max}
         {...form.text('description')}
       />
+      <ListCard>
+        <Toggle
+          label={t('host.repeatWeekly')}
+          hint={t('host.repeatWeeklyHint')}
+          value={values.repeatWeekly}
+          error={errors.repeatWeekly}
+          onChange={(on) => set('repeatWeekly', on)}
+        />
+        {values.repeatWeekly && (
+          <Toggle
+            label={t('host.inviteBack')}
+            value={values.inviteBack}
+            onChange={(on) => set('inviteBack', on)}
+          />
+        )}
+      </ListCard>
       <ChipGroup
         mode="optional"
         label={t('host.priceBand')}
@@ -119,22 +135,6 @@ const Details = observer(function Details({ form }: { form: TableFormState }) {
         limit={limits.meetingNote.max}
         {...form.text('meetingNote')}
       />
-      <ListCard>
-        <Toggle
-          label={t('host.repeatWeekly')}
-          hint={t('host.repeatWeeklyHint')}
-          value={values.repeatWeekly}
-          error={errors.repeatWeekly}
-          onChange={(on) => set('repeatWeekly', on)}
-        />
-        {values.repeatWeekly && (
-          <Toggle
-            label={t('host.inviteBack')}
-            value={values.inviteBack}
-            onChange={(on) => set('inviteBack', on)}
-          />
-        )}
-      </ListCard>
     </>
   );
 });

@@ -34,7 +34,7 @@ export const TableForm = observer(function TableForm(props: TableFormProps) {
   const { errors, values } = form;
   const scroller = useRef<ScrollView>(null);
 
-  const faultAtTop = Boolean(errors.title ?? errors.venueId);
+  const faultAtTop = Boolean(errors.title ?? errors.venueId ?? errors.startLocal);
   useEffect(() => {
     if (faultAtTop) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [faultAtTop]);

@@ -1,4 +1,4 @@
-import { addDays, addToWallTime, dateOf, limits, MINUTE } from '@sdt/core';
+import { addDays, dateOf, limits } from '@sdt/core';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { formatDate, formatDay, formatDuration, formatTime } from '../../i18n/format';
@@ -14,25 +14,30 @@ import {
   Sheet,
   Stepper,
 } from '../../ui';
+import {
+  at,
+  firstDay,
+  firstTime,
+  LAST_TIME,
+  movedTo,
+  TIME_STEP,
+  timeOf,
+  usualTimes,
+} from './start-times';
 import type { TableFormState } from './use-table-form';
 
-/** Minutes after midnight: lunch, and the hours of dinner. */
-const USUAL_TIMES = [12.5, 18, 19, 20, 21].map((hour) => hour * 60);
-const TIME_STEP = 15;
 const DURATION_STEP = 30;
-
-const at = (date: string, minutes: number) => addToWallTime(`${date}T00:00`, minutes * MINUTE);
 
 /** Date and time on the venue's wall, whatever the phone's clock says. */
 export function WhenFields({ form }: { form: TableFormState }) {
   const { now, start, errors } = form;
   const [picking, setPicking] = useState(false);
   const [today, date] = [dateOf(now), dateOf(start)];
-  const minutes = Number(start.slice(11, 13)) * 60 + Number(start.slice(14));
-  const nearDays = [today, addDays(today, 1)];
+  const minutes = timeOf(start);
+  const nearDays = [today, addDays(today, 1)].filter((day) => day >= firstDay(now));
   const isFar = !nearDays.includes(date);
 
-  const setDate = (day: string) => form.set('startLocal', at(day, minutes));
+  const setDate = (day: string) => form.set('startLocal', movedTo(day, start, now));
   const setTime = (time: number) => form.set('startLocal', at(date, time));
   const formatMinutes = (time: number) => formatTime(at(date, time));
 
@@ -41,7 +46,7 @@ export function WhenFields({ form }: { form: TableFormState }) {
       <Field
         hideLabel
         label={t('host.when')}
-        error={errors.startLocal ?? errors.durationMin}
+        error={errors.durationMin}
         hint={form.isOnAnotherClock ? t('host.venueClock', { time: formatTime(now) }) : undefined}
       >
         <Column>
@@ -67,8 +72,9 @@ export function WhenFields({ form }: { form: TableFormState }) {
             hideLabel
             scroll
             label={t('host.usualTimes')}
-            options={USUAL_TIMES.map((value) => ({ value, label: formatMinutes(value) }))}
+            options={usualTimes(date, now).map((value) => ({ value, label: formatMinutes(value) }))}
             value={minutes}
+            error={errors.startLocal}
             onChange={setTime}
           />
         </Column>
@@ -77,8 +83,8 @@ export function WhenFields({ form }: { form: TableFormState }) {
             label={t('host.startsAt')}
             value={minutes}
             onChange={setTime}
-            min={0}
-            max={24 * 60 - TIME_STEP}
+            min={firstTime(date, now)}
+            max={LAST_TIME}
             step={TIME_STEP}
             format={formatMinutes}
           />
@@ -96,7 +102,7 @@ export function WhenFields({ form }: { form: TableFormState }) {
         <Sheet title={t('host.otherDay')} onClose={() => setPicking(false)}>
           <Calendar
             value={date}
-            min={today}
+            min={firstDay(now)}
             max={addDays(today, limits.daysAhead.max)}
             onChange={(day) => {
               setDate(day);

@@ -47,9 +47,6 @@ export function CancelSheet({ table, entry, onClose }: TableProps & { onClose: (
       }
     >
       <Text>{count > 0 ? t('manage.cancel.guests', { count }) : t('manage.cancel.alone')}</Text>
-      {canHandOver && (
-        <Banner tone="gold" icon="handOver" message={t('manage.cancel.suggestion')} />
-      )}
       {table.repeatWeekly && (
         <Toggle
           label={t('manage.cancel.keepRepeating')}
@@ -57,6 +54,7 @@ export function CancelSheet({ table, entry, onClose }: TableProps & { onClose: (
           onChange={setKeepRepeating}
         />
       )}
+      {canHandOver && <Banner icon="handOver" message={t('manage.cancel.suggestion')} />}
       {failure ? <FieldError message={failure} /> : null}
     </Sheet>
   );

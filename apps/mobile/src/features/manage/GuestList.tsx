@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Seat } from '@sdt/core';
-import type { ReactNode } from 'react';
+import type { Guest, Seat, Table } from '@sdt/core';
 import { t } from '../../i18n';
 import { Avatar, Button, ListCard, ListRow, Section, Text, useConfirm } from '../../ui';
 import { trackRecordOf } from '../table/People';
@@ -8,37 +7,26 @@ import { useAct } from '../table/use-table-actions';
 import type { TableProps } from '../table/WithTable';
 import { decide } from './decide';
 
-/** The latest that the host has heard about this seat. */
-function newsOf({ status, arrival, handOverOffered, reconfirmed }: Seat): string | null {
-  if (status === 'attended' || status === 'noShow' || status === 'offered') {
-    return t(`manage.state.${status}`);
-  }
+/** The latest that the host has heard about a guest. */
+function newsOf({ viewer }: Table, { arrival }: Guest, seat: Seat | undefined): string | null {
+  const status = seat?.status;
+  if (status === 'attended' || status === 'noShow') return t(`manage.state.${status}`);
   if (arrival) return t(`table.arrival.badge.${arrival}`);
-  if (handOverOffered) return t('manage.state.handOver');
-  return reconfirmed ? t('manage.state.reconfirmed') : null;
+  if (!seat) return null;
+  if (seat.handOverOffered && viewer.canHandOver) return t('manage.state.handOver');
+  return seat.reconfirmed ? t('manage.state.reconfirmed') : trackRecordOf(seat.user);
 }
 
-function SeatRow({ seat, tableId, action }: { seat: Seat; tableId: string; action?: ReactNode }) {
+/** The names come with the table, so they show at once and offline. `seats` adds the news. */
+export function GuestList({ table, entry, seats }: TableProps & { seats: Seat[] | null }) {
+  const { guests, viewer } = table;
   const navigation = useNavigation();
-  const { id, displayName, photoUrl } = seat.user;
-  return (
-    <ListRow
-      leading={<Avatar name={displayName} photoUrl={photoUrl} />}
-      title={displayName}
-      subtitle={newsOf(seat) ?? trackRecordOf(seat.user)}
-      action={action}
-      onPress={() => navigation.navigate('Person', { id, tableId })}
-    />
-  );
-}
-
-export function GuestList({ table, entry, seats }: TableProps & { seats: Seat[] }) {
-  const { canEdit } = table.viewer;
   const act = useAct(entry);
   const confirm = useConfirm();
-  if (seats.length === 0 && !canEdit) return null;
+  if (guests.length === 0 && !viewer.canEdit) return null;
+  const kept = table.seats - table.seatsTaken - table.seatsLeft;
 
-  const remove = async ({ id, displayName: name }: Seat['user']) => {
+  const remove = async (id: string, name: string) => {
     const agreed = await confirm({
       title: t('manage.removeTitle', { name }),
       message: t('manage.removeBody'),
@@ -50,41 +38,35 @@ export function GuestList({ table, entry, seats }: TableProps & { seats: Seat[] 
 
   return (
     <Section title={t('manage.guests')}>
-      {seats.length === 0 && <Text color="muted">{t('manage.noGuests')}</Text>}
+      {guests.length === 0 && <Text color="muted">{t('manage.noGuests')}</Text>}
       <ListCard>
-        {seats.map((seat) => (
-          <SeatRow
-            key={seat.user.id}
-            seat={seat}
-            tableId={table.id}
-            action={
-              canEdit && (
-                <Button
-                  small
-                  variant="quietDanger"
-                  label={t('manage.remove')}
-                  spokenLabel={t('manage.removeName', { name: seat.user.displayName })}
-                  onPress={() => remove(seat.user)}
-                />
-              )
-            }
-          />
-        ))}
+        {guests.map((guest) => {
+          const { id, displayName: name } = guest;
+          if (!id || !name) return null;
+          const seat = seats?.find(({ user }) => user.id === id);
+          return (
+            <ListRow
+              key={id}
+              leading={<Avatar name={name} photoUrl={guest.photoUrl} />}
+              title={name}
+              subtitle={newsOf(table, guest, seat)}
+              onPress={() => navigation.navigate('Person', { id, tableId: table.id })}
+              action={
+                viewer.canEdit && (
+                  <Button
+                    small
+                    variant="quietDanger"
+                    label={t('manage.remove')}
+                    spokenLabel={t('manage.removeName', { name })}
+                    onPress={() => remove(id, name)}
+                  />
+                )
+              }
+            />
+          );
+        })}
       </ListCard>
-    </Section>
-  );
-}
-
-export function Waitlist({ seats, tableId }: { seats: Seat[]; tableId: string }) {
-  const waiting = seats.filter((seat) => seat.status !== 'requested');
-  if (waiting.length === 0) return null;
-  return (
-    <Section title={t('manage.waitlist')}>
-      <ListCard>
-        {waiting.map((seat) => (
-          <SeatRow key={seat.user.id} seat={seat} tableId={tableId} />
-        ))}
-      </ListCard>
+      {viewer.canEdit && kept > 0 && <Text color="muted">{t('manage.kept', { count: kept })}</Text>}
     </Section>
   );
 }

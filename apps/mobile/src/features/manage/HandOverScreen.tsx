@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, ListCard, Text, Toggle } from '../../ui';
+import { Banner, Button, ListCard, Text, Toggle } from '../../ui';
 import { PushedScreen } from '../common/PushedScreen';
 import { trackRecordOf } from '../table/People';
 import { useAct } from '../table/use-table-actions';
@@ -25,6 +25,7 @@ export function HandOverScreen({ route, navigation }: ScreenProps<'HandOver'>) {
 }
 
 const HandOver = observer(function HandOver({
+  table,
   entry,
   onDone,
 }: TableProps & { onDone: () => void }) {
@@ -55,7 +56,8 @@ const HandOver = observer(function HandOver({
       }
     >
       <Text>{t('manage.handOver.about')}</Text>
-      {!list.items && <SeatsPlaceholder lists={[list]} />}
+      {table.repeatWeekly && <Banner icon="repeat" message={t('manage.handOver.weekly')} />}
+      {!list.items && <SeatsPlaceholder list={list} />}
       <ListCard>
         {seats.map(({ id, user }) => (
           <Toggle

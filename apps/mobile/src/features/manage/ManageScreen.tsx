@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { PARTICIPATING, PENDING, type Table } from '@sdt/core';
+import { PARTICIPATING, type Table } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { formatStart } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import {
+  Badge,
   Button,
   Column,
   ListCard,
@@ -21,10 +22,11 @@ import { PushedScreen } from '../common/PushedScreen';
 import { ShareButton } from '../table/ShareButton';
 import { WithTable, type TableProps } from '../table/WithTable';
 import { CancelSheet } from './CancelSheet';
-import { GuestList, Waitlist } from './GuestList';
+import { GuestList } from './GuestList';
 import { Requests } from './Requests';
-import { SeatsPlaceholder } from './SeatsPlaceholder';
 import { useSeats } from './use-seats';
+
+const REQUESTED = ['requested'] as const;
 
 /** A host is on this screen when a guest takes over, so it says what became of the table. */
 function refusal({ viewer, status, host }: Table): string | false {
@@ -44,10 +46,10 @@ export function ManageScreen({ route }: ScreenProps<'Manage'>) {
 const Manage = observer(function Manage({ table, entry }: TableProps) {
   const { id, viewer } = table;
   const navigation = useNavigation();
-  const pending = useSeats(entry, PENDING);
+  const requests = useSeats(entry, REQUESTED);
   const guests = useSeats(entry, PARTICIPATING);
   const [cancelling, setCancelling] = useState(false);
-  const refresh = () => Promise.all([entry.load(), pending.refresh(), guests.refresh()]);
+  const refresh = () => Promise.all([entry.load(), requests.refresh(), guests.refresh()]);
   const { text: seatsText, taken, figure } = seatingOf(table);
 
   return (
@@ -70,19 +72,13 @@ const Manage = observer(function Manage({ table, entry }: TableProps) {
           <Text color="muted">{`${formatStart(table)} · ${seatsText}`}</Text>
           <Row wrap>
             <TableBadges table={table} />
+            {table.repeatWeekly && <Badge icon="repeat" label={t('table.everyWeek')} />}
           </Row>
         </Column>
         <RoundTable seats={table.seats} taken={taken} figure={figure} tone={toneOfTable(table)} />
       </Row>
-      {pending.items && guests.items ? (
-        <>
-          {viewer.canEdit && <Requests table={table} entry={entry} list={pending} />}
-          <GuestList table={table} entry={entry} seats={guests.items} />
-          {viewer.canEdit && <Waitlist tableId={id} seats={pending.items} />}
-        </>
-      ) : (
-        <SeatsPlaceholder lists={[pending, guests]} />
-      )}
+      {viewer.canEdit && <Requests table={table} entry={entry} list={requests} />}
+      <GuestList table={table} entry={entry} seats={guests.items} />
       <ListCard>
         {viewer.canEdit && (
           <ListRow
@@ -94,12 +90,11 @@ const Manage = observer(function Manage({ table, entry }: TableProps) {
         {viewer.canHandOver && (
           <ListRow
             icon="handOver"
-            title={t('manage.handOver.title')}
-            subtitle={t('manage.handOver.row')}
+            title={t('manage.handOver.row')}
             onPress={() => navigation.navigate('HandOver', { id })}
           />
         )}
-        {!table.isOriginal && (
+        {!table.isOriginal && !table.repeatWeekly && (
           <ListRow
             icon="repeat"
             title={t('table.hostAgain')}

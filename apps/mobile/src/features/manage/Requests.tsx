@@ -1,12 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { languageName, type Person } from '@sdt/core';
+import { languageName, limits, type Person } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
-import { Button, Card, CountBadge, Row, Section, Text, Touchable, useConfirm } from '../../ui';
+import { errorText } from '../../i18n/errors';
+import {
+  Banner,
+  Button,
+  Card,
+  CountBadge,
+  Row,
+  Section,
+  Text,
+  Touchable,
+  useConfirm,
+} from '../../ui';
 import { PersonSummary } from '../table/People';
 import { useAct } from '../table/use-table-actions';
 import type { TableProps } from '../table/WithTable';
 import { decide } from './decide';
+import { SeatsPlaceholder } from './SeatsPlaceholder';
 import type { SeatList } from './use-seats';
 
 export const Requests = observer(function Requests({
@@ -14,20 +26,53 @@ export const Requests = observer(function Requests({
   ...props
 }: TableProps & { list: SeatList }) {
   const { status, viewer } = props.table;
-  const requests = (list.items ?? []).filter((seat) => seat.status === 'requested');
+  const count = viewer.pendingRequests;
+  const requests = list.items ?? [];
   return (
-    <Section title={t('manage.requests')} aside={<CountBadge count={viewer.pendingRequests} />}>
-      {requests.length === 0 && <Text color="muted">{t('manage.noRequests')}</Text>}
-      {requests.length > 0 && status === 'full' && <Text color="muted">{t('manage.noSeat')}</Text>}
+    <Section title={t('manage.requests')} aside={<CountBadge count={count} />}>
+      {count === 0 && requests.length === 0 && <Text color="muted">{t('manage.noRequests')}</Text>}
+      {count > 0 && !list.items && <Unread count={count} list={list} />}
+      {requests.length > 0 && status === 'full' && <NoSeat {...props} />}
       {requests.map(({ user }) => (
         <RequestCard key={user.id} person={user} list={list} {...props} />
       ))}
-      {requests.length < viewer.pendingRequests && (
+      {list.items && requests.length < count && (
         <Button small variant="quiet" label={t('manage.moreRequests')} onPress={list.loadMore} />
       )}
     </Section>
   );
 });
+
+/** The table knows how many are asking before the list says who. */
+const Unread = observer(function Unread({ count, list }: { count: number; list: SeatList }) {
+  if (!list.error) return <SeatsPlaceholder list={list} />;
+  return (
+    <Banner
+      title={t('table.action.requestsHint', { count })}
+      message={errorText(list.error)}
+      action={<Button small variant="plain" label={t('common.retry')} onPress={list.refresh} />}
+    />
+  );
+});
+
+function NoSeat({ table, entry }: TableProps) {
+  const act = useAct(entry);
+  const seats = table.seats + 1;
+  const addSeat = () => act((api, params) => api.editTable({ params, body: { seats } }));
+  return (
+    <Banner message={t('manage.noSeat')}>
+      {seats <= limits.seats.max && (
+        <Button
+          small
+          variant="secondary"
+          icon="add"
+          label={t('manage.addSeat')}
+          onPress={addSeat}
+        />
+      )}
+    </Banner>
+  );
+}
 
 function RequestCard({
   table,

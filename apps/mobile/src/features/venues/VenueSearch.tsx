@@ -31,7 +31,7 @@ interface VenueSearchProps {
 export const VenueSearch = observer(function VenueSearch(props: VenueSearchProps) {
   const { config } = useStores();
   const { text, onChangeText, place, area, onChoose, onAdd, onChangeCity } = props;
-  const { venues, failed, searching, typed, submit } = useVenueSearch(text, place);
+  const { venues, failed, searching, typed, submitted, submit } = useVenueSearch(text, place);
   return (
     <>
       <Column>
@@ -88,6 +88,14 @@ export const VenueSearch = observer(function VenueSearch(props: VenueSearchProps
             onPress={() => onChoose(venue)}
           />
         ))}
+        {typed && !submitted && !failed && config.current?.searchesVenues && (
+          <ListRow
+            icon="search"
+            title={t('venues.searchFurther')}
+            subtitle={t('venues.searchFurtherHint')}
+            onPress={submit}
+          />
+        )}
         <ListRow
           icon="add"
           title={t('venues.add.row')}

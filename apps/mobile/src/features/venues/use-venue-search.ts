@@ -40,5 +40,10 @@ export function useVenueSearch(text: string, { lat, lon, cityId }: Place) {
     };
   }, [api, q, submitted, lat, lon, cityId]);
 
-  return { ...found, typed: q !== '', submit: () => setSubmitted({ q }) };
+  return {
+    ...found,
+    typed: q !== '',
+    submitted: submitted?.q === q,
+    submit: () => setSubmitted({ q }),
+  };
 }

@@ -29,7 +29,7 @@ export const host = {
     'Everyone sees the title, so keep the venue out of it. Gender is self-declared and we don’t verify it: look at each request.',
   hideVenue: 'Show the venue to confirmed guests only',
   more: 'More details',
-  moreHint: 'Description, price, language, diets, weekly repeat',
+  moreHint: 'Description, weekly repeat, price, language, diets',
   description: 'Description',
   descriptionPlaceholder: 'What’s the plan, and who would enjoy it?',
   priceBand: 'Price',
@@ -45,12 +45,15 @@ export const host = {
   again: {
     invite: 'Invite the same guests',
     inviteHint: 'They’re told about this table, and can ask for a seat.',
+    posted: 'You already host “{{title}}” then: {{start}}.',
+    open: 'Open it',
   },
   edit: {
     title: 'Edit table',
     closed: 'Only the host can edit a table, and only until it starts.',
     save: 'Save changes',
     saved: 'Changes saved',
+    weekly: 'Changes carry over to the following weeks.',
     moveTitle: 'Move this table?',
     moveBody:
       'Your guests are told, and may leave without a mark. Anyone who has another table at the new time loses their seat here.',
@@ -66,6 +69,8 @@ export const venues = {
   search: 'Search venues',
   searchPlaceholder: 'Restaurant, café or bar',
   searchAll: 'Search the map',
+  searchFurther: 'Search further',
+  searchFurtherHint: 'Look through the whole map',
   near: 'Near {{city}}',
   nearYou: 'Near you',
   changeCity: 'Change city',

@@ -9,6 +9,7 @@ export const manage = {
   acceptName: 'Accept {{name}}',
   accepted: '{{name}} has a seat',
   noSeat: 'The table is full. You can accept once a seat is free.',
+  addSeat: 'Add a seat',
   decline: 'Decline',
   declineName: 'Decline {{name}}',
   declineTitle: 'Decline {{name}}?',
@@ -19,13 +20,13 @@ export const manage = {
   removeName: 'Remove {{name}}',
   removeTitle: 'Remove {{name}}?',
   removeBody: 'They lose their seat and the chat, and can’t ask for this table again.',
-  waitlist: 'Waitlist',
+  kept_one: 'A seat is kept for someone from the waitlist.',
+  kept_other: '{{count}} seats are kept for people from the waitlist.',
   state: {
     reconfirmed: 'Still coming',
     handOver: 'Asked to host',
     attended: 'Came',
     noShow: 'No-show',
-    offered: 'Seat offered',
   },
   edit: 'Edit',
   cancel: {
@@ -44,7 +45,8 @@ export const manage = {
   },
   handOver: {
     title: 'Hand over',
-    row: 'Ask a guest to host in your place',
+    row: 'Hand over to a guest',
+    weekly: 'Only this week changes hands. The following weeks stay yours.',
     closed: 'Only the host of an upcoming table with guests can hand it over.',
     about:
       'Choose who to ask. The first to accept becomes the host, and you lose your seat and the chat. Until then, the table is still yours.',

@@ -29,7 +29,7 @@ export const host = {
     'Todo el mundo ve el título, así que no pongas el local en él. El género es autodeclarado y no lo verificamos: revisa cada solicitud.',
   hideVenue: 'Mostrar el local solo a las invitadas confirmadas',
   more: 'Más detalles',
-  moreHint: 'Descripción, precio, idioma, dietas, repetición semanal',
+  moreHint: 'Descripción, repetición semanal, precio, idioma, dietas',
   description: 'Descripción',
   descriptionPlaceholder: '¿Cuál es el plan y a quién le gustaría?',
   priceBand: 'Precio',
@@ -45,12 +45,15 @@ export const host = {
   again: {
     invite: 'Invitar a las mismas personas',
     inviteHint: 'Se les avisa de esta mesa y pueden pedir un lugar.',
+    posted: 'Ya organizas «{{title}}» a esa hora: {{start}}.',
+    open: 'Abrirla',
   },
   edit: {
     title: 'Editar mesa',
     closed: 'Solo quien organiza puede editar una mesa, y solo hasta que empieza.',
     save: 'Guardar cambios',
     saved: 'Cambios guardados',
+    weekly: 'Los cambios se mantienen en las semanas siguientes.',
     moveTitle: '¿Cambiar la hora o el local?',
     moveBody:
       'Se avisa a tus invitados, que pueden salir sin penalización. Quien tenga otra mesa a la nueva hora pierde su lugar aquí.',
@@ -66,6 +69,8 @@ export const venues = {
   search: 'Buscar locales',
   searchPlaceholder: 'Restaurante, café o bar',
   searchAll: 'Buscar en el mapa',
+  searchFurther: 'Ampliar la búsqueda',
+  searchFurtherHint: 'Buscar en todo el mapa',
   near: 'Cerca de {{city}}',
   nearYou: 'Cerca de ti',
   changeCity: 'Cambiar de ciudad',

@@ -9,6 +9,7 @@ export const manage = {
   acceptName: 'Aceptar a {{name}}',
   accepted: '{{name}} tiene lugar',
   noSeat: 'La mesa está llena. Podrás aceptar cuando se libere un lugar.',
+  addSeat: 'Añadir un lugar',
   decline: 'Rechazar',
   declineName: 'Rechazar a {{name}}',
   declineTitle: '¿Rechazar a {{name}}?',
@@ -19,13 +20,13 @@ export const manage = {
   removeName: 'Quitar a {{name}}',
   removeTitle: '¿Quitar a {{name}}?',
   removeBody: 'Pierde su lugar y el chat, y no podrá volver a pedir esta mesa.',
-  waitlist: 'Lista de espera',
+  kept_one: 'Hay un lugar reservado para alguien de la lista de espera.',
+  kept_other: 'Hay {{count}} lugares reservados para personas de la lista de espera.',
   state: {
     reconfirmed: 'Confirmó que viene',
     handOver: 'Se le pidió organizar',
     attended: 'Vino',
     noShow: 'No vino',
-    offered: 'Lugar ofrecido',
   },
   edit: 'Editar',
   cancel: {
@@ -45,7 +46,8 @@ export const manage = {
   },
   handOver: {
     title: 'Ceder la mesa',
-    row: 'Pide a alguien de la mesa que organice por ti',
+    row: 'Ceder a alguien de la mesa',
+    weekly: 'Solo cedes esta semana. Las siguientes siguen siendo tuyas.',
     closed: 'Solo quien organiza una mesa futura con invitados puede cederla.',
     about:
       'Elige a quién pedírselo. La primera persona que acepte la organiza, y tú pierdes tu lugar y el chat. Hasta entonces, la mesa sigue siendo tuya.',

@@ -29,7 +29,7 @@ export const host = {
     'Todos veem o título, então não cite o local nele. O gênero é autodeclarado e não o verificamos: analise cada pedido.',
   hideVenue: 'Mostrar o local só às convidadas confirmadas',
   more: 'Mais detalhes',
-  moreHint: 'Descrição, preço, idioma, dietas, repetição semanal',
+  moreHint: 'Descrição, repetição semanal, preço, idioma, dietas',
   description: 'Descrição',
   descriptionPlaceholder: 'Qual é o plano, e quem iria gostar?',
   priceBand: 'Preço',
@@ -45,12 +45,15 @@ export const host = {
   again: {
     invite: 'Convidar as mesmas pessoas',
     inviteHint: 'Elas são avisadas desta mesa e podem pedir um lugar.',
+    posted: 'Você já organiza “{{title}}” nesse horário: {{start}}.',
+    open: 'Abrir',
   },
   edit: {
     title: 'Editar mesa',
     closed: 'Só quem organiza pode editar uma mesa, e só até ela começar.',
     save: 'Salvar alterações',
     saved: 'Alterações salvas',
+    weekly: 'As alterações valem também para as semanas seguintes.',
     moveTitle: 'Mudar o horário ou o local?',
     moveBody:
       'Seus convidados são avisados e podem sair sem penalidade. Quem tiver outra mesa no novo horário perde o lugar aqui.',
@@ -66,6 +69,8 @@ export const venues = {
   search: 'Buscar locais',
   searchPlaceholder: 'Restaurante, café ou bar',
   searchAll: 'Buscar no mapa',
+  searchFurther: 'Ampliar a busca',
+  searchFurtherHint: 'Procurar no mapa inteiro',
   near: 'Perto de {{city}}',
   nearYou: 'Perto de você',
   changeCity: 'Mudar de cidade',

@@ -9,6 +9,7 @@ export const manage = {
   acceptName: 'Aceitar {{name}}',
   accepted: '{{name}} tem um lugar',
   noSeat: 'A mesa está lotada. Você poderá aceitar quando um lugar vagar.',
+  addSeat: 'Adicionar um lugar',
   decline: 'Recusar',
   declineName: 'Recusar {{name}}',
   declineTitle: 'Recusar {{name}}?',
@@ -19,13 +20,13 @@ export const manage = {
   removeName: 'Remover {{name}}',
   removeTitle: 'Remover {{name}}?',
   removeBody: 'A pessoa perde o lugar e o chat, e não poderá pedir esta mesa de novo.',
-  waitlist: 'Lista de espera',
+  kept_one: 'Um lugar está reservado para alguém da lista de espera.',
+  kept_other: '{{count}} lugares estão reservados para pessoas da lista de espera.',
   state: {
     reconfirmed: 'Confirmou que vem',
     handOver: 'Recebeu o pedido de organizar',
     attended: 'Veio',
     noShow: 'Faltou',
-    offered: 'Lugar oferecido',
   },
   edit: 'Editar',
   cancel: {
@@ -44,7 +45,8 @@ export const manage = {
   },
   handOver: {
     title: 'Passar a mesa',
-    row: 'Peça a alguém da mesa que organize por você',
+    row: 'Passar para alguém da mesa',
+    weekly: 'Você passa só esta semana. As seguintes continuam suas.',
     closed: 'Só quem organiza uma mesa futura com convidados pode passá-la.',
     about:
       'Escolha a quem pedir. A primeira pessoa a aceitar passa a organizar, e você perde o lugar e o chat. Até lá, a mesa continua sua.',
