@@ -1,5 +1,3 @@
-import { createInstance } from 'i18next';
-
 export const locales = ['en', 'es', 'pt'] as const;
 export type Locale = (typeof locales)[number];
 
@@ -12,27 +10,44 @@ export function pickLocale(preferences: string | undefined): Locale {
 
 export type MessageValues = Record<string, string | number>;
 
-/** Stands in for the braces in a value, so that `{{when}}` in a title stays text. No text holds it. */
-const BRACES = '\0';
-
-/** Turns catalogues into a function that writes plain text. A `count` value picks the plural. */
-export function createTranslator(catalogues: Partial<Record<Locale, object>>) {
-  const i18n = createInstance({
-    resources: Object.fromEntries(
-      Object.entries(catalogues).map(([locale, translation]) => [locale, { translation }]),
-    ),
-    fallbackLng: 'en',
-    initAsync: false,
-    showSupportNotice: false,
-    interpolation: { escape: (value) => value.replaceAll('{{', BRACES) },
-  });
-  void i18n.init();
-  const translate = i18n.t as (key: string, options: object) => string;
-  return (key: string, lng: Locale, values?: MessageValues): string =>
-    translate(key, { lng, replace: values, count: values?.count }).replaceAll(BRACES, '{{');
+interface Catalogue {
+  [name: string]: string | Catalogue | undefined;
 }
 
-/** The same for flat catalogues, whose keys are then checked in every language. */
-export const translatorOf = <Key extends string>(
-  catalogues: { en: Record<Key, string> } & Record<Locale, Record<NoInfer<Key>, string>>,
-): ((key: Key, locale: Locale, values?: MessageValues) => string) => createTranslator(catalogues);
+/** Which counts take `key_one` and not `key_other`, as in CLDR. Hermes has no Intl.PluralRules. */
+const isSingular: Record<Locale, (count: number) => boolean> = {
+  en: (count) => count === 1,
+  es: (count) => count === 1,
+  pt: (count) => count >= 0 && count < 2,
+};
+
+function find(catalogue: Catalogue, key: string): string | undefined {
+  const entry = catalogue[key];
+  if (typeof entry === 'string') return entry;
+  const [name = '', ...rest] = key.split('.');
+  const section = catalogue[name];
+  return typeof section === 'object' ? find(section, rest.join('.')) : undefined;
+}
+
+/** Writes the message at a dotted key as plain text. A `count` value picks the plural. */
+export function translate(
+  catalogue: Catalogue,
+  key: string,
+  locale: Locale,
+  values: MessageValues = {},
+): string {
+  const plural = isSingular[locale](Number(values.count)) ? 'one' : 'other';
+  const message = find(catalogue, key) ?? find(catalogue, `${key}_${plural}`) ?? key;
+  // In one pass, so that `{{when}}` in a member's title stays text.
+  return message.replace(/{{(\w+)}}/g, (placeholder, name: string) =>
+    String(values[name] ?? placeholder),
+  );
+}
+
+/** For flat catalogues, whose keys are then checked in every language. */
+export const translatorOf =
+  <Key extends string>(
+    catalogues: { en: Record<Key, string> } & Record<Locale, Record<NoInfer<Key>, string>>,
+  ) =>
+  (key: Key, locale: Locale, values?: MessageValues): string =>
+    translate(catalogues[locale], key, locale, values);

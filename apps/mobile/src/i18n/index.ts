@@ -1,12 +1,10 @@
-import { createTranslator, pickLocale, type Locale, type MessageValues } from '@sdt/core';
+import { pickLocale, translate, type Locale, type MessageValues } from '@sdt/core';
 import { deviceLocale } from '../platform/device-locale';
 import { en } from './en';
 import { es } from './es';
 import { pt } from './pt';
 
-type Singular<Name> = Name extends `${infer Base}_${'zero' | 'one' | 'many' | 'other'}`
-  ? Base
-  : Name;
+type Singular<Name> = Name extends `${infer Base}_${'one' | 'other'}` ? Base : Name;
 
 type Paths<Messages> = {
   [Name in keyof Messages & string]: Messages[Name] extends string
@@ -22,8 +20,8 @@ const catalogues: Record<Locale, () => typeof en> = { en: () => en, es: () => es
 /** The device's first language that we speak. */
 export const locale: Locale = pickLocale(deviceLocale().tags.join(','));
 
-const translate = createTranslator({ [locale]: catalogues[locale]() });
+const catalogue = catalogues[locale]();
 
 /** A `count` value chooses between `key_one` and `key_other`. */
 export const t = (key: MessageKey, values?: MessageValues): string =>
-  translate(key, locale, values);
+  translate(catalogue, key, locale, values);

@@ -1,6 +1,3 @@
-// i18next needs Intl.PluralRules, which Hermes lacks.
-import 'intl-pluralrules';
-
 // ky calls this before each retry, and React Native's AbortSignal lacks it.
 AbortSignal.prototype.throwIfAborted ??= function (this: AbortSignal) {
   if (this.aborted) throw this.reason ?? new Error('Aborted');
