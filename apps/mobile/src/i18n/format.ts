@@ -1,6 +1,7 @@
 import { addDays, dateOf, listingDay, utcOffsetOf, wallTimeAt, type WallTime } from '@sdt/core';
 import { locale, t } from '.';
 import { deviceLocale } from '../platform/device-locale';
+import { written } from './written';
 
 const KM_PER_MILE = 1.609344;
 
@@ -15,10 +16,15 @@ const clock: Intl.DateTimeFormatOptions = {
 
 /** A wall time belongs to no zone, so it is written as if it were UTC. */
 function wallFormat(options: Intl.DateTimeFormatOptions): (wallTimeOrDate: string) => string {
+  const style = `${tag},${Object.entries(options).join()}`;
   let format: Intl.DateTimeFormat | undefined;
   return (value) => {
-    format ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' });
-    return format.format(new Date(value.includes('T') ? `${value}Z` : value));
+    // Only the part that is written, so that every 19:00 is recalled as one.
+    const instant = options.timeStyle ? `2000-01-01T${value.slice(11)}Z` : dateOf(value);
+    return written.recall(`${style} ${instant}`, () => {
+      format ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' });
+      return format.format(new Date(instant));
+    });
   };
 }
 
@@ -76,7 +82,9 @@ export const formatStart = (table: Start): string =>
   });
 
 export const formatNumber = (value: number, decimals = 0): string =>
-  value.toLocaleString(tag, { minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+  written.recall(`${tag},${decimals} ${value}`, () =>
+    value.toLocaleString(tag, { minimumFractionDigits: decimals, maximumFractionDigits: decimals }),
+  );
 
 export function formatDistance(km: number): string {
   const distance = Math.max(0.1, device.usesMiles ? km / KM_PER_MILE : km);

@@ -1,9 +1,10 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { observer } from 'mobx-react-lite';
+import { reaction } from 'mobx';
 import { useEffect, useState, type ComponentType } from 'react';
 import { VerifyEmailSheet } from '../features/sign-in/VerifyEmailSheet';
 import { useStores } from '../stores';
+import { Latch } from '../stores/base/latch';
 import { beyondHome } from './beyond-home';
 import { actionFor, documentTitle, memberLinking } from './linking';
 import { paths, type MemberParams } from './routes';
@@ -13,19 +14,21 @@ import { useNavigationTheme } from './theme';
 const Stack = createNativeStackNavigator<MemberParams>();
 const pushed = (Object.keys(paths) as (keyof MemberParams)[]).filter((name) => name !== 'Tabs');
 
-export const MemberNavigator = observer(function MemberNavigator() {
+export function MemberNavigator() {
   const { links } = useStores();
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef<MemberParams>();
-  const [ready, setReady] = useState(false);
+  const [ready] = useState(() => new Latch());
 
-  const { pending } = links;
   useEffect(() => {
-    if (!ready || !pending) return;
-    links.opened();
-    const action = actionFor(pending);
-    if (action) navigation.dispatch(action);
-  }, [links, navigation, pending, ready]);
+    const open = (path: string | false | null) => {
+      if (!path) return;
+      links.opened();
+      const action = actionFor(path);
+      if (action) navigation.dispatch(action);
+    };
+    return reaction(() => ready.isOpen && links.pending, open, { fireImmediately: true });
+  }, [links, navigation, ready]);
 
   return (
     <NavigationContainer
@@ -33,7 +36,7 @@ export const MemberNavigator = observer(function MemberNavigator() {
       theme={theme}
       linking={memberLinking}
       documentTitle={documentTitle}
-      onReady={() => setReady(true)}
+      onReady={ready.open}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
@@ -50,4 +53,4 @@ export const MemberNavigator = observer(function MemberNavigator() {
       <VerifyEmailSheet />
     </NavigationContainer>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { City, Place, Point } from '@sdt/core';
-import { makeAutoObservable, observableStruct, reaction, runInAction } from 'mobx';
+import { makeAutoObservable, observableStruct, runInAction } from 'mobx';
 import { findPosition } from '../platform/position';
 import type { Services } from './services';
 
@@ -20,7 +20,7 @@ export class LocationStore {
   browsed: City | null = null;
 
   constructor(private services: Services) {
-    const { cache, connectivity, lifetime, session } = services;
+    const { cache, connectivity, lifetime, onPhase, session } = services;
     Object.assign(this, cache.read<Saved>('location'));
     makeAutoObservable(
       this,
@@ -33,10 +33,7 @@ export class LocationStore {
     const update = () => {
       if (session.phase === 'member' && !this.locating) void this.locate(this.status === 'unasked');
     };
-    lifetime.own(
-      reaction(() => session.phase, update, { fireImmediately: true }),
-      connectivity.resumed.on(update),
-    );
+    lifetime.own(onPhase(update), connectivity.resumed.on(update));
   }
 
   /** The city on show. Null before one is known, and far from any. */

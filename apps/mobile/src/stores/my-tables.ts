@@ -1,5 +1,5 @@
 import type { MyTableList, Page, Table } from '@sdt/core';
-import { action, reaction } from 'mobx';
+import { action } from 'mobx';
 import { PagedList } from './base/paged-list';
 import type { Services } from './services';
 import { restoreEntries, snapshotsOf } from './tables/snapshots';
@@ -14,14 +14,14 @@ export class MyTablesStore {
     private services: Services,
     private tables: TablesStore,
   ) {
-    const { connectivity, lifetime, realtime, session } = services;
+    const { connectivity, lifetime, onPhase, realtime } = services;
     this.lists = {
       upcoming: this.createList('upcoming'),
       pending: this.createList('pending'),
       past: this.createList('past'),
     };
     lifetime.own(
-      reaction(() => session.phase, this.refresh, { fireImmediately: true }),
+      onPhase(this.refresh),
       tables.changed.on(this.refresh),
       realtime.inboxChanged.on(this.refresh),
       connectivity.resumed.on(this.refresh),

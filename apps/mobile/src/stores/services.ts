@@ -1,3 +1,5 @@
+import { reaction } from 'mobx';
+import { written } from '../i18n/written';
 import { createApi, type Api } from './api';
 import type { Cache } from './base/cache';
 import type { Latch } from './base/latch';
@@ -21,6 +23,9 @@ const COMMITMENTS: (keyof Api)[] = [
 export type Services = ReturnType<typeof createServices>;
 
 export function createServices(cache: Cache, lifetime: Lifetime, firstPaint: Latch) {
+  written.restore(cache.read('written'));
+  cache.keep('written', written.snapshot);
+
   const connectivity = new ConnectivityStore(lifetime);
   const api: Api = createApi({
     painted: firstPaint.opened(),
@@ -38,6 +43,9 @@ export function createServices(cache: Cache, lifetime: Lifetime, firstPaint: Lat
   const session = new SessionStore(api, identity, cache);
   const realtime = new RealtimeStore({ api, config, connectivity, firstPaint, lifetime, session });
 
+  /** Runs once the first screen is drawn, and whenever the session's phase changes after that. */
+  const onPhase = (run: () => unknown) => reaction(() => firstPaint.isOpen && session.phase, run);
+
   connectivity.resumed.on(() => (session.account ? session.refresh() : config.refresh()));
   void config.refresh();
   void session.refresh();
@@ -50,6 +58,7 @@ export function createServices(cache: Cache, lifetime: Lifetime, firstPaint: Lat
     firstPaint,
     identity,
     lifetime,
+    onPhase,
     realtime,
     session,
     verification,

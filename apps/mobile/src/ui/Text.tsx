@@ -1,6 +1,7 @@
 import type { ColorName, TypeStyle } from '@sdt/design';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontStyle } from './fonts';
+import { sharedStyle } from './shared-style';
 import { useTheme } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -25,13 +26,16 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[
-        fontStyle(variant),
-        // Left even for a name in Arabic or Hebrew, so that it stays beside its face.
-        { color: colors[color], flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={[textStyle(variant, colors[color], center), style]}
     />
   );
 }
+
+const textStyle = sharedStyle((variant: TypeStyle, color: string, center?: boolean) => ({
+  ...fontStyle(variant),
+  color,
+  flexShrink: 1,
+  maxWidth: '100%',
+  // Left even for a name in Arabic or Hebrew, so that it stays beside its face.
+  textAlign: center ? 'center' : 'left',
+}));

@@ -26,7 +26,7 @@ export * from './table-facts';
 export * from './TableCard';
 export * from './Text';
 export * from './TextField';
-export * from './theme';
+export { makeStyles, useTheme } from './theme';
 export { useToast } from './toast';
 export * from './Toggle';
 export * from './Touchable';

@@ -1,6 +1,7 @@
 import { space, type Space } from '@sdt/design';
 import type { ReactNode } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { sharedStyle } from './shared-style';
 import { Text } from './Text';
 
 interface StackProps extends ViewProps {
@@ -11,20 +12,27 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+const stackStyle = sharedStyle(
+  (gap?: Space, align?: StackProps['align'], justify?: StackProps['justify'], grow?: boolean) => ({
+    gap: gap && space[gap],
+    alignItems: align,
+    justifyContent: justify,
+    flex: grow ? 1 : undefined,
+  }),
+);
+
+const rowStyle = sharedStyle((wrap?: boolean) => ({
+  flexDirection: 'row',
+  flexWrap: wrap ? 'wrap' : 'nowrap',
+}));
+
 export function Column({ gap, align, justify, grow, style, ...rest }: StackProps) {
-  const layout = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
-  return <View {...rest} style={[layout, grow && { flex: 1 }, style]} />;
+  return <View {...rest} style={[stackStyle(gap, align, justify, grow), style]} />;
 }
 
-export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }) {
-  return (
-    <Column
-      gap="sm"
-      align="center"
-      {...rest}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+export function Row(props: StackProps & { wrap?: boolean }) {
+  const { gap = 'sm', align = 'center', justify, grow, wrap, style, ...rest } = props;
+  return <View {...rest} style={[rowStyle(wrap), stackStyle(gap, align, justify, grow), style]} />;
 }
 
 interface SectionProps {

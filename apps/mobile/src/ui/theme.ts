@@ -1,9 +1,13 @@
 import { palettes, type Palette, type Scheme } from '@sdt/design';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+/** UiProvider listens to the system once, for all of the parts. */
+export const SchemeContext = createContext<Scheme>('light');
 
 /** The colours of the system's present scheme. */
 export function useTheme(): { scheme: Scheme; colors: Palette } {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = use(SchemeContext);
   return { scheme, colors: palettes[scheme] };
 }
 

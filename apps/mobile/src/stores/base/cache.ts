@@ -12,14 +12,14 @@ export class Cache {
   private constructor(
     private saved: Map<string, string | null>,
     private lifetime: Lifetime,
-    private painted: Promise<void>,
+    private firstPaint: Latch,
   ) {}
 
   static async open(lifetime: Lifetime, firstPaint: Latch): Promise<Cache> {
     const keys = await cachedKeys();
     const outdated = keys.filter((key) => !key.startsWith(PREFIX));
     if (outdated.length > 0) await storage.multiRemove(outdated);
-    return new Cache(new Map(await storage.multiGet(keys)), lifetime, firstPaint.opened());
+    return new Cache(new Map(await storage.multiGet(keys)), lifetime, firstPaint);
   }
 
   static async clear(): Promise<void> {
@@ -40,10 +40,9 @@ export class Cache {
       storage.setItem(PREFIX + key, json).catch(console.warn);
     };
     // One reply often changes many objects; they are saved together, and not during a launch.
-    const scheduler = (run: () => void) => void this.painted.then(run);
-    this.lifetime.own(
-      reaction(() => JSON.stringify(snapshot()), save, { scheduler, fireImmediately: true }),
-    );
+    const scheduler = (run: () => void) => void Promise.resolve().then(run);
+    const json = () => (this.firstPaint.isOpen ? JSON.stringify(snapshot()) : undefined);
+    this.lifetime.own(reaction(json, save, { scheduler, fireImmediately: true }));
   }
 }
 

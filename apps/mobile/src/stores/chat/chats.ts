@@ -23,7 +23,7 @@ export class ChatsStore {
     private tables: TablesStore,
     private myTables: MyTablesStore,
   ) {
-    const { cache, connectivity, lifetime } = services;
+    const { cache, connectivity, firstPaint, lifetime } = services;
     this.savedMessages = cache.read('chats.messages') ?? {};
     this.savedOutboxes = cache.read('chats.outboxes') ?? {};
     // Apart, so that a keystroke does not save every chat again.
@@ -33,15 +33,16 @@ export class ChatsStore {
     );
 
     const unreadCounts = () =>
-      new Map(this.open().map(({ id, detail }) => [id, detail?.viewer.unreadMessages]));
+      new Map(
+        (firstPaint.isOpen ? this.open() : []).map(({ id, detail }) => [
+          id,
+          detail?.viewer.unreadMessages,
+        ]),
+      );
     lifetime.own(
-      reaction(
-        unreadCounts,
-        (counts, before) => {
-          for (const [id, count] of counts) if (count !== before?.get(id)) this.of(id).prefetch();
-        },
-        { fireImmediately: true },
-      ),
+      reaction(unreadCounts, (counts, before) => {
+        for (const [id, count] of counts) if (count !== before.get(id)) this.of(id).prefetch();
+      }),
       connectivity.resumed.on(() => this.each((chat) => chat.history.error && chat.prefetch())),
     );
   }

@@ -1,6 +1,6 @@
 import type { ApiError } from '@sdt/client';
 import { limits, type Badges, type Notification } from '@sdt/core';
-import { action, makeObservable, observable, reaction } from 'mobx';
+import { action, makeObservable, observable } from 'mobx';
 import type { ResultAsync } from 'neverthrow';
 import { merged } from '../base/merged';
 import { PagedList } from '../base/paged-list';
@@ -13,14 +13,14 @@ export class InboxStore {
   private isShown = false;
 
   constructor(private services: Services) {
-    const { api, cache, connectivity, lifetime, realtime, session } = services;
+    const { api, cache, connectivity, lifetime, onPhase, realtime } = services;
     this.list = new PagedList((query) => api.listNotifications({ query }), cache.read('inbox'));
     this.unread = cache.read('inbox.unread') ?? 0;
     makeObservable(this, { unread: observable });
     cache.keep('inbox', () => this.list.items?.slice(0, limits.page.default));
     cache.keep('inbox.unread', () => this.unread);
     lifetime.own(
-      reaction(() => session.phase, this.refresh, { fireImmediately: true }),
+      onPhase(this.refresh),
       realtime.inboxChanged.on(this.refresh),
       realtime.chatChanged.on(this.refresh),
       connectivity.resumed.on(this.refresh),

@@ -1,5 +1,5 @@
 import { pushChannels, pushData } from '@sdt/core';
-import { makeObservable, observable, reaction, runInAction } from 'mobx';
+import { makeObservable, observable, runInAction } from 'mobx';
 import { t } from '../../i18n';
 import { push } from '../../platform/push';
 import type { Device } from '../../platform/push-types';
@@ -30,12 +30,12 @@ export class PushesStore {
     private services: Services,
     private needs: Needs,
   ) {
-    const { cache, connectivity, lifetime, session } = services;
+    const { cache, connectivity, lifetime, onPhase, session } = services;
     this.permission = cache.read('pushPermission') ?? 'unwanted';
     makeObservable<this, 'permission'>(this, { denied: observable, permission: observable });
     cache.keep('pushPermission', () => this.permission);
     lifetime.own(
-      reaction(() => session.phase, this.connect, { fireImmediately: true }),
+      onPhase(this.connect),
       connectivity.resumed.on(this.connect),
       session.pushWanted.on(this.want),
       session.signingOut.on(this.unregister),
