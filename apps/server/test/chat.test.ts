@@ -3,6 +3,8 @@ import { createMember, ok, on, openRawSocket } from '@sdt/testkit';
 import { startFcm } from '@sdt/testkit/stand-ins/fcm';
 import { serverForFile } from '@sdt/testkit/vitest';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { resetLink } from '../src/embedded/sign-in/commands';
+import { submit } from './sign-in/sdk';
 import { block, codeOf, decide, fromStart, inboxOf, say, tableWithGuests, view } from './support';
 
 const fcm = await startFcm();
@@ -92,6 +94,25 @@ test('a removed guest who keeps the socket open receives no later message', asyn
   await expect(eavesdropper.socket.subscribe(channel)).rejects.toThrow();
   expect(await codeOf(removed.api.listMessages(on(table)))).toBe('forbidden');
   expect((await view(removed, table)).channel).toBeNull();
+});
+
+test('after a password reset, a socket that was already open receives no later message', async () => {
+  const {
+    host,
+    guests: [guest],
+    table,
+  } = await tableWithGuests(server, 1);
+  const lostPhone = await listen(guest, table.channel, `private-user-${guest.id}`);
+  await ok(say(host, table, 'Before'));
+  await submit(await resetLink(server.context, guest.email), { password: 'a new password' });
+  const { channel } = await view(host, table);
+  const hostsEars = await listen(host, channel);
+  await ok(say(host, table, 'After'));
+
+  expect(await hostsEars.messages()).toEqual(['After']);
+  expect(await lostPhone.messages()).toEqual(['Before']);
+  expect(await lostPhone.heard('account.changed')).toHaveLength(1);
+  await expect(lostPhone.socket.subscribe(channel)).rejects.toThrow();
 });
 
 test('a blocked person’s messages reach the blocker in no chat, badge or push', async () => {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { t } from '../../i18n';
-import { formatStart } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/use-leave-guard';
 import { newId } from '../../platform/ids';
@@ -53,7 +52,7 @@ const HostAgain = observer(function HostAgain({ table }: TableProps) {
       {posted && (
         <Banner
           icon="repeat"
-          message={t('host.again.posted', { title: posted.title, start: formatStart(posted) })}
+          message={t('host.again.posted', { title: posted.title })}
           action={
             <Button
               small

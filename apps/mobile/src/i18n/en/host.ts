@@ -45,7 +45,7 @@ export const host = {
   again: {
     invite: 'Invite the same guests',
     inviteHint: 'They’re told about this table, and can ask for a seat.',
-    posted: 'You already host “{{title}}” then: {{start}}.',
+    posted: 'You already host “{{title}}” at that time.',
     open: 'Open it',
   },
   edit: {

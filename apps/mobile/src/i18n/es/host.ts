@@ -45,7 +45,7 @@ export const host = {
   again: {
     invite: 'Invitar a las mismas personas',
     inviteHint: 'Se les avisa de esta mesa y pueden pedir un lugar.',
-    posted: 'Ya organizas «{{title}}» a esa hora: {{start}}.',
+    posted: 'Ya organizas «{{title}}» a esa hora.',
     open: 'Abrirla',
   },
   edit: {

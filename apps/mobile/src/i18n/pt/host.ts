@@ -45,7 +45,7 @@ export const host = {
   again: {
     invite: 'Convidar as mesmas pessoas',
     inviteHint: 'Elas são avisadas desta mesa e podem pedir um lugar.',
-    posted: 'Você já organiza “{{title}}” nesse horário: {{start}}.',
+    posted: 'Você já organiza “{{title}}” nesse horário.',
     open: 'Abrir',
   },
   edit: {

@@ -5,9 +5,10 @@ import { mountProtocol } from './protocol';
 
 export const embeddedSignIn: Feature = {
   sweeps: [sendLinks],
-  mount(app, { identity }) {
+  mount(app, { identity, realtime }) {
     if (!identity.embedded) return;
-    mountProtocol(app, identity.embedded);
-    mountPages(app, identity.embedded);
+    const signIn = { ...identity.embedded, realtime };
+    mountProtocol(app, signIn);
+    mountPages(app, signIn);
   },
 };

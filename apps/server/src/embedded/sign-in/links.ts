@@ -2,7 +2,6 @@ import type { SignInAccount } from '../../db/schema/sign-in';
 import { findAccount } from './accounts';
 import { SignInError } from './errors';
 import type { EmbeddedSignIn } from './open';
-import { checkNewPassword, hashPassword } from './passwords';
 
 export const linkPaths = { reset: '/account/reset-password', verify: '/account/verify-email' };
 export type LinkPurpose = keyof typeof linkPaths;
@@ -35,26 +34,4 @@ export async function verifyEmail(ctx: EmbeddedSignIn, code: string): Promise<Si
     .where('id', '=', account.id)
     .execute();
   return account;
-}
-
-/** Starts the account's next generation, which ends every session and link of this one. */
-export async function resetPassword(ctx: EmbeddedSignIn, code: string, password: string) {
-  const { account, mailed } = await readLink(ctx, 'reset', code);
-  checkNewPassword(password);
-  const changed = await ctx.db
-    .updateTable('signInAccounts')
-    .set({
-      ...(await hashPassword(password, ctx.passwordCost)),
-      ...(mailed && { emailVerified: true }),
-      generation: account.generation + 1,
-      exported: false,
-    })
-    .where('id', '=', account.id)
-    .where('generation', '=', account.generation)
-    .returningAll()
-    .executeTakeFirst();
-  if (!changed) throw new SignInError('INVALID_OOB_CODE');
-  // A phone that was signed out this way could no longer ask for its pushes to stop.
-  await ctx.db.deleteFrom('devices').where('memberId', '=', account.id).execute();
-  return changed;
 }

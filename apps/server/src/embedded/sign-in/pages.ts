@@ -4,9 +4,9 @@ import { html } from '../../pages/html';
 import { sendPage, type Page } from '../../pages/page';
 import { wordsFor, type Words } from '../../pages/wording';
 import { SignInError } from './errors';
-import { linkPaths, readLink, resetPassword, verifyEmail, type LinkPurpose } from './links';
-import type { EmbeddedSignIn } from './open';
+import { linkPaths, readLink, verifyEmail, type LinkPurpose } from './links';
 import { PASSWORD_LENGTH } from './passwords';
+import { resetPassword, type LiveSignIn } from './reset';
 
 const text = z.string().catch('');
 const inputSchema = z
@@ -63,7 +63,7 @@ const deadLink = (t: Words, purpose: LinkPurpose): Page => ({
 const failedWith = (error: unknown, reason: SignInError['reason']) =>
   error instanceof SignInError && error.reason === reason;
 
-export function mountPages(app: FastifyInstance, ctx: EmbeddedSignIn): void {
+export function mountPages(app: FastifyInstance, ctx: LiveSignIn): void {
   type Show = (t: Words, input: z.output<typeof inputSchema>) => Promise<Page>;
 
   function serve(method: 'GET' | 'POST', purpose: LinkPurpose, show: Show): void {

@@ -4,9 +4,10 @@ import * as z from 'zod';
 import type { SignInAccount } from '../../db/schema/sign-in';
 import { readEmail } from './accounts';
 import { sendSignInError, SignInError } from './errors';
-import { readLink, resetPassword, verifyEmail } from './links';
+import { readLink, verifyEmail } from './links';
 import { askForLink } from './mailing';
 import type { EmbeddedSignIn } from './open';
+import { resetPassword, type LiveSignIn } from './reset';
 import { accountOfIdToken, resumeSession, signIn, signUp } from './sessions';
 import { ID_TOKEN_LIFE } from './tokens';
 
@@ -25,7 +26,7 @@ const bodySchema = z.object({
 });
 
 type Input = z.output<typeof bodySchema> & { ip: string; locale: Locale };
-type Call = (ctx: EmbeddedSignIn, input: Input) => Promise<object>;
+type Call = (ctx: LiveSignIn, input: Input) => Promise<object>;
 
 const expiresIn = String(ID_TOKEN_LIFE / SECOND);
 
@@ -105,7 +106,7 @@ const refresh: Call = async (ctx, { grant_type, refresh_token }) => {
 };
 
 /** Serves the calls of the Firebase JS SDK at the paths that `connectAuthEmulator` gives them. */
-export function mountProtocol(app: FastifyInstance, ctx: EmbeddedSignIn): void {
+export function mountProtocol(app: FastifyInstance, ctx: LiveSignIn): void {
   const serve = (url: string, call: Call) =>
     app.post(url, { errorHandler: sendSignInError }, (request, reply) => {
       reply.header('cache-control', 'no-store');
