@@ -35,6 +35,12 @@ test('a notification is in the language of the member who gets it', async () => 
   ]);
 });
 
+test('a title in Arabic does not turn the sentence round it', async () => {
+  const host = await createMember(server);
+  await seatGuests(await hostTable(server, host, { title: 'عشاء' }), await createMember(server));
+  expect((await inboxOf(host))[0].body).toMatch(/^\u200e\u2068عشاء\u2069, Tue/);
+});
+
 test.each([
   [undefined, /Tue,? 12 Jan, 19:00$/],
   [true, /Tue,? 12 Jan, 7:00\spm$/],

@@ -29,6 +29,15 @@ function find(catalogue: Catalogue, key: string): string | undefined {
   return typeof section === 'object' ? find(section, rest.join('.')) : undefined;
 }
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/**
+ * Keeps a name in Arabic or Hebrew from turning round the sentence that it is in.
+ * The left-to-right mark is for browsers, which take a line's direction from its first letter.
+ */
+const isolated = (value: string) =>
+  RIGHT_TO_LEFT.test(value) ? `\u200e\u2068${value}\u2069` : value;
+
 /** Writes the message at a dotted key as plain text. A `count` value picks the plural. */
 export function translate(
   catalogue: Catalogue,
@@ -40,7 +49,7 @@ export function translate(
   const message = find(catalogue, key) ?? find(catalogue, `${key}_${plural}`) ?? key;
   // In one pass, so that `{{when}}` in a member's title stays text.
   return message.replace(/{{(\w+)}}/g, (placeholder, name: string) =>
-    String(values[name] ?? placeholder),
+    isolated(String(values[name] ?? placeholder)),
   );
 }
 
