@@ -11,7 +11,7 @@ import { memberScreens, visitorScreens } from './tour';
 const require = createRequire(import.meta.url);
 const { en } = require('../../apps/mobile/src/i18n/en');
 const { es } = require('../../apps/mobile/src/i18n/es');
-const { paths } = require('../../apps/mobile/src/navigation/routes');
+const { paths, visitorPaths } = require('../../apps/mobile/src/navigation/routes');
 
 const smallPhone = { viewport: { width: 360, height: 740 } };
 
@@ -74,6 +74,7 @@ test('so do the main sheets', async ({ server, openPhone }) => {
 });
 
 test('so do a visitor’s screens, and profile setup', async ({ server, openPhone }) => {
+  expect(Object.keys(visitorScreens).sort()).toEqual(Object.keys(visitorPaths).sort());
   const phone = await openPhone(smallPhone);
   for (const [name, { from, words }] of Object.entries(visitorScreens)) {
     if (from) await tap(phone, from);

@@ -1,7 +1,7 @@
 import { ok, on } from '@sdt/testkit';
 import sharp from 'sharp';
 import { cast, expect, hostTonight, test } from './scene';
-import { download, see, tap } from './steps';
+import { download, field, see, tap } from './steps';
 
 test('a photo goes up, and comes back without its position', async ({ server, openPhone }) => {
   const [ana] = await cast(server, 'Ana');
@@ -41,4 +41,15 @@ test('Export my data saves what the member gave us', async ({ server, openPhone 
     messages: [{ body: 'Olá a todos' }],
   });
   expect(file).toContain(table.title);
+});
+
+test('an address typed at Sign in is kept for Create account, but not in the URL', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await field(phone, 'E-mail').fill('ana@example.com');
+  await tap(phone, 'Create account');
+  await see(phone, 'Pull up a chair');
+  await expect(field(phone, 'E-mail')).toHaveValue('ana@example.com');
+  await expect(phone).toHaveURL(/\/sign-up$/);
 });

@@ -122,5 +122,7 @@ test('an open table shows its arrival buttons by itself, three hours before the 
 
   await server.travelTo(today('16:01'));
   await guest.clock.fastForward('31:00');
-  await see(guest, 'I’m here', 'Running late');
+  await see(guest, 'I’m here', 'Running late', 'I’m coming');
+  await expect(text(guest, 'Still coming?')).toBeHidden();
+  await expect(text(guest, 'Getting there')).toBeInViewport();
 });

@@ -62,20 +62,19 @@ test('two people talk live, under the meeting note, and arrivals are worded by t
   expect(screen.getAllByTestId('message')).toHaveLength(3);
 });
 
-test('a send retried after a dropped connection is stored once', async () => {
+test('a send that lost its connection goes again by itself, and is stored once', async () => {
   const { host, table, openChat } = await dinner();
   await openChat();
   await see('Say hello');
   device.drops = isSend;
   await write('Running ten minutes late');
-  await see('Not sent');
+  await see('Waiting for a connection');
   expect(await stored(host, table)).toEqual([]);
 
   // Now the server gets every attempt, and the first two replies are lost.
   let attempts = 0;
   device.drops = () => false;
   device.losesReplyTo = (request) => isSend(request) && ++attempts <= 2;
-  await press('Send again');
   await control(/^You, .*: Running ten minutes late$/);
   await waitFor(() => expect(attempts).toBe(3));
   await write('Here now');
@@ -84,12 +83,36 @@ test('a send retried after a dropped connection is stored once', async () => {
   expect(screen.getAllByTestId('message')).toHaveLength(2);
 });
 
+test('waiting messages go in order once the phone is online, or the app is opened again', async () => {
+  const { host, table, openChat } = await dinner();
+  await openChat();
+  await see('Say hello');
+  device.drops = isSend;
+  await write('One');
+  await see('Waiting for a connection');
+  await write('Two');
+  await waitFor(() => expect(screen.getAllByText('Waiting for a connection')).toHaveLength(2));
+  setAirplaneMode(true);
+  await see('Offline');
+  device.drops = () => false;
+  setAirplaneMode(false);
+  await control(/^You, .*: Two$/);
+
+  device.drops = isSend;
+  await write('Three');
+  await see('Waiting for a connection');
+  await quit();
+  device.drops = () => false;
+  launch();
+  await waitFor(async () => expect(await stored(host, table)).toEqual(['One', 'Two', 'Three']));
+});
+
 test('a failed message and a draft outlive a restart, and too long a text is kept, not sent', async () => {
   const { table, openChat } = await dinner();
   await openChat();
   device.drops = isSend;
   await write('First thought');
-  await see('Not sent');
+  await see('Waiting for a connection');
   await type('Message', 'Second thought');
   await screen.findByDisplayValue('Second thought');
   await quit();

@@ -142,6 +142,19 @@ test('a trip lists the tables of its dates, takes women-only wishes, and is remo
   await waitFor(async () => expect(await wishesOf(traveller)).toEqual([]));
 });
 
+test('Change city lists the member’s trips, and opens one', async () => {
+  const city = await cityNamed('Lima');
+  const member = await createMember(server);
+  await ok(
+    member.api.addTrip({ body: { cityId: city.cityId, from: city.day(5), to: city.day(9) } }),
+  );
+  await signInAs(member, { at: places.porto });
+  await press('Change city');
+  await control('Add a trip');
+  await press(/^Lima/);
+  expect(await see('No tables on these days')).toBeOnTheScreen();
+});
+
 test('an empty Home leads to the nearest city with tables, and an invite link to its table', async () => {
   const member = await createMember(server);
   const table = await hostTable(server, await createMember(server), { title: 'Sardines' });

@@ -197,6 +197,19 @@ describe('leaving', () => {
     expect(await Promise.all(guests.map(lateLeaves))).toEqual([0, 1]);
   });
 
+  test('`onlyIfFree` keeps the seat of someone who would get a mark', async () => {
+    const { guests, table } = await tableWithGuests(server, 2, { inHours: 4 });
+    const leave = ({ api }) => api.leaveSeat({ ...on(table), query: { onlyIfFree: true } });
+    expect((await view(guests[0], table)).viewer.leavingIsLate).toBe(false);
+    await ok(leave(guests[0]));
+
+    await server.travelTo(fromStart(table, -2));
+    expect((await leave(guests[1])).error).toMatchObject({ code: 'conflict' });
+    const { viewer } = await view(guests[1], table);
+    expect(viewer).toMatchObject({ action: 'joined', leavingIsLate: true });
+    expect(await Promise.all(guests.map(lateLeaves))).toEqual([0, 0]);
+  });
+
   test('withdrawing, being removed and leaving after a move leave no mark', async () => {
     const { host, guests, table } = await tableWithGuests(server, 3, {
       approvalMode: 'manual',
@@ -206,7 +219,7 @@ describe('leaving', () => {
     for (const guest of guests.slice(1)) await ok(decide(host, table, guest, 'confirmed'));
     await ok(decide(host, table, guests[1], 'removed'));
     await ok(edit(host, table, later(table, 0.5)));
-    expect((await view(guests[2], table)).viewer.lateLeaveAfter).toBeNull();
+    expect((await view(guests[2], table)).viewer.leavingIsLate).toBe(false);
     await ok(guests[2].api.leaveSeat(on(table)));
     expect(await Promise.all(guests.map(lateLeaves))).toEqual([0, 0, 0]);
   });

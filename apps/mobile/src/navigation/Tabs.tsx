@@ -15,6 +15,9 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const BAR_HEIGHT = 60;
 
+/** A badge starts where its icon ends, and a longer number grows away from it. */
+const besideIcon = { start: 27, end: 'auto', top: -1 } as const;
+
 const looks: Record<keyof TabParams, { title: string; icon: IconName }> = {
   Home: { title: t('common.tabs.home'), icon: 'home' },
   Host: { title: t('common.tabs.host'), icon: 'add' },
@@ -50,7 +53,7 @@ export const Tabs = observer(function Tabs() {
           ),
           tabBarAccessibilityLabel: count > 0 ? t('common.tabWaiting', { title, count }) : title,
           tabBarBadge: count > 99 ? '99+' : count || undefined,
-          tabBarBadgeStyle: { ...fontStyle('caption'), color: colors.onStrong },
+          tabBarBadgeStyle: { ...fontStyle('caption'), ...besideIcon, color: colors.onStrong },
           tabBarInactiveTintColor: colors.muted,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: fontStyle('caption'),

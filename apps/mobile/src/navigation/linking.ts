@@ -1,12 +1,13 @@
 import {
   getActionFromState,
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
 import { t } from '../i18n';
 import { launchPath } from '../platform/links';
 import type { Stores } from '../stores/root';
-import { paths, type MemberParams, type VisitorParams } from './routes';
+import { paths, visitorPaths, type MemberParams, type VisitorParams } from './routes';
 
 // Links from outside wait in LinksStore, so the navigators only keep the address bar in step.
 const addressBarOnly = { prefixes: [], getInitialURL: () => null, subscribe: () => () => {} };
@@ -25,8 +26,10 @@ export const visitorLinking: LinkingOptions<VisitorParams> = {
   ...addressBarOnly,
   config: {
     initialRouteName: 'SignIn',
-    screens: { SignIn: 'sign-in', CreateAccount: 'sign-up', ForgotPassword: 'forgot-password' },
+    screens: visitorPaths,
   },
+  // A typed e-mail address stays out of the browser's history.
+  getPathFromState: (state, config) => getPathFromState(state, config).replace(/\?.*/, ''),
 };
 
 /** How to reach a member's screen from its path, if it names one. */

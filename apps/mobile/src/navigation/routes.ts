@@ -42,8 +42,9 @@ export type MemberParams = {
 
 export type VisitorParams = {
   SignIn: undefined;
-  CreateAccount: undefined;
-  ForgotPassword: undefined;
+  /** With the address that was typed at Sign in. */
+  CreateAccount: { email: string } | undefined;
+  ForgotPassword: { email: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof MemberParams> = NativeStackScreenProps<
@@ -76,6 +77,12 @@ export const paths = {
   About: 'about',
   Tabs: { screens: { Home: '', Host: 'host', MyTables: 'my-tables', Profile: 'profile' } },
 } satisfies Record<keyof MemberParams, unknown>;
+
+export const visitorPaths = {
+  SignIn: 'sign-in',
+  CreateAccount: 'sign-up',
+  ForgotPassword: 'forgot-password',
+} satisfies Record<keyof VisitorParams, string>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- how useNavigation() gets its types

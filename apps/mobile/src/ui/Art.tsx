@@ -1,6 +1,6 @@
 import { coverArt, logoArt, SPOT_SIZE, spotArt, type SpotName } from '@sdt/design';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { Image } from './Image';
 import { useTheme } from './theme';
@@ -18,14 +18,15 @@ export function Spot({ name }: { name: SpotName }) {
 interface CoverProps {
   themeId: string | null;
   coverUrl?: string | null;
-  aspectRatio?: number;
+  /** Gives it its size. The picture is cropped to fill that. */
+  style: StyleProp<ViewStyle>;
 }
 
 /** An Original's picture. The drawing stays under an uploaded cover, in case that fails. */
-export function Cover({ themeId, coverUrl, aspectRatio = 2 }: CoverProps) {
+export function Cover({ themeId, coverUrl, style }: CoverProps) {
   const xml = useMemo(() => coverArt(themeId), [themeId]);
   return (
-    <View aria-hidden style={{ width: '100%', aspectRatio }}>
+    <View aria-hidden style={style}>
       <SvgXml xml={xml} width="100%" height="100%" style={StyleSheet.absoluteFill} />
       {coverUrl ? (
         <Image source={{ uri: coverUrl }} accessibilityLabel="" style={StyleSheet.absoluteFill} />

@@ -1,5 +1,6 @@
 import { radius, space, tones, type Tone } from '@sdt/design';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, Row } from './layout';
@@ -7,7 +8,7 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 
 /** An action that would leave the words less than this goes under them. */
-const NARROWEST_WORDS = 120;
+const NARROWEST_WORDS = 110;
 
 interface BannerProps {
   title?: string;
@@ -23,6 +24,7 @@ interface BannerProps {
 export function Banner({ title, message, tone = 'neutral', icon, action, children }: BannerProps) {
   const { colors } = useTheme();
   const { strong, soft } = tones[tone];
+  const minWidth = NARROWEST_WORDS * useWindowDimensions().fontScale;
   const failed = tone === 'danger';
   return (
     <Column
@@ -38,7 +40,7 @@ export function Banner({ title, message, tone = 'neutral', icon, action, childre
         <Icon name={icon ?? (failed ? 'alert' : 'info')} color={strong} />
         <Column
           grow
-          style={{ minWidth: NARROWEST_WORDS }}
+          style={{ minWidth }}
           accessible
           role={failed ? 'alert' : 'status'}
           aria-live="polite"

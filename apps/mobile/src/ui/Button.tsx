@@ -60,7 +60,7 @@ function useButton({ onPress, variant = 'primary', ...state }: PressProps) {
   };
 }
 
-interface ButtonProps extends PressProps {
+export interface ButtonProps extends PressProps {
   icon?: IconName;
   small?: boolean;
   /** Shares a row evenly with its siblings, and wraps when its words need more. */
@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: space.lg, paddingVertical: space.xs },
   grow: { flexGrow: 1, minWidth: '45%' },
   round: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radius.round },
-  count: { position: 'absolute', top: 0, end: -2 },
+  count: { position: 'absolute', top: -1, start: 26 },
 });

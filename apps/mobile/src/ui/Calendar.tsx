@@ -32,6 +32,7 @@ export function Calendar({ value, through = '', onChange, min, max }: CalendarPr
   const styles = useStyles();
   const [month, setMonth] = useState(firstOfMonth(value ?? min));
   const days = weeksAround(month);
+  const isRange = value !== null && through > value;
   const next = firstOfMonth(addDays(month, 31));
 
   return (
@@ -79,6 +80,8 @@ export function Calendar({ value, through = '', onChange, min, max }: CalendarPr
                 styles.day,
                 between && styles.between,
                 chosen && styles.chosen,
+                isRange && day === value && styles.first,
+                isRange && day === through && styles.last,
                 closed && styles.closed,
               ]}
             >
@@ -108,6 +111,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.md,
   },
   chosen: { backgroundColor: colors.ink },
-  between: { backgroundColor: colors.accentSoft },
+  first: { borderTopEndRadius: 0, borderBottomEndRadius: 0 },
+  last: { borderTopStartRadius: 0, borderBottomStartRadius: 0 },
+  between: { borderRadius: 0, backgroundColor: colors.accentSoft },
   closed: { opacity: 0.3 },
 }));

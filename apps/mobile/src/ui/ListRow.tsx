@@ -1,11 +1,14 @@
 import { space, TOUCH_TARGET } from '@sdt/design';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** An action that would leave the words less than this goes under them. */
+const NARROWEST_WORDS = 110;
 
 interface ListRowProps {
   title: string;
@@ -24,6 +27,7 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, leading, trailing, action, onPress, danger, disabled } = props;
+  const minWidth = NARROWEST_WORDS * useWindowDimensions().fontScale;
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} size={22} color={danger ? 'danger' : 'muted'} />)}
@@ -41,18 +45,18 @@ export function ListRow(props: ListRowProps) {
     </>
   );
   return (
-    <Row>
+    <Row wrap justify="flex-end">
       {onPress ? (
         <Touchable
           onPress={onPress}
           disabled={disabled}
-          style={[styles.row, disabled && styles.disabled]}
+          style={[styles.row, { minWidth }, disabled && styles.disabled]}
         >
           {content}
           {!action && !danger && <Icon name="forward" size={18} color="outline" />}
         </Touchable>
       ) : (
-        <Row style={styles.row}>{content}</Row>
+        <Row style={[styles.row, { minWidth }]}>{content}</Row>
       )}
       {action}
     </Row>

@@ -4,8 +4,8 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { IconButton } from './Button';
+import { FittedTitle } from './FittedTitle';
 import { Row } from './layout';
-import { Text } from './Text';
 import { makeStyles, useTheme } from './theme';
 
 /** The margin at each side of a screen's content. */
@@ -49,14 +49,9 @@ export function Screen(props: ScreenProps) {
             {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
             <View style={styles.fill}>
               {title ? (
-                <Text
-                  variant={onBack ? 'heading' : 'display'}
-                  heading={1}
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={1.5}
-                >
+                <FittedTitle variant={onBack ? 'heading' : 'display'} heading={1} numberOfLines={2}>
                   {title}
-                </Text>
+                </FittedTitle>
               ) : null}
             </View>
             {actions}
@@ -106,7 +101,7 @@ const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
-  header: { minHeight: TOUCH_TARGET + space.md, paddingHorizontal: space.sm },
+  header: { minHeight: TOUCH_TARGET + space.md, paddingHorizontal: space.sm, paddingVertical: 6 },
   largeHeader: { paddingStart: GUTTER, paddingTop: space.lg, paddingBottom: space.sm },
   banner: { paddingHorizontal: GUTTER, paddingBottom: space.sm, gap: space.sm },
   content: {

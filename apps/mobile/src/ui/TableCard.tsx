@@ -1,7 +1,7 @@
-import type { TableCard as TableCardData } from '@sdt/core';
+import { isStillToCome, type TableCard as TableCardData } from '@sdt/core';
 import { space } from '@sdt/design';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDistance, formatStart, formatTime } from '../i18n/format';
 import { Cover } from './Art';
 import { Avatar } from './Avatar';
@@ -31,7 +31,8 @@ const whereOf = ({ venue, cityName, distanceKm }: TableCardData) =>
 export function TableCard({ table, onPress, showDay, footer }: TableCardProps) {
   const { host } = table;
   const { text: seatsText, ...seating } = seatingOf(table);
-  const tags = tagsOf(table);
+  // They help to choose a table, so one that is over goes without.
+  const tags = isStillToCome(table) ? tagsOf(table) : [];
   return (
     <Card style={styles.bare}>
       <Touchable onPress={onPress} style={styles.body}>
@@ -44,19 +45,19 @@ export function TableCard({ table, onPress, showDay, footer }: TableCardProps) {
               <TableBadges table={table} />
               <SeatBadge table={table} />
             </Row>
-            <Text variant="heading" numberOfLines={3}>
-              {table.title}
-            </Text>
-            <Text variant="small" color="muted" numberOfLines={2}>
+            <Text variant="heading">{table.title}</Text>
+            <Text variant="small" color="muted" numberOfLines={3}>
               {whereOf(table)}
             </Text>
           </Column>
-          <Column align="center" gap="xs" style={styles.seats}>
-            <RoundTable seats={table.seats} tone={toneOfTable(table)} {...seating} />
-            <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.5}>
-              {seatsText}
-            </Text>
-          </Column>
+          {table.status !== 'cancelled' && (
+            <Column align="center" gap="xs" style={styles.seats}>
+              <RoundTable seats={table.seats} tone={toneOfTable(table)} {...seating} />
+              <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.5}>
+                {seatsText}
+              </Text>
+            </Column>
+          )}
         </Row>
         {host && (
           <Row wrap style={styles.tight}>
@@ -78,16 +79,24 @@ export function TableCard({ table, onPress, showDay, footer }: TableCardProps) {
   );
 }
 
-/** An Original's teaser, for a horizontal row. */
-export function TeaserCard({ table, onPress }: Pick<TableCardProps, 'table' | 'onPress'>) {
+interface TeaserCardProps extends Pick<TableCardProps, 'table' | 'onPress'> {
+  /** It has the row to itself. */
+  alone: boolean;
+}
+
+/** An Original's teaser, for a horizontal row. It is low, to leave the first table in view. */
+export function TeaserCard({ table, onPress, alone }: TeaserCardProps) {
+  const isLarge = useWindowDimensions().fontScale > 1.2;
   return (
-    <Card onPress={onPress} style={[styles.bare, styles.teaser]}>
-      <Cover themeId={table.themeId} coverUrl={table.coverUrl} />
-      <Column gap="xs" style={styles.teaserBody}>
+    <Card onPress={onPress} style={[styles.bare, alone ? styles.loneTeaser : styles.teaser]}>
+      <View style={styles.teaserCover}>
+        <Cover themeId={table.themeId} coverUrl={table.coverUrl} style={StyleSheet.absoluteFill} />
         <Row wrap style={styles.tight}>
           <TableBadges table={table} />
         </Row>
-        <Text variant="heading" numberOfLines={2}>
+      </View>
+      <Column style={styles.teaserBody}>
+        <Text variant="heading" numberOfLines={isLarge ? 3 : 1}>
           {table.title}
         </Text>
         <Text variant="small" color="muted">
@@ -125,6 +134,8 @@ const styles = StyleSheet.create({
   name: { maxWidth: '52%' },
   seats: { width: 84 },
   footer: { padding: space.lg, paddingTop: 0, gap: space.sm },
-  teaser: { width: 256 },
-  teaserBody: { padding: space.md },
+  teaser: { width: 272 },
+  loneTeaser: { flex: 1 },
+  teaserCover: { minHeight: 112, padding: space.sm + 2 },
+  teaserBody: { paddingHorizontal: space.md, paddingVertical: space.sm + 2 },
 });

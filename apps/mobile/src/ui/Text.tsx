@@ -1,10 +1,10 @@
 import type { ColorName, TypeStyle } from '@sdt/design';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { fontStyle } from './fonts';
+import { fontStyle, mostGrowth } from './fonts';
 import { sharedStyle } from './shared-style';
 import { useTheme } from './theme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TypeStyle;
   color?: ColorName;
   center?: boolean;
@@ -23,7 +23,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostGrowth(variant)}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[textStyle(variant, colors[color], center), style]}

@@ -9,7 +9,7 @@ import { Scrim } from './Scrim';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 
-interface Question {
+export interface Question {
   title: string;
   /** Name the cost here. */
   message?: string;
@@ -54,17 +54,13 @@ function Dialog(props: Question & { onAnswer: (agreed: boolean) => void }) {
   const content = (
     <View style={styles.frame}>
       <Scrim onPress={decline} />
-      <ScrollView
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-        onAccessibilityEscape={decline}
-      >
-        <Column gap="sm">
+      <View style={styles.dialog} onAccessibilityEscape={decline}>
+        <ScrollView style={styles.words} contentContainerStyle={styles.content}>
           <Text variant="title" heading={2}>
             {title}
           </Text>
           {message ? <Text color="muted">{message}</Text> : null}
-        </Column>
+        </ScrollView>
         {/* The harmless answer comes first for the keyboard, and last on the screen. */}
         <Column gap="xs" style={styles.answers}>
           <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={decline} />
@@ -74,7 +70,7 @@ function Dialog(props: Question & { onAnswer: (agreed: boolean) => void }) {
             onPress={() => onAnswer(true)}
           />
         </Column>
-      </ScrollView>
+      </View>
     </View>
   );
   // iOS presents one Modal at a time, and a question may come from a Sheet.
@@ -95,13 +91,17 @@ function Dialog(props: Question & { onAnswer: (agreed: boolean) => void }) {
 const useStyles = makeStyles((colors) => ({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   dialog: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 380,
-    maxHeight: '85%',
+    maxHeight: '90%',
     borderRadius: radius.lg + 4,
     backgroundColor: colors.surface,
   },
-  content: { gap: space.xl, padding: space.xl, paddingBottom: space.md },
-  answers: { flexDirection: 'column-reverse' },
+  words: { flexGrow: 0 },
+  content: { gap: space.sm, padding: space.xl, paddingBottom: space.md },
+  answers: {
+    flexDirection: 'column-reverse',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+  },
 }));

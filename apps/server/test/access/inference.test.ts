@@ -20,13 +20,14 @@ test('reporting a women-only table does not show a man, by a free leave, who hos
   const [host, woman] = await createMembers(server, 2);
   const man = await createMember(server, { gender: 'man' });
   const hers = await hostTable(server, host, { womenOnly: true });
-  const shared = await hostTable(server, host, { inHours: 10 });
+  const shared = await hostTable(server, host, { inHours: 2 });
   await seatGuests(shared, man, woman);
   const before = await view(man, shared);
 
   for (const member of [man, woman]) await report(member, { tableId: hers.id });
   expect(await view(man, shared)).toEqual(before);
-  expect((await view(woman, shared)).viewer.lateLeaveAfter).toBeNull();
+  expect(before.viewer.leavingIsLate).toBe(true);
+  expect((await view(woman, shared)).viewer.leavingIsLate).toBe(false);
 });
 
 test('someone who blocked you answers like someone who deleted their account', async () => {

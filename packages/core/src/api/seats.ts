@@ -1,7 +1,17 @@
 import * as z from 'zod';
 import { limits, seatStatuses } from '../rules';
 import { endpoint, type Endpoint } from './endpoint';
-import { idParams, instant, integer, memberId, pageOf, pageQuery, queryList, text } from './fields';
+import {
+  idParams,
+  instant,
+  integer,
+  memberId,
+  pageOf,
+  pageQuery,
+  queryFlag,
+  queryList,
+  text,
+} from './fields';
 import { person } from './people';
 import { arrivals, table } from './table-shapes';
 
@@ -43,7 +53,13 @@ const tableAction = (method: Endpoint['method'], path: string, summary: string) 
 
 export const seatEndpoints = {
   askForSeat: tableAction('PUT', 'seat', 'Ask for a seat, or take one that is offered to you'),
-  leaveSeat: tableAction('DELETE', 'seat', 'Withdraw your request, or leave'),
+  leaveSeat: {
+    ...tableAction('DELETE', 'seat', 'Withdraw your request, or leave'),
+    query: z.object({
+      /** Answers `conflict`, and keeps the seat, where leaving would count as half a no-show. */
+      onlyIfFree: queryFlag.optional(),
+    }),
+  },
   joinWaitlist: tableAction('PUT', 'waitlist', 'Wait for a seat at a full table'),
   leaveWaitlist: tableAction('DELETE', 'waitlist', 'Stop waiting, or pass on an offered seat'),
   reconfirmSeat: tableAction('POST', 'reconfirm', 'Say that you are still coming'),

@@ -90,8 +90,8 @@ const viewer = cardViewer.extend({
   canJoinWaitlist: z.boolean(),
   canAnnounceArrival: z.boolean(),
   canSharePlan: z.boolean(),
-  /** Leaving after this instant counts as half a no-show. Null when leaving is free. */
-  lateLeaveAfter: instant.nullable(),
+  /** Leaving now would count as half a no-show. */
+  leavingIsLate: z.boolean(),
   /** 1 is next in line. */
   waitlistPlace: z.number().nullable(),
   /** A seat is kept for the viewer until then. Asking for the seat takes it. */

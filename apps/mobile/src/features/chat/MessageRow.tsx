@@ -106,23 +106,24 @@ function Words({ body, aside }: { body: string; aside: string | null }) {
 
 export const UnsentRow = observer(function UnsentRow(props: { unsent: Unsent; outbox: Outbox }) {
   const { unsent, outbox } = props;
+  const { body, failed, refusal } = unsent;
   const { offline } = useStores().connectivity;
   const styles = useStyles();
   return (
-    <View testID="message" style={[styles.row, styles.unsent, unsent.failed && styles.apart]}>
-      <View style={[styles.bubble, styles.mine, unsent.failed && styles.failed]}>
-        <Words body={unsent.body} aside={unsent.failed ? null : t('chat.sending')} />
+    <View testID="message" style={[styles.row, styles.unsent]}>
+      <View style={[styles.bubble, styles.mine, refusal && styles.failed]}>
+        <Words body={body} aside={refusal ? null : t(failed ? 'chat.waiting' : 'chat.sending')} />
       </View>
-      {unsent.failed && (
-        <>
-          <FieldError message={unsent.refusal ? errorText(unsent.refusal) : t('chat.notSent')} />
-          <Row>
-            <Button
-              small
-              variant="quiet"
-              label={t('chat.edit')}
-              onPress={() => outbox.edit(unsent)}
-            />
+      {refusal && <FieldError message={errorText(refusal)} />}
+      {failed && (
+        <Row wrap justify="flex-end">
+          <Button
+            small
+            variant="quiet"
+            label={t('chat.edit')}
+            onPress={() => outbox.edit(unsent)}
+          />
+          {refusal && (
             <Button
               small
               variant="secondary"
@@ -130,8 +131,8 @@ export const UnsentRow = observer(function UnsentRow(props: { unsent: Unsent; ou
               disabled={offline}
               onPress={() => outbox.deliver(unsent)}
             />
-          </Row>
-        </>
+          )}
+        </Row>
       )}
     </View>
   );

@@ -35,6 +35,10 @@ function useCitySearch(typed: string) {
   return q ? answer : null;
 }
 
+/** Tells a city from its namesakes. */
+export const whereIs = ({ region, countryCode }: City): string =>
+  [region, countryCode.toUpperCase()].filter(Boolean).join(', ');
+
 interface CityPickerProps {
   onPick: (city: City) => void;
   autoFocus?: boolean;
@@ -69,7 +73,7 @@ export function CityPicker({ onPick, autoFocus }: CityPickerProps) {
             key={city.id}
             icon="pin"
             title={city.name}
-            subtitle={[city.region, city.countryCode.toUpperCase()].filter(Boolean).join(', ')}
+            subtitle={whereIs(city)}
             onPress={() => onPick(city)}
           />
         ))}

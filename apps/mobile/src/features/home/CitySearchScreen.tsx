@@ -1,12 +1,33 @@
+import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { AppScreen } from '../common/AppScreen';
+import { useFresh, useStores } from '../../stores';
+import { ListCard, ListRow, Section } from '../../ui';
+import { PushedScreen } from '../common/PushedScreen';
+import { TripRow } from '../trips/TripRow';
 import { CitySearch } from './CitySearch';
 
-export function CitySearchScreen({ navigation }: ScreenProps<'CitySearch'>) {
+export const CitySearchScreen = observer(function CitySearchScreen({
+  navigation,
+}: ScreenProps<'CitySearch'>) {
+  const { list } = useStores().trips;
+  useFresh(list.refresh);
   return (
-    <AppScreen title={t('home.changeCity')} onBack={navigation.goBack}>
+    <PushedScreen title={t('home.changeCity')}>
       <CitySearch onDone={navigation.goBack} />
-    </AppScreen>
+      <Section title={t('trips.title')}>
+        <ListCard>
+          {list.items?.map((trip) => (
+            <TripRow key={trip.id} trip={trip} />
+          ))}
+          <ListRow
+            icon="add"
+            title={t('trips.add')}
+            subtitle={list.items?.length ? undefined : t('trips.about')}
+            onPress={() => navigation.navigate('AddTrip')}
+          />
+        </ListCard>
+      </Section>
+    </PushedScreen>
   );
-}
+});

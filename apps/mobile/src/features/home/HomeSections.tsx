@@ -10,7 +10,7 @@ import { WishesCard } from '../wishes/WishesCard';
 export const HomeSections = observer(function HomeSections() {
   const { feed, location } = useStores();
   return (
-    <Column gap="lg" style={{ paddingBottom: space.xs }}>
+    <Column gap="md" style={{ paddingBottom: space.xs }}>
       {location.browsed && location.position && (
         <Banner
           icon="trip"

@@ -1,22 +1,21 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
 import { push } from '../../platform/push';
 import { useStores } from '../../stores';
 import { Banner, Button, Column, EmptyState } from '../../ui';
+import { FindTableButton } from '../common/FindTableButton';
 import { PagedView } from '../common/PagedView';
 import { PushedScreen } from '../common/PushedScreen';
 import { useErrorToast } from '../common/use-error-toast';
 import { NotificationRow } from './NotificationRow';
 
-export const InboxScreen = observer(function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
+export const InboxScreen = observer(function InboxScreen() {
   const { inbox, pushes } = useStores();
   const showError = useErrorToast();
   useFocusEffect(inbox.show);
 
   const markAllRead = () => inbox.markRead().orTee(showError);
-  const goHome = () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   const settings = (
     <Button small variant="quiet" label={t('inbox.openSettings')} onPress={push.openSettings} />
   );
@@ -43,7 +42,7 @@ export const InboxScreen = observer(function InboxScreen({ navigation }: ScreenP
         renderRow={(notification) => <NotificationRow notification={notification} />}
         empty={
           <EmptyState art="emptyInbox" title={t('inbox.emptyTitle')} message={t('inbox.emptyHelp')}>
-            <Button variant="secondary" label={t('inbox.findTable')} onPress={goHome} />
+            <FindTableButton />
           </EmptyState>
         }
       />

@@ -55,13 +55,11 @@ export function NotificationRow({ notification }: { notification: Notification }
         <Text variant="small" color="muted">
           {body}
         </Text>
-      </Column>
-      <Column align="flex-end" gap="sm" style={styles.when}>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.when}>
           {whenOf(createdAt)}
         </Text>
-        {!readAt && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
       </Column>
+      {!readAt && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
     </>
   );
   return destination ? (
@@ -88,5 +86,11 @@ const useStyles = makeStyles((colors) => ({
   unread: { borderColor: colors.line, backgroundColor: colors.surface },
   disc: { padding: 10, borderRadius: radius.round },
   when: { paddingTop: space.xs },
-  dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.accent },
+  dot: {
+    marginTop: space.sm,
+    width: 10,
+    height: 10,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
 }));

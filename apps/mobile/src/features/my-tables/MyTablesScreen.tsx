@@ -8,6 +8,7 @@ import { t } from '../../i18n';
 import { useFresh, useStores, type TableEntry } from '../../stores';
 import { Button, EmptyState, GUTTER, Segmented, TableCardSkeletons } from '../../ui';
 import { AppScreen } from '../common/AppScreen';
+import { FindTableButton } from '../common/FindTableButton';
 import { PagedView } from '../common/PagedView';
 import { MyTableCard } from './MyTableCard';
 
@@ -63,11 +64,7 @@ export const MyTablesScreen = observer(function MyTablesScreen() {
             title={t(`myTables.${shown}.empty`)}
             message={t(`myTables.${shown}.emptyHelp`)}
           >
-            <Button
-              variant="secondary"
-              label={t('myTables.findTable')}
-              onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
-            />
+            <FindTableButton />
           </EmptyState>
         }
       />

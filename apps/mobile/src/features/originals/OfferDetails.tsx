@@ -1,9 +1,8 @@
 import { addToWallTime, MINUTE, type HostOffer } from '@sdt/core';
-import { radius } from '@sdt/design';
-import { View } from 'react-native';
 import { t } from '../../i18n';
 import { formatDate, formatTime } from '../../i18n/format';
-import { Badge, Banner, Column, Cover, IconTile, ListRow, Row, Text } from '../../ui';
+import { Badge, Banner, Column, Text } from '../../ui';
+import { Masthead } from '../table/Masthead';
 
 function Status({ status }: Pick<HostOffer, 'status'>) {
   if (status === 'hosting')
@@ -25,34 +24,27 @@ export function OfferDetails({ offer }: { offer: HostOffer }) {
   const { startLocal, venue } = offer;
   const start = formatTime(startLocal);
   const end = formatTime(addToWallTime(startLocal, offer.durationMin * MINUTE));
+  const hours = t('table.timeSpanIn', { start, end, city: offer.cityName ?? venue.timeZone });
   return (
     <Column gap="lg">
       <Status status={offer.status} />
-      <View style={{ borderRadius: radius.lg, overflow: 'hidden' }}>
-        <Cover themeId={offer.themeId} coverUrl={offer.coverUrl} aspectRatio={3} />
-      </View>
-      <Column gap="sm">
-        <Text variant="title" heading={2}>
-          {offer.title}
-        </Text>
-        <Row wrap>
-          {offer.theme ? <Badge tone="gold" icon="original" label={offer.theme} /> : null}
-          {offer.womenOnly && <Badge tone="plum" icon="women" label={t('ui.womenOnly')} />}
-          {offer.repeatWeekly && <Badge icon="repeat" label={t('table.everyWeek')} />}
-        </Row>
-      </Column>
-      <Column gap="md">
-        <ListRow
-          leading={<IconTile name="calendar" />}
-          title={formatDate(startLocal)}
-          subtitle={t('table.timeSpanIn', { start, end, city: offer.cityName ?? venue.timeZone })}
-        />
-        <ListRow leading={<IconTile name="pin" />} title={venue.name} subtitle={venue.address} />
-        <ListRow
-          leading={<IconTile name="people" />}
-          title={t('originals.seats', { count: offer.seats })}
-        />
-      </Column>
+      <Masthead
+        title={offer.title}
+        heading={2}
+        cover={offer}
+        badges={
+          <>
+            {offer.theme ? <Badge tone="gold" icon="original" label={offer.theme} /> : null}
+            {offer.womenOnly && <Badge tone="plum" icon="women" label={t('ui.womenOnly')} />}
+            {offer.repeatWeekly && <Badge icon="repeat" label={t('table.everyWeek')} />}
+          </>
+        }
+        facts={[
+          { icon: 'calendar', title: formatDate(startLocal), subtitle: hours },
+          { icon: 'pin', title: venue.name, subtitle: venue.address },
+          { icon: 'people', title: t('originals.seats', { count: offer.seats }) },
+        ]}
+      />
       {offer.description ? <Text>{offer.description}</Text> : null}
     </Column>
   );

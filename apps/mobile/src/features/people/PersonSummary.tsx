@@ -3,7 +3,18 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { t } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
-import { Avatar, Badge, Card, Column, Divider, Icon, ReputationBar, Row, Text } from '../../ui';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Column,
+  Divider,
+  FittedTitle,
+  Icon,
+  ReputationBar,
+  Row,
+  Text,
+} from '../../ui';
 
 /** Who someone is, in their own words. */
 export function PersonIntro({ person, heading }: { person: Person; heading: 1 | 2 }) {
@@ -16,9 +27,9 @@ export function PersonIntro({ person, heading }: { person: Person; heading: 1 | 
       <Row gap="lg">
         <Avatar name={person.displayName} photoUrl={person.photoUrl} size={88} />
         <Column grow gap="xs">
-          <Text variant="title" heading={heading}>
+          <FittedTitle variant="title" heading={heading}>
             {person.displayName}
-          </Text>
+          </FittedTitle>
           <Row>
             <Badge tone="accent" label={t('common.level', { level: person.level })} />
           </Row>

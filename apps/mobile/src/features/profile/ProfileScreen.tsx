@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { MAX_LEVEL, XP_PER_LEVEL, type Me } from '@sdt/core';
+import {
+  MAX_LEVEL,
+  XP_PER_LEVEL,
+  XP_PER_TABLE_ATTENDED,
+  XP_PER_TABLE_HOSTED,
+  type Me,
+} from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import { formatDate, formatTime, onDeviceClock } from '../../i18n/format';
@@ -106,6 +112,11 @@ function LevelProgress({ me: { level, xp } }: { me: Me }) {
       <Text variant="small" color="muted">
         {atTop ? t('profile.topLevel') : t('profile.toNextLevel', { missing, level: level + 1 })}
       </Text>
+      {level === 1 && (
+        <Text variant="small" color="muted">
+          {t('profile.earningXp', { guest: XP_PER_TABLE_ATTENDED, host: XP_PER_TABLE_HOSTED })}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -9,6 +9,7 @@ export const ContactButton = observer(function ContactButton() {
   if (!email) return null;
   return (
     <Button
+      small
       variant="secondary"
       icon="mail"
       label={t('signIn.writeTo', { email })}

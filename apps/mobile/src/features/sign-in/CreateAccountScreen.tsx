@@ -1,6 +1,4 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { t } from '../../i18n';
 import type { VisitorParams } from '../../navigation/routes';
@@ -8,16 +6,16 @@ import { useStores } from '../../stores';
 import { Column, Text } from '../../ui';
 import { AppScreen } from '../common/AppScreen';
 import { FormFooter } from '../common/FormFooter';
-import { EmailField, newCredentials, PASSWORD_MIN, PasswordField } from './credentials';
+import { CredentialFields, newCredentials } from './credentials';
 
 export function CreateAccountScreen({
   navigation,
+  route,
 }: NativeStackScreenProps<VisitorParams, 'CreateAccount'>) {
   const { config, identity, verification } = useStores();
-  const password = useRef<TextInput>(null);
   const form = useSchemaForm({
     schema: newCredentials,
-    defaults: { email: '', password: '' },
+    defaults: { email: route.params?.email ?? '', password: '' },
     wording: { email: t('signIn.errors.badEmail') },
     submit: (credentials) =>
       identity
@@ -36,18 +34,7 @@ export function CreateAccountScreen({
         </Text>
         <Text color="muted">{t('signIn.createPitch')}</Text>
       </Column>
-      <EmailField
-        {...form.text('email')}
-        enterKeyHint="next"
-        onSubmitEditing={() => password.current?.focus()}
-      />
-      <PasswordField
-        {...form.text('password')}
-        ref={password}
-        hint={t('signIn.passwordHint', { min: PASSWORD_MIN })}
-        autoComplete="new-password"
-        onSubmitEditing={form.submit}
-      />
+      <CredentialFields isNew form={form} />
     </AppScreen>
   );
 }

@@ -13,12 +13,13 @@ import { EmailField, resetRequest } from './credentials';
 
 export const ForgotPasswordScreen = observer(function ForgotPasswordScreen({
   navigation,
+  route,
 }: NativeStackScreenProps<VisitorParams, 'ForgotPassword'>) {
   const { config, identity } = useStores();
   const [sentTo, setSentTo] = useState<string | null>(null);
   const form = useSchemaForm({
     schema: resetRequest,
-    defaults: { email: '' },
+    defaults: { email: route.params?.email ?? '' },
     wording: { email: t('signIn.errors.badEmail') },
     submit: ({ email }) => identity.sendPasswordReset(email).andTee(() => setSentTo(email)),
   });

@@ -1,8 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { space } from '@sdt/design';
 import { observer } from 'mobx-react-lite';
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
 import { useSchemaForm } from '../../forms/use-schema-form';
 import { t } from '../../i18n';
 import type { VisitorParams } from '../../navigation/routes';
@@ -11,20 +9,20 @@ import { useStores } from '../../stores';
 import { Button, Column, FieldError, Logo, Text } from '../../ui';
 import { AppScreen } from '../common/AppScreen';
 import { useErrorToast } from '../common/use-error-toast';
-import { credentials, EmailField, PasswordField } from './credentials';
+import { CredentialFields, credentials } from './credentials';
 
 export const SignInScreen = observer(function SignInScreen({
   navigation,
 }: NativeStackScreenProps<VisitorParams, 'SignIn'>) {
   const { config, identity } = useStores();
   const showError = useErrorToast();
-  const password = useRef<TextInput>(null);
   const form = useSchemaForm({
     schema: credentials,
     defaults: { email: '', password: '' },
     wording: { email: t('signIn.errors.badEmail'), password: t('signIn.errors.noPassword') },
     submit: identity.signIn,
   });
+  const typed = { email: form.values.email };
   // Embedded sign-in cannot check Apple's tokens.
   const offersApple = hasAppleSignIn && config.current?.firebase.embedded === false;
 
@@ -43,17 +41,7 @@ export const SignInScreen = observer(function SignInScreen({
         </Text>
       </Column>
       <Column gap="lg">
-        <EmailField
-          {...form.text('email')}
-          enterKeyHint="next"
-          onSubmitEditing={() => password.current?.focus()}
-        />
-        <PasswordField
-          {...form.text('password')}
-          ref={password}
-          autoComplete="current-password"
-          onSubmitEditing={form.submit}
-        />
+        <CredentialFields form={form} />
         {form.failure ? <FieldError message={form.failure} /> : null}
       </Column>
       <Column gap="sm">
@@ -64,13 +52,13 @@ export const SignInScreen = observer(function SignInScreen({
         <Button
           variant="secondary"
           label={t('signIn.createAccount')}
-          onPress={() => navigation.navigate('CreateAccount')}
+          onPress={() => navigation.navigate('CreateAccount', typed)}
         />
         <Button
           small
           variant="quiet"
           label={t('signIn.forgotPassword')}
-          onPress={() => navigation.navigate('ForgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', typed)}
         />
       </Column>
     </AppScreen>

@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import * as z from 'zod';
+import type { SchemaForm } from '../../forms/use-schema-form';
 import { t } from '../../i18n';
-import { IconButton, TextField, type TextFieldProps } from '../../ui';
+import { Column, IconButton, TextField, type TextFieldProps } from '../../ui';
 
-export const PASSWORD_MIN = 8;
+const PASSWORD_MIN = 8;
 
 const email = z
   .string()
@@ -30,7 +32,7 @@ export function EmailField(props: InputProps) {
   );
 }
 
-export function PasswordField(props: InputProps) {
+function PasswordField(props: InputProps) {
   const [shown, setShown] = useState(false);
   return (
     <TextField
@@ -48,5 +50,31 @@ export function PasswordField(props: InputProps) {
       }
       {...props}
     />
+  );
+}
+
+interface CredentialFieldsProps {
+  form: SchemaForm<z.input<typeof credentials>> & { submit: () => void };
+  /** The password is being chosen, not recalled. */
+  isNew?: boolean;
+}
+
+export function CredentialFields({ form, isNew }: CredentialFieldsProps) {
+  const password = useRef<TextInput>(null);
+  return (
+    <Column gap="lg">
+      <EmailField
+        {...form.text('email')}
+        enterKeyHint="next"
+        onSubmitEditing={() => password.current?.focus()}
+      />
+      <PasswordField
+        {...form.text('password')}
+        ref={password}
+        hint={isNew ? t('signIn.passwordHint', { min: PASSWORD_MIN }) : undefined}
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        onSubmitEditing={form.submit}
+      />
+    </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { Table, Venue } from '@sdt/core';
+import type { Table } from '@sdt/core';
 import { radius } from '@sdt/design';
 import { useState } from 'react';
 import { t } from '../../i18n';
@@ -26,8 +26,9 @@ function VenueMap({ url, name }: { url: string; name: string }) {
   );
 }
 
-export function GettingThere({ table, venue }: { table: Table; venue: Venue }) {
-  const { mapUrl, meetingNote } = table;
+export function GettingThere({ table }: { table: Table }) {
+  const { mapUrl, meetingNote, venue } = table;
+  if (!venue || table.status === 'cancelled') return null;
   return (
     <Section title={t('table.gettingThere')}>
       {meetingNote ? (

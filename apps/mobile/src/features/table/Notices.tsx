@@ -12,8 +12,16 @@ export function Notices({ table, entry }: TableProps) {
   const { viewer, guests } = table;
   const act = useAct(entry);
   const leave = useLeave(entry);
-  const freeSeat = useLeave(entry, { oneTap: true });
+  const freeSeat = useLeave(entry, null);
   const [disputing, setDisputing] = useState(false);
+  const reconfirm = viewer.reconfirmation === 'due' && (
+    <Button
+      small
+      grow
+      label={t('table.reconfirm.yes')}
+      onPress={() => act((api, params) => api.reconfirmSeat({ params }), t('table.reconfirm.done'))}
+    />
+  );
   const announce = (arrival: Arrival) => () =>
     act((api, params) => api.announceArrival({ params, body: { arrival } }));
 
@@ -53,7 +61,8 @@ export function Notices({ table, entry }: TableProps) {
           />
         </Banner>
       )}
-      {viewer.reconfirmation === 'due' && (
+      {/* One question at a time: near the start, the next banner takes this answer too. */}
+      {reconfirm && !viewer.canAnnounceArrival && (
         <Banner
           tone="accent"
           icon="clock"
@@ -67,14 +76,7 @@ export function Notices({ table, entry }: TableProps) {
             label={t('table.reconfirm.no')}
             onPress={freeSeat}
           />
-          <Button
-            small
-            grow
-            label={t('table.reconfirm.yes')}
-            onPress={() =>
-              act((api, params) => api.reconfirmSeat({ params }), t('table.reconfirm.done'))
-            }
-          />
+          {reconfirm}
         </Banner>
       )}
       {viewer.canAnnounceArrival && viewer.arrival === 'here' && (
@@ -103,6 +105,7 @@ export function Notices({ table, entry }: TableProps) {
             label={t('table.arrival.here')}
             onPress={announce('here')}
           />
+          {reconfirm}
         </Banner>
       )}
       {isHomeSafeDue(table) && (

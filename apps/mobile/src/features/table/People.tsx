@@ -35,7 +35,9 @@ export function Seating({ table }: { table: Table }) {
         seats={seats}
         diners={diners}
         tone={toneOfTable(table)}
-        caption={t(isStillToCome(table) ? 'table.left' : 'table.seated')}
+        caption={
+          isStillToCome(table) ? t('table.left', { count: seating.figure }) : t('table.seated')
+        }
         {...seating}
       />
       <Row wrap justify="center" gap="xs" aria-live="polite">

@@ -1,6 +1,4 @@
 import { addDays, dateOf, utcOffsetOf, type Table, type TableCard } from '@sdt/core';
-import { radius } from '@sdt/design';
-import { View } from 'react-native';
 import { t } from '../../i18n';
 import {
   capitalise,
@@ -10,7 +8,8 @@ import {
   formatTime,
   todayAt,
 } from '../../i18n/format';
-import { Badge, Column, Cover, IconTile, ListRow, Row, TableBadges, Text } from '../../ui';
+import { Badge, TableBadges } from '../../ui';
+import { Masthead } from './Masthead';
 
 function dayOf(card: TableCard): string {
   const date = dateOf(card.startLocal);
@@ -30,40 +29,32 @@ function hoursOf(card: TableCard, table: Table | null): string {
     : t('table.timeSpan', { start, end });
 }
 
-/** What, when and where. */
 export function TableHeading({ card, table }: { card: TableCard; table: Table | null }) {
   const hiddenBecause = t(
     card.viewer.action === 'womenOnly' ? 'table.womenOnlyHidden' : 'table.venueHidden',
   );
   return (
-    <Column gap="lg">
-      {card.isOriginal && (
-        <View style={{ borderRadius: radius.lg, overflow: 'hidden' }}>
-          <Cover themeId={card.themeId} coverUrl={card.coverUrl} />
-        </View>
-      )}
-      <Column gap="sm">
-        <Text variant="display" heading={1}>
-          {card.title}
-        </Text>
-        <Row wrap>
+    <Masthead
+      title={card.title}
+      heading={1}
+      cover={card.isOriginal ? card : null}
+      badges={
+        <>
           <TableBadges table={card} />
           {card.theme ? <Badge label={card.theme} /> : null}
           {table?.repeatWeekly && <Badge icon="repeat" label={t('table.everyWeek')} />}
-        </Row>
-      </Column>
-      <Column gap="md">
-        <ListRow
-          leading={<IconTile name="calendar" />}
-          title={dayOf(card)}
-          subtitle={hoursOf(card, table)}
-        />
-        <ListRow
-          leading={<IconTile name={card.venue ? 'pin' : 'lock'} />}
-          title={card.venue?.name ?? card.cityName ?? card.timeZone}
-          subtitle={card.venue ? (table?.venue?.address ?? card.cityName) : hiddenBecause}
-        />
-      </Column>
-    </Column>
+        </>
+      }
+      facts={[
+        { icon: 'calendar', title: dayOf(card), subtitle: hoursOf(card, table) },
+        card.venue
+          ? {
+              icon: 'pin',
+              title: card.venue.name,
+              subtitle: table?.venue?.address ?? card.cityName,
+            }
+          : { icon: 'lock', title: card.cityName ?? card.timeZone, subtitle: hiddenBecause },
+      ]}
+    />
   );
 }

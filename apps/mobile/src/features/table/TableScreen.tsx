@@ -12,12 +12,10 @@ import { Guests, HostCard, Seating } from './People';
 import { ShareButton } from './ShareButton';
 import { TableHeading } from './TableHeading';
 import { TableOptions } from './TableOptions';
-
 import { TablePlaceholder } from './WithTable';
 
 export const TableScreen = observer(function TableScreen({ route }: ScreenProps<'Table'>) {
   const entry = useTable(route.params.id);
-
   const { card, detail: table } = entry;
 
   if (!card) {
@@ -39,6 +37,8 @@ export const TableScreen = observer(function TableScreen({ route }: ScreenProps<
       {table ? (
         <>
           <Notices table={table} entry={entry} />
+          {/* On the way there, the way matters more than who is coming. */}
+          {table.viewer.canAnnounceArrival && <GettingThere table={table} />}
           {table.status !== 'cancelled' && <Seating table={table} />}
           {table.host && <HostCard host={table.host} tableId={table.id} />}
           {table.description ? (
@@ -48,9 +48,7 @@ export const TableScreen = observer(function TableScreen({ route }: ScreenProps<
           ) : null}
           <KnowBeforeYouGo table={table} />
           <Guests table={table} />
-          {table.venue && table.status !== 'cancelled' && (
-            <GettingThere table={table} venue={table.venue} />
-          )}
+          {!table.viewer.canAnnounceArrival && <GettingThere table={table} />}
           <TableOptions table={table} entry={entry} />
         </>
       ) : (

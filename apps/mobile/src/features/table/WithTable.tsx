@@ -1,8 +1,10 @@
 import type { Table } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { t } from '../../i18n';
 import { useTable, type TableEntry } from '../../stores';
 import { EmptyState, ErrorState, Loading, Skeleton } from '../../ui';
+import { FindTableButton } from '../common/FindTableButton';
 import { PushedScreen } from '../common/PushedScreen';
 
 export interface TableProps {
@@ -16,8 +18,14 @@ export const TablePlaceholder = observer(function TablePlaceholder({
 }: {
   entry: TableEntry;
 }) {
-  const error = entry.gone ? { code: 'not_found', message: '' } : entry.error;
-  if (error) return <ErrorState error={error} onRetry={entry.load} />;
+  if (entry.gone) {
+    return (
+      <EmptyState art="notFound" title={t('ui.notFound')} message={t('ui.notFoundHelp')}>
+        <FindTableButton />
+      </EmptyState>
+    );
+  }
+  if (entry.error) return <ErrorState error={entry.error} onRetry={entry.load} />;
   return (
     <Loading>
       <Skeleton width="75%" height={32} />

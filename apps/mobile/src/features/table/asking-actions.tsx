@@ -2,9 +2,25 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import { formatTime, onDeviceClock } from '../../i18n/format';
 import { useStores } from '../../stores';
-import { Button, Row, useConfirm } from '../../ui';
+import { Button, Row, type ButtonProps } from '../../ui';
 import { Hint, type BarProps } from './action-parts';
-import { useAct } from './use-table-actions';
+import { useAct, useLeave } from './use-table-actions';
+
+const LeaveWaitlist = observer(function LeaveWaitlist({
+  entry,
+  ...look
+}: Pick<BarProps, 'entry'> & Omit<ButtonProps, 'label'>) {
+  const { offline } = useStores().connectivity;
+  const act = useAct(entry);
+  return (
+    <Button
+      {...look}
+      label={t('table.waitlist.leave')}
+      disabled={offline}
+      onPress={() => act((api, params) => api.leaveWaitlist({ params }))}
+    />
+  );
+});
 
 export const Request = observer(function Request(
   props: BarProps & { onJoin: () => Promise<void>; quiet: boolean },
@@ -12,12 +28,19 @@ export const Request = observer(function Request(
   const { entry, card, onJoin, quiet } = props;
   const { offline } = useStores().connectivity;
   const act = useAct(entry);
-  const keptUntil = entry.detail?.viewer.offerExpiresAt;
+  const { offerExpiresAt: keptUntil, waitlistPlace } = entry.detail?.viewer ?? {};
   if (!keptUntil) {
     return (
       <>
-        {!quiet && <Hint>{t(`table.action.${card.approvalMode}Hint`)}</Hint>}
+        {!quiet && (
+          <Hint>
+            {t(
+              waitlistPlace ? 'table.waitlist.passedOver' : `table.action.${card.approvalMode}Hint`,
+            )}
+          </Hint>
+        )}
         <Button label={t('table.action.request')} disabled={offline} onPress={onJoin} />
+        {waitlistPlace ? <LeaveWaitlist entry={entry} small variant="quiet" /> : null}
       </>
     );
   }
@@ -40,17 +63,12 @@ export const Request = observer(function Request(
 
 export const Requested = observer(function Requested({ entry }: BarProps) {
   const { offline } = useStores().connectivity;
-  const act = useAct(entry);
-  const confirm = useConfirm();
-  const withdraw = async () => {
-    const agreed = await confirm({
-      title: t('table.withdraw.title'),
-      message: t('table.withdraw.body'),
-      confirmLabel: t('table.withdraw.confirm'),
-      cancelLabel: t('table.withdraw.keep'),
-    });
-    if (agreed) await act((api, params) => api.leaveSeat({ params }));
-  };
+  const withdraw = useLeave(entry, {
+    title: t('table.withdraw.title'),
+    message: t('table.withdraw.body'),
+    confirmLabel: t('table.withdraw.confirm'),
+    cancelLabel: t('table.withdraw.keep'),
+  });
   return (
     <>
       <Hint>{t('table.action.requestedHint')}</Hint>
@@ -73,25 +91,18 @@ export const Full = observer(function Full({ entry }: BarProps) {
   return (
     <>
       {place ? <Hint>{t('table.waitlist.place', { place })}</Hint> : null}
-      <Button disabled label={t('table.action.full')} />
-      {place ? (
-        <Button
-          small
-          variant="quiet"
-          label={t('table.waitlist.leave')}
-          disabled={offline}
-          onPress={() => act((api, params) => api.leaveWaitlist({ params }))}
-        />
-      ) : (
-        viewer?.canJoinWaitlist && (
+      <Row wrap>
+        <Button disabled grow={!place && !viewer?.canJoinWaitlist} label={t('table.action.full')} />
+        {place ? <LeaveWaitlist entry={entry} grow variant="secondary" /> : null}
+        {viewer?.canJoinWaitlist && (
           <Button
-            variant="soft"
+            grow
             label={t('table.waitlist.join')}
             disabled={offline}
             onPress={() => act((api, params) => api.joinWaitlist({ params }))}
           />
-        )
-      )}
+        )}
+      </Row>
     </>
   );
 });

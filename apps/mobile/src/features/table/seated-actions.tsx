@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import { useStores, type TableEntry } from '../../stores';
 import { Button, Row } from '../../ui';
+import { FindTableButton } from '../common/FindTableButton';
 import { Hint, type BarProps } from './action-parts';
 import { useLeave } from './use-table-actions';
 
@@ -56,6 +57,7 @@ export const Guest = observer(function Guest({ entry, card }: BarProps) {
   const { canRate = false, canLeave, canChat } = entry.detail?.viewer ?? {};
   const joined = card.viewer.action === 'joined' && !canRate;
   const { status } = card;
+  const isLeftOut = status === 'cancelled' || (!joined && entry.detail && !canChat && !canRate);
   return (
     <>
       {!joined && (
@@ -63,7 +65,7 @@ export const Guest = observer(function Guest({ entry, card }: BarProps) {
           {t(`table.closed.${status === 'open' || status === 'full' ? 'unavailable' : status}`)}
         </Hint>
       )}
-      {(joined || canChat || canRate) && (
+      {(joined || canChat || canRate || isLeftOut) && (
         <Row wrap>
           {joined && (
             <Button
@@ -75,7 +77,8 @@ export const Guest = observer(function Guest({ entry, card }: BarProps) {
               onPress={leave}
             />
           )}
-          <ChatButton entry={entry} main={!canRate} />
+          <ChatButton entry={entry} main={!canRate && !isLeftOut} />
+          {isLeftOut && <FindTableButton grow variant="primary" />}
           {canRate && (
             <Button
               grow

@@ -1,9 +1,7 @@
-import type { Table } from '@sdt/core';
 import { t } from '../../i18n';
 import { errorText } from '../../i18n/errors';
-
 import type { TableEntry } from '../../stores';
-import { useConfirm, useToast } from '../../ui';
+import { useConfirm, useToast, type Question } from '../../ui';
 
 export type TableRequest = Parameters<TableEntry['act']>[0];
 
@@ -18,24 +16,34 @@ export function useAct(entry: TableEntry) {
   };
 }
 
-const isLate = (table: Table | null) =>
-  table?.viewer.lateLeaveAfter != null && Date.now() > Date.parse(table.viewer.lateLeaveAfter);
+const leaving = (cost: 'free' | 'late'): Question => ({
+  title: t('table.leave.title'),
+  message: t(`table.leave.${cost}`),
+  confirmLabel: t('table.leave.confirm'),
+  cancelLabel: t('table.leave.stay'),
+  destructive: true,
+});
 
-/** Gives up a seat, after saying what that costs. With `oneTap`, it asks only if there is a cost. */
-export function useLeave(entry: TableEntry, { oneTap = false } = {}) {
-  const act = useAct(entry);
+/**
+ * Gives up a seat or a request. `question` is asked where that is free, and null asks nothing.
+ * The server turns back a leave that has become late since, so no mark comes unannounced.
+ */
+export function useLeave(entry: TableEntry, question: Question | null = leaving('free')) {
   const confirm = useConfirm();
-  return async () => {
-    const late = isLate(entry.detail);
-    const agreed =
-      (oneTap && !late) ||
-      (await confirm({
-        title: t('table.leave.title'),
-        message: t(late ? 'table.leave.late' : 'table.leave.free'),
-        confirmLabel: t('table.leave.confirm'),
-        cancelLabel: t('table.leave.stay'),
-        destructive: true,
-      }));
-    if (agreed) await act((api, params) => api.leaveSeat({ params }), t('table.leave.done'));
+  const toast = useToast();
+  const isLate = () => entry.detail?.viewer.leavingIsLate === true;
+
+  return async function leave(): Promise<void> {
+    const late = isLate();
+    const hadSeat = entry.card?.viewer.action === 'joined';
+    const asked = late ? leaving('late') : question;
+    if (asked && !(await confirm(asked))) return;
+
+    const query = { onlyIfFree: !late };
+    const result = await entry.act((api, params) => api.leaveSeat({ params, query }));
+    if (result.isOk()) return toast(t(hadSeat ? 'table.leave.done' : 'table.withdraw.done'));
+    if (result.error.code === 'conflict') await entry.load();
+    if (!late && isLate()) return leave();
+    toast(errorText(result.error), 'error');
   };
 }

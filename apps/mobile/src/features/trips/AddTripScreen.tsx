@@ -7,7 +7,7 @@ import { formatDate, todayAt } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores';
 import { Button, Calendar, Field, ListCard, ListRow, Segmented } from '../../ui';
-import { CityPicker } from '../home/CityPicker';
+import { CityPicker, whereIs } from '../home/CityPicker';
 import { FormFooter } from '../common/FormFooter';
 import { PushedScreen } from '../common/PushedScreen';
 
@@ -57,13 +57,19 @@ export const AddTripScreen = observer(function AddTripScreen({
         <ListRow
           icon="trip"
           title={city.name}
-          subtitle={city.region}
+          subtitle={whereIs(city)}
           action={<Button small variant="quiet" label={t('trips.change')} onPress={change} />}
         />
       </ListCard>
       <Field
         label={t('trips.when')}
-        hint={t(choosing === 'from' ? 'trips.chooseFrom' : 'trips.chooseTo')}
+        hint={t(
+          choosing === 'from'
+            ? 'trips.chooseFrom'
+            : to > from
+              ? 'trips.changeTo'
+              : 'trips.chooseTo',
+        )}
         error={errors.from ?? errors.to}
       >
         <Segmented

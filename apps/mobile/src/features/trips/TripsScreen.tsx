@@ -2,18 +2,9 @@ import { observer } from 'mobx-react-lite';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFresh, useStores } from '../../stores';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  ListCard,
-  ListRow,
-  Loading,
-  Skeleton,
-  Text,
-} from '../../ui';
+import { Button, EmptyState, ErrorState, ListCard, Loading, Skeleton, Text } from '../../ui';
 import { PushedScreen } from '../common/PushedScreen';
-import { datesText } from './dates-text';
+import { TripRow } from './TripRow';
 
 export const TripsScreen = observer(function TripsScreen({ navigation }: ScreenProps<'Trips'>) {
   const { list } = useStores().trips;
@@ -40,13 +31,7 @@ export const TripsScreen = observer(function TripsScreen({ navigation }: ScreenP
         <>
           <ListCard>
             {items.map((trip) => (
-              <ListRow
-                key={trip.id}
-                icon="trip"
-                title={trip.city.name}
-                subtitle={datesText(trip)}
-                onPress={() => navigation.navigate('Trip', { id: trip.id })}
-              />
+              <TripRow key={trip.id} trip={trip} />
             ))}
           </ListCard>
           <Text variant="small" color="muted">

@@ -55,7 +55,7 @@ export const WishRow = observer(function WishRow(props: WishRowProps) {
   const hostIt = () => navigation.navigate('HostGroup', { id });
   return (
     <ListRow
-      title={title}
+      title={occasion}
       subtitle={t('wishes.forming')}
       onPress={() => navigation.navigate('Group', { id })}
       action={<Button small label={t('wishes.hostIt')} onPress={hostIt} />}

@@ -4,7 +4,8 @@ import type { Group } from '@sdt/core';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
 import { useFresh, useStores } from '../../stores';
-import { Button, EmptyState, ErrorState, Loading, Skeleton } from '../../ui';
+import { EmptyState, ErrorState, Loading, Skeleton } from '../../ui';
+import { FindTableButton } from '../common/FindTableButton';
 import { PushedScreen } from '../common/PushedScreen';
 
 interface WithGroupProps {
@@ -47,11 +48,7 @@ export function WithGroup({ id, live, children }: WithGroupProps) {
           title={t('wishes.group.gone')}
           message={t('wishes.group.goneHelp')}
         >
-          <Button
-            variant="secondary"
-            label={t('wishes.group.goHome')}
-            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }))}
-          />
+          <FindTableButton />
         </EmptyState>
       ) : error ? (
         <ErrorState error={error} onRetry={load} />

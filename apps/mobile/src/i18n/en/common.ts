@@ -12,6 +12,7 @@ export const common = {
   unreachable: 'We can’t reach the server.',
   noConnection: 'We couldn’t connect. Check your connection and try again.',
   loadAgain: 'Load again',
+  findTable: 'Find a table',
   couldNotLoad: 'We couldn’t load this',
   fileNotSaved: 'We couldn’t save the file. Try again.',
   checkFields: 'Check the marked fields.',

@@ -14,7 +14,6 @@ export const myTables = {
     empty: 'No past tables',
     emptyHelp: 'After a meal, come here to rate the host.',
   },
-  findTable: 'Find a table',
   requests_one: '{{count}} request',
   requests_other: '{{count}} requests',
   unread_one: '{{count}} new message',

@@ -42,6 +42,7 @@ export const profile = {
   womenOnlyOpens: 'Women-only tables open to you on {{day}} at {{time}}.',
   xp: '{{xp}} XP',
   toNextLevel: '{{missing}} more to reach level {{level}}',
+  earningXp: 'A meal earns {{guest}} XP, and hosting one {{host}}.',
   topLevel: 'You’ve reached the top level.',
   lateLeaves_one: '{{count}} late leave, which counts as half a no-show',
   lateLeaves_other: '{{count}} late leaves, each counting as half a no-show',

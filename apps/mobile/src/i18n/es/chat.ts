@@ -4,7 +4,7 @@ export const chat = {
   placeholder: 'Escribe a la mesa',
   send: 'Enviar',
   sending: 'Enviando…',
-  notSent: 'No enviado',
+  waiting: 'Esperando conexión',
   sendAgain: 'Reenviar',
   edit: 'Editar',
   tooLong_one: 'Sobra {{count}} carácter',
@@ -41,7 +41,6 @@ export const inbox = {
   markAllRead: 'Marcar todo como leído',
   emptyTitle: 'Nada todavía',
   emptyHelp: 'Aquí llegarán las solicitudes, las respuestas y los cambios de tus mesas.',
-  findTable: 'Buscar una mesa',
   pushesOff:
     'Las notificaciones están desactivadas en este teléfono y podrías perderte un cambio de planes.',
   openSettings: 'Ajustes',

@@ -12,6 +12,7 @@ export const common = {
   unreachable: 'No podemos contactar con el servidor.',
   noConnection: 'No pudimos conectar. Revisa tu conexión e inténtalo de nuevo.',
   loadAgain: 'Volver a cargar',
+  findTable: 'Buscar una mesa',
   couldNotLoad: 'No pudimos cargarlo',
   fileNotSaved: 'No pudimos guardar el archivo. Inténtalo de nuevo.',
   checkFields: 'Revisa los campos marcados.',

@@ -14,7 +14,6 @@ export const myTables = {
     empty: 'No hay mesas pasadas',
     emptyHelp: 'Después de una comida, ven aquí a valorar a quien la organizó.',
   },
-  findTable: 'Buscar una mesa',
   requests_one: '{{count}} solicitud',
   requests_other: '{{count}} solicitudes',
   unread_one: '{{count}} mensaje nuevo',

@@ -43,6 +43,7 @@ export const profile = {
   womenOnlyOpens: 'Las mesas solo para mujeres se abren para ti el {{day}}, {{time}}.',
   xp: '{{xp}} XP',
   toNextLevel: '{{missing}} más para el nivel {{level}}',
+  earningXp: 'Una comida da {{guest}} XP, y organizarla, {{host}}.',
   topLevel: 'Llegaste al nivel máximo.',
   lateLeaves_one: '{{count}} salida de última hora, que cuenta como media ausencia',
   lateLeaves_other: '{{count}} salidas de última hora; cada una cuenta como media ausencia',

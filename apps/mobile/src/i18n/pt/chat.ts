@@ -4,7 +4,7 @@ export const chat = {
   placeholder: 'Escreva para a mesa',
   send: 'Enviar',
   sending: 'Enviando…',
-  notSent: 'Não enviada',
+  waiting: 'Aguardando conexão',
   sendAgain: 'Reenviar',
   edit: 'Editar',
   tooLong_one: '{{count}} caractere a mais',
@@ -41,7 +41,6 @@ export const inbox = {
   markAllRead: 'Marcar tudo como lido',
   emptyTitle: 'Nada ainda',
   emptyHelp: 'Pedidos, respostas e mudanças nas suas mesas chegam aqui.',
-  findTable: 'Encontrar uma mesa',
   pushesOff:
     'As notificações estão desativadas neste celular, e você pode perder uma mudança de planos.',
   openSettings: 'Ajustes',

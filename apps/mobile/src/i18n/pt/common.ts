@@ -12,6 +12,7 @@ export const common = {
   unreachable: 'Não conseguimos contatar o servidor.',
   noConnection: 'Não foi possível conectar. Verifique sua conexão e tente de novo.',
   loadAgain: 'Carregar de novo',
+  findTable: 'Encontrar uma mesa',
   couldNotLoad: 'Não foi possível carregar',
   fileNotSaved: 'Não foi possível salvar o arquivo. Tente de novo.',
   checkFields: 'Confira os campos marcados.',

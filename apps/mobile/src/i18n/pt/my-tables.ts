@@ -14,7 +14,6 @@ export const myTables = {
     empty: 'Nenhuma mesa passada',
     emptyHelp: 'Depois de uma refeição, venha aqui avaliar quem organizou.',
   },
-  findTable: 'Encontrar uma mesa',
   requests_one: '{{count}} pedido',
   requests_other: '{{count}} pedidos',
   unread_one: '{{count}} mensagem nova',

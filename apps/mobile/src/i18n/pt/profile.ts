@@ -43,6 +43,7 @@ export const profile = {
   womenOnlyOpens: 'As mesas só para mulheres abrem para você em {{day}}, {{time}}.',
   xp: '{{xp}} XP',
   toNextLevel: 'Mais {{missing}} para o nível {{level}}',
+  earningXp: 'Uma refeição dá {{guest}} XP, e organizar uma, {{host}}.',
   topLevel: 'Você chegou ao nível máximo.',
   lateLeaves_one: '{{count}} saída de última hora, que conta como meia falta',
   lateLeaves_other: '{{count}} saídas de última hora; cada uma conta como meia falta',

@@ -41,7 +41,10 @@ export class ChatsStore {
       );
     lifetime.own(
       reaction(unreadCounts, (counts, before) => {
-        for (const [id, count] of counts) if (count !== before.get(id)) this.of(id).prefetch();
+        for (const [id, count] of counts) {
+          if (count !== before.get(id)) this.of(id).prefetch();
+          if (!before.has(id)) this.of(id).outbox.flush();
+        }
       }),
       connectivity.resumed.on(() => this.each((chat) => chat.history.error && chat.prefetch())),
     );

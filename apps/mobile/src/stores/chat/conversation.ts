@@ -40,8 +40,9 @@ export class Conversation {
       saved.outbox,
     );
     makeObservable(this, { messages: computed });
-    // A message can be stored although its reply was lost.
     services.lifetime.own(
+      services.connectivity.resumed.on(this.outbox.flush),
+      // A message can be stored although its reply was lost.
       reaction(
         () => this.outbox.unsent.find(({ id }) => this.history.messages?.some((m) => m.id === id)),
         (stored) => stored && this.outbox.forget(stored.id),

@@ -9,7 +9,7 @@ export interface Unsent {
   id: string;
   body: string;
   failed: boolean;
-  /** Why, if the server said. */
+  /** Why, if the server said. Without it the message only waits for a connection. */
   refusal?: ApiError;
 }
 
@@ -19,6 +19,8 @@ export interface OutboxSnapshot {
 }
 
 type Post = (message: { id: string; body: string }) => ResultAsync<unknown, ApiError>;
+
+const isWaiting = ({ failed, refusal }: Unsent): boolean => failed && !refusal;
 
 /** What the member has written and the server does not have yet. */
 export class Outbox {
@@ -52,21 +54,30 @@ export class Outbox {
     const message = { id: newId(), body: cleanText(this.draft), failed: false };
     this.unsent = [...this.unsent, message];
     this.draft = '';
+    this.flush();
     this.deliver(message);
+  }
+
+  /** Tries again with all that waits for a connection. */
+  flush(): void {
+    for (const message of this.unsent.filter(isWaiting)) this.deliver(message);
   }
 
   /** One at a time, so that messages are stored in the order they were written. */
   deliver({ id, body }: Unsent): void {
     this.change({ id, body, failed: false });
-    this.lastPost = this.lastPost.then(() =>
-      this.post({ id, body }).match(
+    this.lastPost = this.lastPost.then(async () => {
+      const place = this.unsent.findIndex((message) => message.id === id);
+      const isHeldUp = this.unsent.some((message, index) => index < place && isWaiting(message));
+      if (isHeldUp) return this.change({ id, body, failed: true });
+      await this.post({ id, body }).match(
         () => this.forget(id),
         (error) => {
           const refusal = error.code === 'network' ? undefined : error;
           this.change({ id, body, failed: true, refusal });
         },
-      ),
-    );
+      );
+    });
   }
 
   /** Moves a failed message back into the composer, before anything typed since. */

@@ -15,7 +15,7 @@ export const leaveSeat = route(api.leaveSeat, (ctx, call) =>
     if (locked.table.hostId === call.viewer.id) {
       throw new Refusal('conflict', { problem: 'hostCannotLeave' });
     }
-    await giveUpSeat(locked, call.viewer.id);
+    await giveUpSeat(locked, call.viewer.id, call.query);
   }),
 );
 
@@ -31,13 +31,19 @@ export const leaveWaitlist = route(api.leaveWaitlist, (ctx, call) =>
 );
 
 /** A guest leaves of their own accord, which can cost a mark. */
-export async function giveUpSeat(locked: LockedTable, memberId: string): Promise<void> {
+export async function giveUpSeat(
+  locked: LockedTable,
+  memberId: string,
+  { onlyIfFree }: { onlyIfFree?: boolean } = {},
+): Promise<void> {
   const seat = locked.seats.get(memberId);
   if (
     seat?.status === 'confirmed' &&
     !seat.plansChanged &&
-    isLastMinute(locked.table, locked.work.now)
+    isLastMinute(locked.table, locked.work.now) &&
+    !(await spendFreeLeave(locked, memberId))
   ) {
+    if (onlyIfFree) throw new Refusal('conflict', { problem: 'leavingIsLate' });
     await chargeLateLeave(locked, memberId);
   }
   await dropGuest(locked, memberId);
@@ -54,22 +60,24 @@ export async function dropGuest(locked: LockedTable, memberId: string): Promise<
   }
 }
 
-async function chargeLateLeave(locked: LockedTable, memberId: string): Promise<void> {
+/** Whether the member is let off for having blocked or reported someone at the table. */
+async function spendFreeLeave(locked: LockedTable, memberId: string): Promise<boolean> {
   const { db, now } = locked.work;
   const member = locked.member(memberId);
-  if (hasFreeLeave(member, now)) {
-    const spared = await db
-      .updateTable('members')
-      .set({ freeLeaveUsedAt: now })
-      .where('id', '=', memberId)
-      .where(isUneasyAt(memberId, locked.table.id))
-      .returning('id')
-      .executeTakeFirst();
-    if (spared) {
-      member.freeLeaveUsedAt = now;
-      return;
-    }
-  }
+  if (!hasFreeLeave(member, now)) return false;
+  const spared = await db
+    .updateTable('members')
+    .set({ freeLeaveUsedAt: now })
+    .where('id', '=', memberId)
+    .where(isUneasyAt(memberId, locked.table.id))
+    .returning('id')
+    .executeTakeFirst();
+  if (spared) member.freeLeaveUsedAt = now;
+  return spared !== undefined;
+}
+
+async function chargeLateLeave(locked: LockedTable, memberId: string): Promise<void> {
+  const { db, now } = locked.work;
   await db
     .insertInto('marks')
     .values({ memberId, tableId: locked.table.id, kind: 'lateLeave', createdAt: now })

@@ -9,6 +9,7 @@ export const tables = {
   womenOnlyHost: 'Only women can host a women-only table.',
   womenOnlyFixed: 'Women-only can’t change once someone has asked for a seat.',
   seatsBelowTaken: '{{taken}} seats are taken. Remove a guest first.',
+  leavingIsLate: 'It starts in under three hours, so leaving would count as half a no-show.',
   hostCannotLeave: 'A host can’t leave. Hand the table over, or cancel it.',
   guestOverlaps: 'They now have a seat at another table at that time.',
   seatMovedOn: 'They are no longer asking for, or holding, this seat.',

@@ -9,6 +9,7 @@ export const tables = {
   womenOnlyHost: 'Solo una mujer puede organizar una mesa solo para mujeres.',
   womenOnlyFixed: '«Solo mujeres» no puede cambiar cuando alguien ya pidió un lugar.',
   seatsBelowTaken: 'Hay {{taken}} lugares ocupados. Quita antes a alguien.',
+  leavingIsLate: 'Empieza en menos de tres horas, así que salir contaría como media ausencia.',
   hostCannotLeave: 'Quien organiza no puede salir. Cede la mesa o cancélala.',
   guestOverlaps: 'Ahora tiene lugar en otra mesa a esa hora.',
   seatMovedOn: 'Ya no pide ni ocupa este lugar.',

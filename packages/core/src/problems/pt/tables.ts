@@ -9,6 +9,7 @@ export const tables = {
   womenOnlyHost: 'Só uma mulher pode organizar uma mesa só para mulheres.',
   womenOnlyFixed: '“Só mulheres” não pode mudar depois que alguém pediu um lugar.',
   seatsBelowTaken: 'Há {{taken}} lugares ocupados. Remova alguém antes.',
+  leavingIsLate: 'Começa em menos de três horas, então sair contaria como meia falta.',
   hostCannotLeave: 'Quem organiza não pode sair. Passe a mesa ou cancele.',
   guestOverlaps: 'A pessoa agora tem lugar em outra mesa nesse horário.',
   seatMovedOn: 'A pessoa já não pede nem ocupa este lugar.',
