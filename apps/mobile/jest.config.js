@@ -22,6 +22,4 @@ module.exports = {
   setupFiles: ['<rootDir>/test/harness/phone-globals.ts', ...preset.setupFiles],
   setupFilesAfterEnv: ['<rootDir>/test/harness/setup.ts'],
   testTimeout: 180_000,
-  // Something outlives the offline tests, and on one worker it would keep Jest from ending.
-  forceExit: true,
 };

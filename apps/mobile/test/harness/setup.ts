@@ -8,12 +8,10 @@ import * as mockDevice from './device';
 configure({ asyncUtilTimeout: 30_000 });
 globalThis.WebSocket = WebSocket;
 
-// Firebase leaves a long timer behind each request that fails, which would keep Jest running.
+// Closing an app ends its timers. Here they would outlive the file: ky pauses to retry each
+// request that was cut, and Firebase leaves a long time-out behind each one that failed.
 const { setTimeout: startTimer } = globalThis;
-globalThis.setTimeout = (run, ms, ...values) => {
-  const timer = startTimer(run, ms, ...values);
-  return ms >= 30_000 ? timer.unref() : timer;
-};
+globalThis.setTimeout = (...args) => startTimer(...args).unref();
 
 // The server changes the screen whenever it likes, so updates cannot all be wrapped in act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
