@@ -21,6 +21,7 @@ export const test = base.extend<Fixtures>({
       "addEventListener('securitypolicyviolation', (event) => breached(event.violatedDirective))",
     );
     await use(async (as, path = '') => {
+      await context.clock.setSystemTime(server.now());
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(error.message));
       await page.goto(path);

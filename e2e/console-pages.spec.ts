@@ -16,9 +16,7 @@ import { button, confirm, expect, expectAccessible, test } from './console-fixtu
 
 const PICTURE = 'apps/mobile/assets/favicon.png';
 
-test.use({ serverOptions: { at: new Date(Date.now() - 21 * DAY).toISOString() } });
-
-/** Three weeks of a small city, ending at the browser's own time. */
+/** Three weeks of a small city. */
 async function fill(server: SpawnedServer) {
   const [host, guest, other] = await createMembers(server, 3);
   const member = await createMember(server, { displayName: 'Sample member', bio: 'A sample bio.' });
@@ -27,7 +25,7 @@ async function fill(server: SpawnedServer) {
   for (const inHours of [30, 200, 230, 400]) {
     await seatGuests(await hostTable(server, host, { inHours }), guest, other);
   }
-  await server.travelTo(Date.now());
+  await server.travelTo(server.now().getTime() + 21 * DAY);
 
   const soon = await hostTable(server, host, { inHours: 2, womenOnly: true });
   await seatGuests(soon, member, guest);

@@ -96,7 +96,7 @@ export const contention: Scenario = async (run) => {
   const breach = await contend(run.size({ quick: 1000, long: 250_000 }), () => true);
   assert.equal(breach, undefined, `After ${tally.sent} operations: ${JSON.stringify(breach)}`);
   // Long enough for deletions to be finished, and too short for any table to start.
-  await servers[0].travelTo(Date.now() + 15 * MINUTE);
+  await servers[0].travelTo(servers[0].now().getTime() + 15 * MINUTE);
   for (const server of servers) await server.close();
 
   assert.deepEqual(

@@ -1,6 +1,6 @@
 import type { ApiError } from '@sdt/client';
 import { HOUR, wallTimeAt, type SeatDecision, type SeatStatus, type Venue } from '@sdt/core';
-import { on, type TestAccount, type TestCurator } from '@sdt/testkit';
+import { on, testNow, type TestAccount, type TestCurator } from '@sdt/testkit';
 import type { Result, ResultAsync } from 'neverthrow';
 import type { Dice } from '../support/dice';
 import type { Scene, SceneTable } from './scene';
@@ -28,7 +28,7 @@ type Operation = (
   turn: Turn,
 ) => ResultAsync<unknown, ApiError> | ReturnType<Turn['deleteAndReplace']> | undefined;
 
-const began = Date.now();
+const began = testNow();
 const startIn = (hours = 0) => wallTimeAt(began + hours * HOUR, 0);
 const guestWho = ({ table, pick }: Turn, ...statuses: SeatStatus[]) =>
   pick(table.guests.filter(({ status }) => statuses.includes(status)))?.id;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { ApiError } from '@sdt/client';
 import { addDays, type NotificationType, type Point, type ProfileFields } from '@sdt/core';
-import { ok, on, type SpawnedServer, type TestAccount } from '@sdt/testkit';
+import { ok, on, testNow, type SpawnedServer, type TestAccount } from '@sdt/testkit';
 import type { ResultAsync } from 'neverthrow';
 import { via } from '../support/rig';
 
@@ -31,7 +31,7 @@ export async function holdEvening({ write, signUp }: Persistence, place: Point) 
     id: randomUUID(),
     title: 'Sample supper',
     venueId: venue.id,
-    startLocal: `${addDays(new Date().toISOString().slice(0, 10), 7)}T19:00`,
+    startLocal: `${addDays(new Date(testNow()).toISOString().slice(0, 10), 7)}T19:00`,
     durationMin: 120,
     seats: 4,
     approvalMode: 'manual',

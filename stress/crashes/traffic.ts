@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { HOUR } from '@sdt/core';
-import { createMember, places, type SpawnedServer } from '@sdt/testkit';
+import { createMember, places, testNow, type SpawnedServer } from '@sdt/testkit';
 import { figure, Tally, type Run } from '../scenario';
 import { auditEvening, holdEvening, type Evening, type Persistence } from './evening';
 
@@ -26,7 +26,7 @@ export function startTraffic(run: Run, { server, excused }: Options) {
   run.defer(() => (state = 'abandoned'));
 
   /** Where members renew their tokens, long after the server that they signed up on has gone. */
-  const latest = { url: '', now: () => new Date() };
+  const latest = { url: '', now: () => new Date(testNow()) };
   async function reach(writer: number): Promise<SpawnedServer> {
     const reached = await server(writer);
     Object.assign(latest, { url: reached.url, now: reached.now });
@@ -88,7 +88,7 @@ export function startTraffic(run: Run, { server, excused }: Options) {
       await done;
       const auditor = await reach(0);
       // A job whose process died waits for its lease to run out.
-      await auditor.travelTo(Date.now() + HOUR / 2);
+      await auditor.travelTo(testNow() + HOUR / 2);
       const unread = [...evenings];
       const read = async () => {
         for (let one; (one = unread.pop());) await auditEvening(auditor, one);

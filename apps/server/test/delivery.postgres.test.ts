@@ -91,7 +91,7 @@ test('three processes send each push once', async () => {
     `insert into notifications (member_id, type, notice, facts, created_at, push_due_at, push_expires_at)
      select id, 'reminder', 'startsSoon', '{}', $2, $2, $3
      from unnest($1::text[]) id, generate_series(1, 600)`,
-    [hosts.map(({ host }) => host.id), new Date(), after(new Date(), 60 * MINUTE)],
+    [hosts.map(({ host }) => host.id), replicas[0].now(), after(replicas[0].now(), 60 * MINUTE)],
   );
   await drainAll();
   await Promise.all(replicas.map((one) => one.travelTo(after(one.now(), 5 * MINUTE))));

@@ -8,9 +8,8 @@ export interface ChildCommand {
 }
 
 // The process that `spawnServer` starts. Its clock is moved over IPC, never over HTTP.
-const clock = new TestClock();
+const clock = new TestClock(Number(process.env.TEST_CLOCK_OFFSET));
 const move = process.env.TEST_CLOCK_MOVE === 'freeze' ? 'freeze' : 'set';
-if (process.env.TEST_CLOCK) clock.set(process.env.TEST_CLOCK);
 const server = await startServer({ env: process.env, clock });
 
 process.on('message', async ({ id, travelTo, makeStaff }: ChildCommand) => {

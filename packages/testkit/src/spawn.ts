@@ -39,7 +39,7 @@ export async function spawnServer(options: Options = {}): Promise<SpawnedServer>
     execArgv: options.bundle ? [] : ['--import', 'tsx'],
     env: {
       PATH: process.env.PATH,
-      TEST_CLOCK: options.at,
+      TEST_CLOCK_OFFSET: String(clock.offset),
       TEST_CLOCK_MOVE: move,
       ...testEnv,
       ...storage.env,

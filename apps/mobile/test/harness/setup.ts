@@ -1,4 +1,5 @@
 import './native-fetch';
+import { testNow } from '@sdt/testkit/clock';
 import { configure } from '@testing-library/react-native';
 import { AppState, Linking, ScrollView, View } from 'react-native';
 import WebSocket from 'ws';
@@ -7,6 +8,12 @@ import * as mockDevice from './device';
 
 configure({ asyncUtilTimeout: 30_000 });
 globalThis.WebSocket = WebSocket;
+
+// The phone tells the same time as the test's server.
+Date.now = testNow;
+globalThis.Date = new Proxy(Date, {
+  construct: (RealDate, given) => new RealDate(...(given.length > 0 ? given : [testNow()])),
+});
 
 // Closing an app ends its timers. Here they would outlive the file: ky pauses to retry each
 // request that was cut, and Firebase leaves a long time-out behind each one that failed.
