@@ -1,8 +1,8 @@
 import { HOUR } from '@sdt/core';
-import { createMember, createMembers, hostTable, ok, places } from '@sdt/testkit';
+import { createMember, createMembers, freshPlace, hostTable, ok, places } from '@sdt/testkit';
 import { serverForFile } from '@sdt/testkit/vitest';
 import { expect, test } from 'vitest';
-import { block, typesOf } from './support';
+import { block, fromStart, typesOf } from './support';
 
 const server = await serverForFile();
 
@@ -64,4 +64,15 @@ test('a city larger than one batch is alerted in full, each member once', async 
     .where('tableId', '=', table.id)
     .execute();
   expect(alerted.map(({ memberId }) => memberId).sort()).toEqual(crowd.map(({ id }) => id).sort());
+});
+
+test('an alert that nobody read is forgotten 60 days after its table', async () => {
+  const at = freshPlace();
+  const local = await memberIn(at);
+  const table = await hostTable(server, await createMember(server), { at });
+  await server.drain();
+  await server.travelTo(fromStart(table, 59 * 24));
+  expect(await typesOf(local)).toEqual(['newInCity']);
+  await server.travelTo(fromStart(table, 61 * 24));
+  expect(await typesOf(local)).toEqual([]);
 });

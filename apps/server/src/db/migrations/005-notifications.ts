@@ -23,7 +23,8 @@ create index notifications_unread on notifications (member_id, table_id) where r
 create index notifications_by_type on notifications (member_id, type, created_at);
 create unique index notifications_once on notifications (member_id, once_key) where once_key is not null;
 create index notifications_outbox on notifications ((type = 'newInCity'), push_due_at) where push_due_at is not null;
-create index notifications_to_forget on notifications (push_expires_at) where read_at is not null;
+create index notifications_to_forget on notifications (push_expires_at)
+  where read_at is not null or type = 'newInCity';
 create index notifications_by_actor on notifications (actor_id) where actor_id is not null;
 
 create table devices (

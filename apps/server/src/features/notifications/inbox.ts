@@ -1,4 +1,5 @@
 import { api, before, DAY, HOUR } from '@sdt/core';
+import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Sweep } from '../../background/sweep';
 import { anyOf } from '../../db/sql';
@@ -10,7 +11,7 @@ import { nudge } from './notify';
 import { actorName, isVisible } from './visible';
 import { wordNotification } from './wording';
 
-/** How long a read notification stays, once what it tells of is over. */
+/** How long a read notification or any new-table alert stays, once what it tells of is over. */
 const KEPT_FOR = 60 * DAY;
 
 export const listNotifications = route(api.listNotifications, async (ctx, { viewer, query }) => {
@@ -69,7 +70,7 @@ export const forgetOldNotifications: Sweep = {
     const old = db
       .selectFrom('notifications')
       .select('id')
-      .where('readAt', 'is not', null)
+      .where(sql<boolean>`(read_at is not null or type = 'newInCity')`)
       .where('pushExpiresAt', '<', before(clock.now(), KEPT_FOR))
       .limit(1000)
       .forUpdate()
