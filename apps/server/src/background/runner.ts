@@ -1,8 +1,11 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { setImmediate as yieldToRequests, setTimeout as rest } from 'node:timers/promises';
 import { SECOND } from '@sdt/core';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import type { Sweep } from './sweep';
+
+/** A paced sweep rests as long as its batch took, unless that was spent waiting for a provider. */
+const LONGEST_REST_MS = 20;
 
 /** Runs each sweep on its own timer, so that a slow provider holds up nothing else. */
 export function startBackground(ctx: Context, features: Feature[]) {
@@ -11,9 +14,12 @@ export function startBackground(ctx: Context, features: Feature[]) {
 
   async function exhaust(sweep: Sweep): Promise<void> {
     try {
-      while (!stopped && (await sweep.run(ctx))) {
+      while (!stopped) {
+        const startedAt = performance.now();
+        if (!(await sweep.run(ctx))) return;
         batches += 1;
-        await yieldToRequests();
+        const tookMs = performance.now() - startedAt;
+        await (sweep.paced ? rest(Math.min(tookMs, LONGEST_REST_MS)) : yieldToRequests());
       }
     } catch (err) {
       ctx.log.error({ err, sweep: sweep.name }, 'background work failed');

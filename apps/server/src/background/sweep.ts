@@ -7,4 +7,6 @@ export interface Sweep {
   run(ctx: Context): Promise<boolean>;
   /** For housekeeping that need not look every second. */
   everyMs?: number;
+  /** For work on a whole city: it rests between batches, so that requests hardly feel it. */
+  paced?: boolean;
 }

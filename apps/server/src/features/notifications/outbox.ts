@@ -18,6 +18,7 @@ type Attempt = Outcome & { token: string; platform: DevicePlatform };
 /** Pushes the notifications that are due. No transaction is open while a provider is called. */
 export const sendPushes = (queue: Queue): Sweep => ({
   name: `push-${queue}`,
+  paced: queue === 'alerts',
   async run(ctx) {
     const now = ctx.clock.now();
     const leaseEnd = after(now, LEASE);

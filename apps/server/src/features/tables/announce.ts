@@ -1,6 +1,7 @@
 import { before, dateOf, DAY, eveningOf, isUpcoming, type WallTime } from '@sdt/core';
 import { sql } from 'kysely';
 import { job, worker } from '../../background/jobs';
+import type { Sweep } from '../../background/sweep';
 import type { Db } from '../../db/schema';
 import { anyOf } from '../../db/sql';
 import { transact } from '../../work';
@@ -9,12 +10,12 @@ import { wishesFor } from '../wishes/fit';
 import { mayBeToldOf, oncePerTable, takeTurnToTell } from './audience';
 
 const ALERTS_A_DAY = 3;
-const BATCH = 250;
+const BATCH = 100;
 
 export const announceTable = job<{ tableId: string; afterMemberId: string }>('announce-table');
 
 /** Tells the members who are in a new table's city, or will be that day, a batch at a time. */
-export const announceTables = worker(announceTable, (ctx, { tableId, afterMemberId }) =>
+const announceBatch = worker(announceTable, (ctx, { tableId, afterMemberId }) =>
   transact(ctx, async (work) => {
     const { db, now } = work;
     const table = await db
@@ -51,6 +52,8 @@ export const announceTables = worker(announceTable, (ctx, { tableId, afterMember
     return last && { tableId, afterMemberId: last.id };
   }),
 );
+
+export const announceTables: Sweep = { ...announceBatch, paced: true };
 
 function nextListeners(db: Db, cityId: string, startLocal: WallTime, afterMemberId: string) {
   const residents = db

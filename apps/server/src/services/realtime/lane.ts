@@ -3,7 +3,7 @@ import type { Foundation } from '../../foundation';
 import { withinTime } from '../within-time';
 
 /** How long events gather, so that a busy server sends full batches. */
-const GATHER_MS = 10;
+const GATHER_MS = 20;
 /** The client's own time-out ends at the reply's headers. This one covers its body too. */
 const GIVE_UP_AFTER = 6 * SECOND;
 /** Past this age an event that could not be sent would mislead more than it tells. */
@@ -20,8 +20,10 @@ interface Options<Item> {
 
 /** A bounded queue that is sent in order, one request at a time. */
 export class Lane<Item> {
-  private waiting = new Map<string | number, { item: Item; addedAt: number }>();
+  private waiting = new Map<string | number, { item: Item; addedAt: number; turn: number }>();
   private added = 0;
+  /** Items after this turn are still gathering. */
+  private dueTurn = 0;
   private dropped = 0;
   private failing = false;
   private timer: NodeJS.Timeout | undefined;
@@ -33,9 +35,10 @@ export class Lane<Item> {
   ) {}
 
   /** An item replaces the one that is waiting under the same key, and goes to the back. */
-  add(item: Item, key: string | number = ++this.added): void {
-    this.waiting.delete(key);
-    this.waiting.set(key, { item, addedAt: this.foundation.clock.now().getTime() });
+  add(item: Item, key?: string): void {
+    const turn = ++this.added;
+    if (key) this.waiting.delete(key);
+    this.waiting.set(key ?? turn, { item, turn, addedAt: this.foundation.clock.now().getTime() });
     if (this.waiting.size > this.options.capacity) this.dropOldest(this.options.capacity / 10);
     // While the provider is down, only the sweep's flush tries again.
     if (!this.failing) this.timer ??= setTimeout(() => void this.flush(), GATHER_MS);
@@ -44,12 +47,13 @@ export class Lane<Item> {
   async flush(): Promise<void> {
     clearTimeout(this.timer);
     this.timer = undefined;
+    this.dueTurn = this.added;
     await (this.sending ??= this.sendAll().finally(() => (this.sending = undefined)));
   }
 
   private async sendAll(): Promise<void> {
     const { log } = this.foundation;
-    while (this.waiting.size > 0) {
+    while (this.hasDue()) {
       const batch = this.oldest(this.options.batchSize);
       try {
         await withinTime(GIVE_UP_AFTER, this.options.send(batch.map(([, { item }]) => item)));
@@ -64,6 +68,10 @@ export class Lane<Item> {
     }
     if (this.dropped > 0) log.warn({ count: this.dropped }, 'realtime events were dropped');
     this.dropped = 0;
+  }
+
+  private hasDue(): boolean {
+    return this.oldest(1).some(([, { turn }]) => turn <= this.dueTurn);
   }
 
   private holdBack(): void {
