@@ -123,17 +123,17 @@ test('a route sends the same few queries however long its lists are', async () =
   // Reading the viewer, `begin` and `commit` are counted. Rate limits are off.
   expect(short).toMatchInlineSnapshot(`
     {
-      "askForSeat": 13,
-      "cancelTable": 13,
-      "cancelTable with requests": 15,
+      "askForSeat": 12,
+      "cancelTable": 12,
+      "cancelTable with requests": 14,
       "countWishes": 2,
-      "editTable": 11,
+      "editTable": 10,
       "exportMe": 13,
       "getBadges": 2,
       "getCityHealth": 2,
       "getMemberFile": 6,
       "getTable": 2,
-      "leaveSeat": 13,
+      "leaveSeat": 12,
       "listAuditLog": 2,
       "listBlocks": 2,
       "listCityOutlooks": 2,
@@ -144,14 +144,14 @@ test('a route sends the same few queries however long its lists are', async () =
       "listOriginals": 2,
       "listQueue": 2,
       "listSeats": 3,
-      "listTables": 2,
+      "listTables": 3,
       "listTrips": 2,
       "listUnmetWishes": 2,
       "listWishes": 2,
       "prefetchTables": 2,
       "readNotifications": 5,
       "searchVenues": 3,
-      "sendMessage": 12,
+      "sendMessage": 11,
     }
   `);
 });

@@ -1,27 +1,32 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 
-/** Where each field of a row comes from, as `alias.column`. */
-export type Columns<Row> = Record<keyof Row, string>;
+/** `alias.column`, or any SQL. */
+type Source = string | Expression<unknown>;
+
+/** Where each field of a row comes from. */
+export type Columns<Row> = Record<keyof Row, Source>;
+
+const valueOf = (source: Source) => (typeof source === 'string' ? sql.ref(source) : source);
 
 export const columnsOf = <Name extends string>(alias: string, names: readonly Name[]) =>
   Object.fromEntries(names.map((name) => [name, `${alias}.${name}`])) as Record<Name, string>;
 
 /** A select list under the code's own names, so that its rows need no renaming. */
-export const named = (columns: Record<string, string>) =>
+export const named = (columns: Record<string, Source>) =>
   sql.join(
-    Object.entries(columns).map(([name, from]) => sql`${sql.ref(from)} as ${sql.raw(`"${name}"`)}`),
+    Object.entries(columns).map(([name, from]) => sql`${valueOf(from)} as ${sql.raw(`"${name}"`)}`),
   );
 
 /** A row as one JSON array, which Node reads in half the time that `pg` takes for its columns. */
-export function packed<Row>(columns: Columns<Row>, instants: (keyof Row)[]) {
+export function packed<Row>(columns: Columns<Row>, instants: readonly (keyof Row)[]) {
   const names = Object.keys(columns) as (keyof Row)[];
   const blank = Object.fromEntries(names.map((name) => [name, null])) as Record<keyof Row, unknown>;
-  const valueOf = (name: keyof Row) =>
+  const jsonOf = (name: keyof Row) =>
     instants.includes(name)
-      ? sql`round(date_part('epoch', ${sql.ref(columns[name])}) * 1000)::int8`
-      : sql.ref(columns[name]);
+      ? sql`round(date_part('epoch', ${valueOf(columns[name])}) * 1000)::int8`
+      : valueOf(columns[name]);
   return {
-    sql: sql`json_build_array(${sql.join(names.map(valueOf))})`,
+    sql: sql`json_build_array(${sql.join(names.map(jsonOf))})`,
     unpack(values: unknown[]): Row {
       const row = { ...blank };
       names.forEach((name, place) => {

@@ -1,10 +1,9 @@
 import type { Access } from '@sdt/core';
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { columnsOf, named } from '../db/columns';
 import type { MemberRow } from '../db/schema/people';
-import { statement } from '../db/statement';
+import { sharedRead } from '../db/shared-read';
 import { Refusal } from '../refusal';
 import type { Account } from '../services/identity/types';
 
@@ -30,29 +29,21 @@ export interface Caller {
 /** An embedded token is revoked by moving its account on to the next `generation`. */
 type Standing = (Viewer | { id: null }) & { generation: number | null };
 
-/** One row for each id, in their order. */
-const readStandings = statement<{ ids: readonly string[] }, Standing>(
-  ({ ids }) => sql`
+const readStanding = sharedRead<{ id: string }, Standing>(
+  { id: 'text' },
+  ({ id }) => sql`
     select ${named(columnsOf('m', viewerColumns))},
-      (select generation from sign_in_accounts where id = asked.id) as generation
-    from unnest(${ids}::text[]) with ordinality asked (id, place)
-    left join members m on m.id = asked.id
-    order by place`,
+      (select generation from sign_in_accounts where id = ${id}) as generation
+    from (select) caller left join members m on m.id = ${id}`,
 );
 
 export function authenticator({ db, identity }: Context) {
-  // Requests that arrive together share a query. It starts after they came, so it is never stale.
-  const standings = new DataLoader<string, Standing>((ids) => readStandings(db, { ids }), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-  });
-
   return async (access: Exclude<Access, 'public'>, authorization = ''): Promise<Caller> => {
     const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
     const account = token ? await identity.verify(token) : null;
     if (!account) throw new Refusal('unauthenticated');
 
-    const standing = await standings.load(account.id);
+    const standing = await readStanding(db, account);
     const isRevoked = identity.embedded && standing.generation !== account.generation;
     const viewer = standing.id === null ? null : standing;
     if (isRevoked || viewer?.deletedAt) throw new Refusal('unauthenticated');

@@ -1,12 +1,11 @@
 import { pickLocale } from '@sdt/core';
-import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import * as z from 'zod';
 import type { Context } from '../context';
 import { authenticator, type Caller } from './authenticate';
 import { isDaily, localLimiter, READS, spend, spendOnSuccess, WRITES } from './rate-limits';
 import { readInput } from './read-input';
 import type { Route } from './route';
+import { Serialized, serializerOf } from './serialize';
 import { acceptUploads } from './uploads';
 
 /** Serves each route in one order: token, rights, rate, input, handler, reply schema. */
@@ -20,7 +19,7 @@ export function registerRoutes(app: FastifyInstance, ctx: Context, routes: Route
     const { method, access } = endpoint;
     const daily = own && isDaily(own) ? own : undefined;
     const perAttempt = (daily ? undefined : own) ?? (method === 'GET' ? READS : WRITES);
-    let serialize: ((reply: unknown) => string) | undefined;
+    const serialize = endpoint.reply && serializerOf(endpoint.reply);
 
     async function admit(request: FastifyRequest): Promise<void> {
       if (access === 'public') return;
@@ -50,17 +49,12 @@ export function registerRoutes(app: FastifyInstance, ctx: Context, routes: Route
         const result = await perform(request);
         reply.header('cache-control', 'no-store');
         if (endpoint.file) return reply.type(`${endpoint.file}; charset=utf-8`).send(result);
-        if (!endpoint.reply) return reply.status(204).send();
-        serialize ??= serializerOf(endpoint.reply);
+        if (!serialize) return reply.status(204).send();
         return reply
           .status(endpoint.creates ? 201 : 200)
           .type('application/json; charset=utf-8')
-          .send(serialize(result));
+          .send(result instanceof Serialized ? result.json : serialize(result));
       },
     });
   }
 }
-
-/** Writes only the fields that the schema lists. */
-const serializerOf = (schema: z.ZodType) =>
-  fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema);

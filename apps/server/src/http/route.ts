@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Account } from '../services/identity';
 import type { Viewer } from './authenticate';
 import type { Allowance } from './rate-limits';
+import type { Serialized } from './serialize';
 
 type Input<E, Name extends 'params' | 'query' | 'body'> =
   E extends Record<Name, infer Schema extends z.ZodType> ? Record<Name, z.output<Schema>> : unknown;
@@ -22,7 +23,9 @@ export type Call<E extends Endpoint> = Caller<E> &
 type Handler<E extends Endpoint> = (
   ctx: Context,
   call: Call<E>,
-) => E extends { reply: unknown } | { file: unknown } ? Promise<ReplyOf<E>> : Promise<void>;
+) => E extends { reply: unknown } | { file: unknown }
+  ? Promise<ReplyOf<E> | Serialized>
+  : Promise<void>;
 
 export interface Route {
   endpoint: Endpoint;

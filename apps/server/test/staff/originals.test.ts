@@ -185,9 +185,12 @@ test('a new theme’s uploaded cover is on its cards, and replacing it retires t
   const create = { width: 320, height: 180, channels: 3, background: 'teal' };
   const upload = { bytes: await sharp({ create }).png().toBuffer(), contentType: 'image/png' };
   const first = await ok(curator.staff.setCover({ ...on(theme), upload }));
-  const { coverUrl } = await ok(curator.staff.setCover({ ...on(theme), upload }));
+  const at = freshPlace();
+  const original = await publishOriginal(server, curator, { at, themeId: theme.id });
+  expect(await feedOf(curator, at)).toMatchObject([{ coverUrl: first.coverUrl }]);
 
-  const original = await publishOriginal(server, curator, { at: freshPlace(), themeId: theme.id });
+  const { coverUrl } = await ok(curator.staff.setCover({ ...on(theme), upload }));
+  expect(await feedOf(curator, at)).toMatchObject([{ coverUrl }]);
   expect(await view(curator, original)).toMatchObject({ theme: 'Ramen Club', coverUrl });
   expect((await fetch(coverUrl)).status).toBe(200);
   expect((await fetch(first.coverUrl)).status).toBe(404);

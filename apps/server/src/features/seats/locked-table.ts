@@ -15,6 +15,11 @@ export const lockedMemberColumns = [
 
 export type LockedMember = Pick<MemberRow, (typeof lockedMemberColumns)[number]>;
 
+export interface Block {
+  blockerId: string;
+  blockedId: string;
+}
+
 /**
  * A table, everyone involved in it and the blocks among them, all held still until the
  * transaction ends. Change `table` in memory: it is saved once, when the change is finished.
@@ -27,7 +32,7 @@ export class LockedTable {
     readonly table: TableRow,
     readonly seats: Map<string, SeatRow>,
     private readonly members: Map<string, LockedMember>,
-    public blocks: { blockerId: string; blockedId: string }[],
+    public blocks: Block[],
   ) {
     this.before = { ...table };
   }

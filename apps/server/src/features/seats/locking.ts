@@ -1,12 +1,13 @@
 import { PARTICIPATING, PENDING } from '@sdt/core';
 import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/schema';
+import type { SeatRow } from '../../db/schema/tables';
 import { anyOf, literals } from '../../db/sql';
 import { statement, type Slots } from '../../db/statement';
 import { Refusal } from '../../refusal';
 import type { Work } from '../../work';
 import { visibleTo, type Onlooker } from '../tables/visibility';
-import { lockedMemberColumns, LockedTable, type LockedMember } from './locked-table';
+import { lockedMemberColumns, LockedTable, type Block, type LockedMember } from './locked-table';
 
 /*
  * Every change takes its locks in one order, so none can deadlock: tables by id, then members by
@@ -43,20 +44,16 @@ const takeMembers = statement(({ memberIds, tableIds }: Ids, db) => {
 const isAmong = (column: string, memberIds: Expression<string[]>) =>
   sql<boolean>`array_position(${memberIds}::text[], ${sql.ref(column)}) > 0`;
 
-const readSeats = statement(({ memberIds, tableIds }: Ids, db) =>
-  db
-    .selectFrom('seats')
-    .selectAll()
-    .where('tableId', '=', anyOf(tableIds))
-    .where(isAmong('memberId', memberIds)),
-);
+type SeatOrBlock = (SeatRow & Record<keyof Block, null>) | Block;
 
-const readBlocks = statement(({ memberIds }: Ids, db) =>
-  db
-    .selectFrom('blocks')
-    .select(['blockerId', 'blockedId'])
-    .where('blockerId', '=', anyOf(memberIds))
-    .where(isAmong('blockedId', memberIds)),
+/** One statement for both, since every round trip is spent holding locks. */
+const readSeatsAndBlocks = statement<{ memberIds: string[]; tableIds: string[] }, SeatOrBlock>(
+  ({ memberIds, tableIds }) => sql`
+    select * from (
+      select * from seats where table_id = ${anyOf(tableIds)} and ${isAmong('memberId', memberIds)}) seat
+    full join (
+      select blocker_id, blocked_id from blocks
+      where blocker_id = ${anyOf(memberIds)} and ${isAmong('blockedId', memberIds)}) block on false`,
 );
 
 /** Locks these members and everyone involved in these tables, whose locks must already be held. */
@@ -98,9 +95,9 @@ export async function lockTables(
   );
   if (tables.length === 0) return [];
 
-  const locked = { tableIds, memberIds: [...members.keys()] };
-  const seats = await readSeats(db, locked);
-  const blocks = await readBlocks(db, locked);
+  const rows = await readSeatsAndBlocks(db, { tableIds, memberIds: [...members.keys()] });
+  const seats = rows.filter((row) => row.blockerId === null);
+  const blocks = rows.filter((row) => row.blockerId !== null);
 
   return tables.map((table) => {
     const own = seats.filter((seat) => seat.tableId === table.id);

@@ -40,8 +40,8 @@ const hostColumns = [
   'lateLeaveCount',
 ] as const;
 
-/** A table with its host, venue and theme, and the viewer's seat, before anything is withheld. */
-export interface CardRow
+/** A table with its host, venue and theme, before anything is withheld. */
+export interface Card
   extends
     Pick<TableRow, (typeof tableColumns)[number]>,
     Pick<MemberRow, (typeof hostColumns)[number]> {
@@ -50,11 +50,9 @@ export interface CardRow
   venueLon: number;
   themeName: string | null;
   coverId: string | null;
-  seatStatus: SeatStatus | null;
-  offerExpiresAt: Date | null;
 }
 
-export const cardColumns: Columns<CardRow> = {
+export const cardColumns: Columns<Card> = {
   ...columnsOf('t', tableColumns),
   ...columnsOf('host', hostColumns),
   venueName: 'venue.name',
@@ -62,20 +60,34 @@ export const cardColumns: Columns<CardRow> = {
   venueLon: 'venue.lon',
   themeName: 'theme.name',
   coverId: 'theme.coverId',
+};
+
+/** What `cardColumns` needs beside `t`. */
+export const cardJoins = sql`
+  join members host on host.id = t.host_id
+  join venues venue on venue.id = t.venue_id
+  left join themes theme on theme.id = t.theme_id`;
+
+/**
+ * Changes whenever a card does. `xmin` is the transaction that last wrote a row, and every row of
+ * `cardJoins` is here but the venue, whose name and position never change.
+ */
+export const cardStamp = sql`t.id::text || ' ' || t.xmin::text || ' ' || host.xmin::text ||
+  case when t.theme_id is null then '' else (select ' ' || xmin::text from themes where id = t.theme_id) end`;
+
+export interface ViewerSeat {
+  seatStatus: SeatStatus | null;
+  offerExpiresAt: Date | null;
+}
+
+export const viewerSeatColumns: Columns<ViewerSeat> = {
   seatStatus: 'seat.status',
   offerExpiresAt: 'seat.offerExpiresAt',
 };
 
-export const packedCard = packed(cardColumns, [
-  'startAt',
-  'endAt',
-  'cancelledAt',
-  'offerExpiresAt',
-]);
+export const seatJoin = (viewerId: Expression<string>) =>
+  sql`left join seats seat on seat.table_id = t.id and seat.member_id = ${viewerId}`;
 
-/** What `cardColumns` needs beside `t`. */
-export const cardJoins = (viewerId: Expression<string>) => sql`
-  join members host on host.id = t.host_id
-  join venues venue on venue.id = t.venue_id
-  left join themes theme on theme.id = t.theme_id
-  left join seats seat on seat.table_id = t.id and seat.member_id = ${viewerId}`;
+export const cardInstants = ['startAt', 'endAt', 'cancelledAt'] as const;
+export const packedCard = packed<Card>(cardColumns, cardInstants);
+export const packedSeat = packed<ViewerSeat>(viewerSeatColumns, ['offerExpiresAt']);

@@ -1,13 +1,22 @@
 import { PARTICIPATING } from '@sdt/core';
-import { sql, type Expression, type RawBuilder } from 'kysely';
-import { columnsOf, named } from '../../db/columns';
+import { sql, type RawBuilder } from 'kysely';
+import { columnsOf, packed, type Columns } from '../../db/columns';
+import type { Db } from '../../db/schema';
 import type { SeatRow, TableRow, VenueRow } from '../../db/schema/tables';
 import { literals } from '../../db/sql';
 import { statement, type Slots } from '../../db/statement';
 import { hasBlocked } from '../people/block-sql';
 import { personColumns, type PersonRow } from '../people/present';
 import { isUneasyAt } from '../seats/late-leave';
-import { cardColumns, cardJoins, type CardRow } from './card-query';
+import {
+  cardColumns,
+  cardInstants,
+  cardJoins,
+  seatJoin,
+  viewerSeatColumns,
+  type Card,
+  type ViewerSeat,
+} from './card-query';
 import { visibleTo, type Onlooker } from './visibility';
 
 const tableColumns = [
@@ -47,10 +56,10 @@ export interface Participant
   blocksViewer: boolean;
 }
 
-type ViewerSeat = { [Column in (typeof seatColumns)[number]]: SeatRow[Column] | null };
+type SeatDetails = { [Column in (typeof seatColumns)[number]]: SeatRow[Column] | null };
 
 export interface DetailRow
-  extends CardRow, ViewerSeat, Pick<TableRow, (typeof tableColumns)[number]> {
+  extends Card, ViewerSeat, SeatDetails, Pick<TableRow, (typeof tableColumns)[number]> {
   host: PersonRow;
   venue: Pick<VenueRow, (typeof venueColumns)[number]>;
   /** The host among them. */
@@ -66,38 +75,60 @@ export interface DetailRow
 const pairs = (alias: string, columns: readonly string[]) =>
   sql.join(columns.map((column) => sql`${sql.lit(column)}, ${sql.ref(`${alias}.${column}`)}`));
 
-/** Everything about the visible tables that `selection` picks and orders, in one statement. */
-export const detailsOf = <Values>(
-  selection: (slots: Slots<Values & Onlooker>) => RawBuilder<unknown>,
-) =>
-  statement<Values & Onlooker, DetailRow>((slots) => {
-    const who = slots as Slots<Onlooker>;
-    return sql`${selectDetails(who.viewerId)} where ${visibleTo(who)} and ${selection(slots)}`;
-  });
+const viewerId = sql.ref<string>('viewer.id');
 
-const selectDetails = (viewerId: Expression<string>) => sql`
-    select ${named({ ...cardColumns, ...columnsOf('t', tableColumns), ...columnsOf('seat', seatColumns) })},
-      json_build_object(${pairs('host', personColumns)}) as host,
-      json_build_object(${pairs('venue', venueColumns)}) as venue,
-      (select json_agg(json_build_object(
-                ${pairs('m', ['id', 'displayName', 'photoId'])}, ${pairs('s', ['status', 'arrival'])},
-                'blockedByViewer', ${hasBlocked(viewerId, sql.ref('m.id'))},
-                'blocksViewer', ${hasBlocked(sql.ref('m.id'), viewerId)}) order by s.position)
-       from seats s join members m on m.id = s.member_id
-       where s.table_id = t.id and s.status in ${literals(PARTICIPATING)}) as participants,
-      (select count(*) from seats
-       where t.host_id = ${viewerId} and table_id = t.id and status = 'requested') as "pendingRequests",
-      (select count(*) from seats
-       where seat.status = 'waiting' and table_id = t.id and status = 'waiting'
-         and position <= seat.position) as "waitlistPlace",
-      (select count(*) from messages
-       where table_id = t.id and seq > seat.chat_read_seq and sender_id <> ${viewerId}
-         and not ${hasBlocked(viewerId, sql.ref('senderId'))}) as "unreadMessages",
-      exists (select from ratings where table_id = t.id and rater_id = ${viewerId}) as "hasRated",
-      exists (select from marks
-              where member_id = ${viewerId} and table_id = t.id and kind = 'noShow' and cleared_at is null
-                and not exists (select from reports
-                                where reporter_id = ${viewerId} and table_id = t.id and kind = 'dispute')
-             ) as "hasUndisputedNoShow",
-      ${isUneasyAt(viewerId, sql.ref('t.id'))} as "isUneasy"
-    from tables t ${cardJoins(viewerId)}`;
+const detailColumns: Columns<DetailRow> = {
+  ...cardColumns,
+  ...viewerSeatColumns,
+  ...columnsOf('t', tableColumns),
+  ...columnsOf('seat', seatColumns),
+  host: sql`json_build_object(${pairs('host', personColumns)})`,
+  venue: sql`json_build_object(${pairs('venue', venueColumns)})`,
+  participants: sql`(
+    select json_agg(json_build_object(
+      ${pairs('m', ['id', 'displayName', 'photoId'])}, ${pairs('s', ['status', 'arrival'])},
+      'blockedByViewer', ${hasBlocked(viewerId, sql.ref('m.id'))},
+      'blocksViewer', ${hasBlocked(sql.ref('m.id'), viewerId)}) order by s.position)
+    from seats s join members m on m.id = s.member_id
+    where s.table_id = t.id and s.status in ${literals(PARTICIPATING)})`,
+  pendingRequests: sql`(
+    select count(*) from seats
+    where t.host_id = ${viewerId} and table_id = t.id and status = 'requested')`,
+  waitlistPlace: sql`(
+    select count(*) from seats
+    where seat.status = 'waiting' and table_id = t.id and status = 'waiting'
+      and position <= seat.position)`,
+  unreadMessages: sql`(
+    select count(*) from messages
+    where table_id = t.id and seq > seat.chat_read_seq and sender_id <> ${viewerId}
+      and not ${hasBlocked(viewerId, sql.ref('senderId'))})`,
+  hasRated: sql`exists (select from ratings where table_id = t.id and rater_id = ${viewerId})`,
+  hasUndisputedNoShow: sql`exists (
+    select from marks
+    where member_id = ${viewerId} and table_id = t.id and kind = 'noShow' and cleared_at is null
+      and not exists (select from reports
+                      where reporter_id = ${viewerId} and table_id = t.id and kind = 'dispute'))`,
+  isUneasy: isUneasyAt(viewerId, sql.ref('t.id')),
+};
+
+const packedDetail = packed<DetailRow>(detailColumns, [
+  ...cardInstants,
+  'offerExpiresAt',
+  'confirmedAt',
+  'homeSafeAt',
+]);
+
+/** Everything about the visible tables that `selection` picks and orders, in one statement. */
+export function detailsOf<Values>(
+  selection: (slots: Slots<Values & Onlooker>) => RawBuilder<unknown>,
+) {
+  const read = statement<Values & Onlooker, { detail: unknown[] }>((slots) => {
+    const who = slots as Slots<Onlooker>;
+    return sql`
+      select ${packedDetail.sql} as detail
+      from (select ${who.viewerId}::text as id) viewer, tables t ${cardJoins} ${seatJoin(who.viewerId)}
+      where ${visibleTo(who)} and ${selection(slots)}`;
+  });
+  return async (db: Db, values: Values & Onlooker): Promise<DetailRow[]> =>
+    (await read(db, values)).map(({ detail }) => packedDetail.unpack(detail));
+}

@@ -5,8 +5,8 @@ import { toPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { resolvePlace } from '../places/resolve-place';
 import { keyOfTable, readTableCursor } from './cursor';
-import { queryFeed } from './feed-query';
-import { presentCard } from './present';
+import { readFeed } from './feed-cards';
+import { writeFeed } from './feed-reply';
 import { onlooker } from './visibility';
 
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
@@ -20,7 +20,7 @@ export const listTables = route(api.listTables, async (ctx, { viewer, query }) =
   const cursor = readTableCursor(query.cursor);
   const start = cursor && cursor.startAt > earliest ? cursor : { startAt: earliest, id: LAST_ID };
 
-  const rows = await queryFeed(ctx.db, {
+  const rows = await readFeed(ctx.db, query.originals ? 'originals' : 'all', {
     ...query,
     ...place.point,
     ...onlooker(viewer, now),
@@ -30,9 +30,13 @@ export const listTables = route(api.listTables, async (ctx, { viewer, query }) =
     until,
     limit: query.limit + 1,
   });
-  return toPage(rows, query.limit, keyOfTable, (row) =>
-    presentCard(ctx, viewer, row, now, place.point),
+  const page = toPage(
+    rows,
+    query.limit,
+    ({ kept }) => keyOfTable(kept.card),
+    (row) => row,
   );
+  return writeFeed(ctx, viewer, page, now, place.point);
 });
 
 /** Tables that start strictly between these two instants are listed. */

@@ -7,6 +7,7 @@ import {
   reputationOf,
   tableStatus,
   type Guest,
+  type Locale,
   type Point,
   type Table,
   type TableCard,
@@ -18,21 +19,18 @@ import { channelFor } from '../chat/channels';
 import { nameOf, presentPerson } from '../people/present';
 import { photoUrl } from '../photos/photos';
 import { presentVenue } from '../places/present';
-import type { CardRow } from './card-query';
+import type { Card, ViewerSeat } from './card-query';
 import type { DetailRow } from './detail-query';
 import { cardViewerOf, seatsLeftOf, viewerOf } from './viewer-state';
 import { sightOf, type Sight } from './visibility';
 
-export function presentCard(
+/** The part of a card that is the same for every viewer with this sight. */
+export function presentSharedPart(
   ctx: Context,
-  viewer: Viewer,
-  row: CardRow,
-  now: Date,
-  from?: Point,
-): TableCard {
-  const { details, venue } = sightOf(row, row.seatStatus, viewer, now);
-  const distance =
-    from && venue ? distanceKm(from, { lat: row.venueLat, lon: row.venueLon }) : null;
+  row: Card,
+  { details, venue }: Sight,
+  locale: Locale,
+): Omit<TableCard, keyof OwnPart> {
   return {
     id: row.id,
     title: row.title,
@@ -49,15 +47,13 @@ export function presentCard(
     seatsTaken: row.seatsTaken,
     seatsLeft: seatsLeftOf(row),
     approvalMode: row.approvalMode,
-    status: tableStatus(row, now),
     cityId: row.cityId,
     cityName: row.cityId === null ? null : (ctx.gazetteer.byId(row.cityId)?.name ?? null),
-    distanceKm: distance === null ? null : Math.round(distance * 10) / 10,
     venue: venue ? { id: row.venueId, name: row.venueName } : null,
     host: details
       ? {
           id: row.hostId,
-          displayName: nameOf(row, viewer.locale),
+          displayName: nameOf(row, locale),
           photoUrl: photoUrl(ctx, row.photoId),
           level: levelOf(row.xp),
           reputation: reputationOf(row),
@@ -67,7 +63,25 @@ export function presentCard(
     billSplit: details ? row.billSplit : null,
     language: details ? row.language : null,
     dietary: details ? row.dietary : [],
-    viewer: cardViewerOf(row, viewer, now),
+  };
+}
+
+type OwnPart = Pick<TableCard, 'status' | 'distanceKm' | 'viewer'>;
+
+/** The part that follows the viewer, their place and the clock. */
+export function presentOwnPart(
+  viewer: Viewer,
+  row: Card,
+  seat: ViewerSeat,
+  sight: Sight,
+  now: Date,
+  from: Point,
+): OwnPart {
+  const distance = distanceKm(from, { lat: row.venueLat, lon: row.venueLon });
+  return {
+    status: tableStatus(row, now),
+    distanceKm: sight.venue ? Math.round(distance * 10) / 10 : null,
+    viewer: cardViewerOf(row, seat, viewer, now),
   };
 }
 
@@ -78,7 +92,9 @@ export function presentTable(ctx: Context, viewer: Viewer, row: DetailRow): Tabl
   const seated = isSeated(row.seatStatus);
   const blocksSomeone = row.participants.some((p) => isSeated(p.status) && p.blockedByViewer);
   return {
-    ...presentCard(ctx, viewer, row, now),
+    ...presentSharedPart(ctx, row, sight, viewer.locale),
+    status: tableStatus(row, now),
+    distanceKm: null,
     description: sight.details ? row.description : null,
     endAt: row.endAt.toISOString(),
     endLocal: wallTimeIn(row.timeZone, row.endAt),

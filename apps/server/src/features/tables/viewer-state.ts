@@ -23,10 +23,10 @@ import type { Viewer } from '../../http/authenticate';
 import { canUseWomenOnly } from '../people/women-only';
 import { isPlanLive, planUrl } from '../plans/plan';
 import { hasFreeLeave } from '../seats/late-leave';
-import type { CardRow } from './card-query';
+import type { Card, ViewerSeat } from './card-query';
 import type { DetailRow } from './detail-query';
 
-export const seatsLeftOf = (row: Pick<CardRow, 'seats' | 'seatsTaken' | 'seatsReserved'>): number =>
+export const seatsLeftOf = (row: Pick<Card, 'seats' | 'seatsTaken' | 'seatsReserved'>): number =>
   row.seats - row.seatsTaken - row.seatsReserved;
 
 /** Requests and offers lapse by the clock, whether or not the sweep has come by. */
@@ -39,18 +39,18 @@ export function currentStatus(
   return isPending(status) && ranOut ? 'lapsed' : status;
 }
 
-export function cardViewerOf(row: CardRow, viewer: Viewer, now: Date): TableCard['viewer'] {
-  const { seatStatus: status, offerExpiresAt } = row;
+export function cardViewerOf(
+  row: Card,
+  seat: ViewerSeat,
+  viewer: Viewer,
+  now: Date,
+): TableCard['viewer'] {
+  const { seatStatus: status, offerExpiresAt } = seat;
   const seatStatus = status && currentStatus(row, { status, offerExpiresAt }, now);
   return { seatStatus, action: actionOf(row, seatStatus, viewer, now) };
 }
 
-function actionOf(
-  row: CardRow,
-  status: SeatStatus | null,
-  viewer: Viewer,
-  now: Date,
-): ViewerAction {
+function actionOf(row: Card, status: SeatStatus | null, viewer: Viewer, now: Date): ViewerAction {
   if (row.hostId === viewer.id) return row.cancelledAt ? 'none' : 'manage';
   if (!isUpcoming(row, now)) return 'none';
   if (row.womenOnly && !canUseWomenOnly(viewer, now)) return 'womenOnly';
@@ -62,7 +62,7 @@ function actionOf(
 
 /** Everything that the viewer may do at a table, so that no app works it out again. */
 export function viewerOf(ctx: Context, row: DetailRow, viewer: Viewer, now: Date): Table['viewer'] {
-  const { seatStatus, action } = cardViewerOf(row, viewer, now);
+  const { seatStatus, action } = cardViewerOf(row, row, viewer, now);
   const isHost = row.hostId === viewer.id;
   const canEdit = isHost && isUpcoming(row, now);
   const canLeave = action === 'joined';

@@ -23,7 +23,7 @@ export const onlooker = (viewer: Viewer, now: Date): Onlooker => ({
  * No block hides table `t` from the viewer. A man's own blocks never hide a women-only table,
  * which has no host for him: seeing which one vanished would tell him who hosts it.
  */
-export const notBlockedFor = (who: Onlooker | Slots<Onlooker>) => sql<boolean>`(
+export const notBlockedFor = (who: Omit<Onlooker | Slots<Onlooker>, 'now'>) => sql<boolean>`(
   t.host_id <> all (array(select blocker_id from blocks where blocked_id = ${who.viewerId}))
   and (t.host_id <> all (array(select blocked_id from blocks where blocker_id = ${who.viewerId}))
     or (t.women_only and not ${who.seesWomenOnly})))`;
@@ -37,6 +37,7 @@ export const visibleTo = (who: Onlooker | Slots<Onlooker>) => sql<boolean>`(
 
 /** How much of a visible table the viewer gets. */
 export interface Sight {
+  name: 'atTheTable' | 'open' | 'woman' | 'womanBeforeAcceptance' | 'notAWoman';
   /** The host, the description and the tags. */
   details: boolean;
   venue: boolean;
@@ -44,11 +45,16 @@ export interface Sight {
 }
 
 const sights = {
-  atTheTable: { details: true, venue: true, guests: 'named' },
-  open: { details: true, venue: true, guests: 'avatars' },
-  woman: { details: true, venue: true, guests: 'none' },
-  womanBeforeAcceptance: { details: true, venue: false, guests: 'none' },
-  notAWoman: { details: false, venue: false, guests: 'none' },
+  atTheTable: { name: 'atTheTable', details: true, venue: true, guests: 'named' },
+  open: { name: 'open', details: true, venue: true, guests: 'avatars' },
+  woman: { name: 'woman', details: true, venue: true, guests: 'none' },
+  womanBeforeAcceptance: {
+    name: 'womanBeforeAcceptance',
+    details: true,
+    venue: false,
+    guests: 'none',
+  },
+  notAWoman: { name: 'notAWoman', details: false, venue: false, guests: 'none' },
 } satisfies Record<string, Sight>;
 
 export function sightOf(

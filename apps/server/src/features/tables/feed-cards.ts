@@ -1,0 +1,50 @@
+import type { Locale } from '@sdt/core';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../db/schema';
+import { oncePer } from '../../once-per';
+import { packedCard, packedSeat, type Card, type ViewerSeat } from './card-query';
+import { readListing, type Feed, type Listing } from './feed-query';
+import type { Sight } from './visibility';
+
+const KEPT_CARDS = 10_000;
+const NO_SEAT: ViewerSeat = { seatStatus: null, offerExpiresAt: null };
+
+interface Kept {
+  card: Card;
+  /** Its JSON so far, for `writeFeed`. */
+  written: { [Name in Sight['name']]?: Partial<Record<Locale, string>> };
+}
+
+export interface Listed {
+  kept: Kept;
+  seat: ViewerSeat;
+}
+
+/** By stamp. A changed card has another, so nothing here is ever stale or has to be removed. */
+const keptFor = oncePer<Db, LRUCache<string, Kept>>(() => new LRUCache({ max: KEPT_CARDS }));
+
+/** The database says which tables are listed, and sends only the cards that this process lacks. */
+export async function readFeed(db: Db, kind: keyof typeof readListing, feed: Feed) {
+  const cache = keptFor(db);
+  const first = await readListing[kind](db, feed);
+  const found = first.stamps.map((stamp) => cache.get(stamp));
+  if (found.every((kept) => kept !== undefined)) return withSeats(first, found);
+
+  // The whole page is read again with the missing cards, so that all of it is from one moment.
+  const cardsBut = first.stamps.filter((_, place) => found[place]);
+  const again = await readListing[kind](db, { ...feed, cardsBut });
+  const keep = (stamp: string) => {
+    const sent = again.cards?.[stamp];
+    if (!sent) return found[first.stamps.indexOf(stamp)] as Kept;
+    const kept = { card: packedCard.unpack(sent), written: {} };
+    cache.set(stamp, kept);
+    return kept;
+  };
+  return withSeats(again, again.stamps.map(keep));
+}
+
+const withSeats = ({ stamps, seats }: Listing, cards: Kept[]): Listed[] =>
+  cards.map((kept, place) => {
+    const seat = seats?.[stamps[place] as string];
+    return { kept, seat: seat ? packedSeat.unpack(seat) : NO_SEAT };
+  });

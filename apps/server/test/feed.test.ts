@@ -1,0 +1,77 @@
+import {
+  createMember,
+  createMembers,
+  freshPlace,
+  hostTable,
+  ok,
+  on,
+  seatGuests,
+} from '@sdt/testkit';
+import { serverForFile } from '@sdt/testkit/vitest';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { block, edit, feedOf, idsOf, view } from './support';
+
+const server = await serverForFile();
+
+test('a card that was served before shows each change in the very next read', async () => {
+  const at = freshPlace();
+  const [host, guest, viewer] = await createMembers(server, 3);
+  const table = await hostTable(server, host, { at, seats: 2 });
+  const untouched = await hostTable(server, guest, { at, inHours: 100 });
+  const expectCard = async (fields, member = viewer) =>
+    expect(await feedOf(member, at)).toMatchObject([fields, { id: untouched.id }]);
+  await expectCard({ title: 'Sample supper', seatsLeft: 1 });
+
+  await ok(edit(host, table, { title: 'Sample ramen' }));
+  await expectCard({ title: 'Sample ramen' });
+
+  await ok(host.api.updateMe({ body: { displayName: 'Sample renamed' } }));
+  await expectCard({ host: { displayName: 'Sample renamed', photoUrl: null } });
+
+  const create = { width: 200, height: 200, channels: 3, background: 'teal' };
+  const upload = { bytes: await sharp({ create }).png().toBuffer(), contentType: 'image/png' };
+  const { photoUrl } = await ok(host.api.setPhoto({ upload }));
+  await expectCard({ host: { photoUrl } });
+
+  const body = { name: 'Sample Noodles', address: '2 Sample Street', ...at };
+  await ok(edit(host, table, { venueId: (await ok(host.api.addVenue({ body }))).id }));
+  await expectCard({ venue: { name: 'Sample Noodles' } });
+
+  await seatGuests(table, guest);
+  await expectCard({ seatsLeft: 0, status: 'full', viewer: { action: 'full' } });
+  await expectCard({ viewer: { seatStatus: 'confirmed', action: 'joined' } }, guest);
+
+  await block(host, viewer);
+  expect(idsOf(await feedOf(viewer, at))).toEqual([untouched.id]);
+  await ok(host.api.cancelTable({ ...on(table), body: {} }));
+  expect(idsOf(await feedOf(guest, at))).toEqual([untouched.id]);
+});
+
+test('members who ask at one moment each get their own sight of a table', async () => {
+  const at = freshPlace();
+  const [host, guest, woman] = await createMembers(server, 3);
+  const man = await createMember(server, { gender: 'man' });
+  const table = await hostTable(server, host, { at, womenOnly: true });
+  await seatGuests(table, guest);
+
+  const named = { venue: { name: 'Sample Kitchen' }, host: { id: host.id }, distanceKm: 0 };
+  const sights = [
+    [host, { ...named, viewer: { action: 'manage' } }],
+    [man, { venue: null, host: null, distanceKm: null, viewer: { action: 'womenOnly' } }],
+    [guest, { ...named, viewer: { action: 'joined' } }],
+    [woman, { ...named, venue: null, distanceKm: null, viewer: { action: 'request' } }],
+  ];
+  const asking = Array(12).fill(sights).flat();
+  const feeds = await Promise.all(asking.map(([member]) => feedOf(member, at)));
+  expect(feeds).toMatchObject(asking.map(([, card]) => [card]));
+});
+
+test('a card agrees with its table’s detail, whatever its text holds', async () => {
+  const at = freshPlace();
+  const host = await createMember(server, { displayName: 'Sample "}],\\ 山田' });
+  const table = await hostTable(server, host, { at, title: '{"id":1}\\ 🌮 ", x' });
+  const [card] = await feedOf(host, at);
+  expect(card.title).toBe(table.title);
+  expect(await view(host, table)).toMatchObject({ ...card, distanceKm: null });
+});
