@@ -21,5 +21,7 @@ module.exports = {
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/test/harness/phone-globals.ts', ...preset.setupFiles],
   setupFilesAfterEnv: ['<rootDir>/test/harness/setup.ts'],
+  // The default leaves a core idle, which on two cores is half of them.
+  maxWorkers: '100%',
   testTimeout: 180_000,
 };
