@@ -88,14 +88,13 @@ test('Forgot password mails a link, and the new password signs in', async () => 
   expect(await see('Where are you?')).toBeOnTheScreen();
 });
 
-test('a password reset elsewhere rejects the refresh, which returns the app to Sign in', async () => {
+test('a password reset elsewhere returns an open app to Sign in, untouched', async () => {
   const member = await createMember(server);
   await signInAs(member);
   await see('Where are you?');
   await signInCall('sendOobCode', { requestType: 'PASSWORD_RESET', email: member.email });
   await followLink(member.email, 'password=a+brand+new+one');
 
-  await press('Profile');
   expect(await see('Forgot password')).toBeOnTheScreen();
 });
 

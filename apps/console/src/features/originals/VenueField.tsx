@@ -41,7 +41,7 @@ export function VenueField({ city, venue, onChange, error }: VenueFieldProps) {
     return (
       <SearchField
         label="City"
-        hint="The venue comes next."
+        hint="The venue comes next. Cities are from GeoNames."
         scope="cities"
         autoFocus={touched}
         error={error && 'Choose a city, then a venue.'}
@@ -55,7 +55,7 @@ export function VenueField({ city, venue, onChange, error }: VenueFieldProps) {
     <div className="stack tight">
       <SearchField
         label={`Venue in ${city.name}`}
-        hint="Press Enter to search further."
+        hint="Press Enter to search further. Places © OpenStreetMap contributors."
         scope={`venues in ${city.id}`}
         autoFocus={touched}
         error={error && 'Choose a venue from the list, or add one.'}
