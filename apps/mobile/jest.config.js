@@ -3,7 +3,14 @@ const platform = process.env.APP_PLATFORM ?? 'ios';
 const preset = require(`jest-expo/${platform}/jest-preset`);
 
 const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
-const babel = ['babel-jest', { ...babelOptions, presets: ['babel-preset-expo'] }];
+const babel = [
+  'babel-jest',
+  {
+    ...babelOptions,
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  },
+];
 
 module.exports = {
   ...preset,

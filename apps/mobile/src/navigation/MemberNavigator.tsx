@@ -1,11 +1,11 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { reaction } from 'mobx';
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useState } from 'react';
 import { VerifyEmailSheet } from '../features/sign-in/VerifyEmailSheet';
 import { useStores } from '../stores';
 import { Latch } from '../stores/base/latch';
-import { beyondHome } from './beyond-home';
+import { DeferredScreen } from './DeferredScreen';
 import { actionFor, documentTitle, memberLinking } from './linking';
 import { paths, type MemberParams } from './routes';
 import { Tabs } from './Tabs';
@@ -36,7 +36,7 @@ export function MemberNavigator() {
       theme={theme}
       linking={memberLinking}
       documentTitle={documentTitle}
-      onReady={ready.open}
+      onReady={() => ready.open(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
@@ -44,7 +44,7 @@ export function MemberNavigator() {
           <Stack.Screen
             key={name}
             name={name}
-            getComponent={() => beyondHome().screens[name] as ComponentType}
+            component={DeferredScreen}
             // Another table's screen is another screen, and inherits nothing typed into this one.
             getId={({ params }) => (params && 'id' in params ? params.id : undefined)}
           />

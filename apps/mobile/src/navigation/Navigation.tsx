@@ -1,20 +1,24 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
+import { startAgain } from '../platform/offline-shell';
 import { hideSplash } from '../platform/splash';
 import { useStores } from '../stores';
-import { beyondHome } from './beyond-home';
 import { MemberNavigator } from './MemberNavigator';
 
 export const Navigation = observer(function Navigation() {
-  const { firstPaint, session } = useStores();
+  const { deferred, session } = useStores();
   const { phase } = session;
-  const Current = phase === 'member' ? MemberNavigator : beyondHome().beforeMembership[phase];
+  const Current = phase === 'member' ? MemberNavigator : deferred.value?.beforeMembership[phase];
 
   useEffect(() => {
-    hideSplash();
-    const frame = requestAnimationFrame(() => setTimeout(firstPaint.open));
+    const load = () => void import('../deferred').then(deferred.open, startAgain);
+    const frame = requestAnimationFrame(() => setTimeout(load));
     return () => cancelAnimationFrame(frame);
-  }, [firstPaint]);
+  }, [deferred]);
 
-  return <Current />;
+  useEffect(() => {
+    if (Current) hideSplash();
+  }, [Current]);
+
+  return Current && <Current />;
 });

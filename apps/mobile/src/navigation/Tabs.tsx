@@ -1,14 +1,13 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { COLUMN_WIDTH } from '@sdt/design';
 import { observer } from 'mobx-react-lite';
-import type { ComponentType } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { t } from '../i18n';
 import { useStores } from '../stores';
 import { fontStyle, Icon, useTheme, type IconName } from '../ui';
-import { beyondHome } from './beyond-home';
+import { DeferredScreen } from './DeferredScreen';
 import type { TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -63,11 +62,7 @@ export const Tabs = observer(function Tabs() {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       {(['Host', 'MyTables', 'Profile'] as const).map((name) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          getComponent={() => beyondHome().tabs[name] as ComponentType}
-        />
+        <Tab.Screen key={name} name={name} component={DeferredScreen} />
       ))}
     </Tab.Navigator>
   );

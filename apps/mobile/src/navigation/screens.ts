@@ -37,7 +37,7 @@ export const beforeMembership = {
   suspended: SuspendedScreen,
 };
 
-export const tabs: {
+const tabs: {
   [Name in Exclude<keyof TabParams, 'Home'>]: ComponentType<BottomTabScreenProps<TabParams, Name>>;
 } = {
   Host: HostScreen,
@@ -45,7 +45,7 @@ export const tabs: {
   Profile: ProfileScreen,
 };
 
-export const screens: {
+const pushed: {
   [Name in Exclude<keyof MemberParams, 'Tabs'>]: ComponentType<ScreenProps<Name>>;
 } = {
   About: AboutScreen,
@@ -70,3 +70,6 @@ export const screens: {
   Trip: TripScreen,
   Trips: TripsScreen,
 };
+
+export const screens = { ...tabs, ...pushed };
+export type ScreenName = keyof typeof screens;

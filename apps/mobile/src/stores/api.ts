@@ -1,14 +1,14 @@
-import { createClient, type ApiError, type Client } from '@sdt/client';
-import { api as endpoints } from '@sdt/core';
+import type { ApiError, Client } from '@sdt/client';
+import type { api as endpoints } from '@sdt/core';
 import { errAsync, ResultAsync } from 'neverthrow';
 import { locale } from '../i18n';
 import { serverUrl } from '../platform/server-url';
+import type { Deferred } from './deferred';
 
 export type Api = Client<typeof endpoints>;
 
 interface Hooks {
-  /** No request leaves before this. */
-  painted: Promise<void>;
+  deferred: Deferred;
   getToken(refresh: boolean): Promise<string | null>;
   /** Hears how every call ended. */
   onOutcome(name: keyof Api, error: ApiError | null): void;
@@ -19,11 +19,12 @@ interface Hooks {
 type Call = (request?: { signal?: AbortSignal }) => ResultAsync<unknown, ApiError>;
 
 /** The typed client, with the answers that concern the whole app handled once. */
-export function createApi({ painted, getToken, onOutcome, verifyEmail }: Hooks): Api {
-  // The endpoints bring all of their schemas, so they are left untouched until the first request.
-  const client = painted.then(() =>
-    createClient(endpoints, { baseUrl: serverUrl(), getToken, getLocale: () => locale }),
-  );
+export function createApi({ deferred, getToken, onOutcome, verifyEmail }: Hooks): Api {
+  const client = deferred
+    .opened()
+    .then(({ createClient, endpoints }) =>
+      createClient(endpoints, { baseUrl: serverUrl(), getToken, getLocale: () => locale }),
+    );
 
   const watched = (name: keyof Api): Call => {
     const call: Call = (request) =>

@@ -3,6 +3,7 @@ import { createContext, useContext, useEffect, useState, type ReactNode } from '
 import { Cache } from './base/cache';
 import { Latch } from './base/latch';
 import { Lifetime } from './base/lifetime';
+import type { DeferredCode } from './deferred';
 import { createStores, type Stores } from './root';
 
 const StoresContext = createContext<Stores | null>(null);
@@ -19,8 +20,7 @@ export function StoresProvider({ onLaunch, children }: StoresProviderProps) {
 
   useEffect(() => {
     const lifetime = new Lifetime();
-    // The network, sign-in and the socket all wait for what is cached to be on screen.
-    const firstPaint = new Latch();
+    const deferred = new Latch<DeferredCode>();
     let mounted = true;
     const reset = async () => {
       lifetime.end();
@@ -28,9 +28,9 @@ export function StoresProvider({ onLaunch, children }: StoresProviderProps) {
       await Cache.clear();
       setSessionsEnded(sessionsEnded + 1);
     };
-    void Cache.open(lifetime, firstPaint).then((cache) => {
+    void Cache.open(lifetime, deferred).then((cache) => {
       if (!mounted) return;
-      const opened = createStores(cache, lifetime, firstPaint);
+      const opened = createStores(cache, lifetime, deferred);
       lifetime.own(opened.session.ended.on(reset));
       if (sessionsEnded === 0) onLaunch(opened);
       setStores(opened);

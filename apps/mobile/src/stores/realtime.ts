@@ -2,14 +2,13 @@ import { memberChannel, SECOND, type Config, type Events } from '@sdt/core';
 import { action, makeObservable, observable, reaction } from 'mobx';
 import type PusherClient from 'pusher-js';
 import type { Options } from 'pusher-js';
-import { Pusher } from '../platform/pusher';
 import { serverUrl } from '../platform/server-url';
 import type { Api } from './api';
-import type { Latch } from './base/latch';
 import type { Lifetime } from './base/lifetime';
 import { Signal } from './base/signal';
 import type { ConfigStore } from './config';
 import type { ConnectivityStore } from './connectivity';
+import type { Deferred } from './deferred';
 import type { SessionStore } from './session/session';
 
 const POLL_EVERY = 30 * SECOND;
@@ -25,7 +24,7 @@ interface Needs {
   api: Api;
   config: ConfigStore;
   connectivity: ConnectivityStore;
-  firstPaint: Latch;
+  deferred: Deferred;
   lifetime: Lifetime;
   session: SessionStore;
 }
@@ -42,10 +41,10 @@ export class RealtimeStore {
   private stopWatchingMember = () => {};
 
   constructor(private needs: Needs) {
-    const { config, connectivity, firstPaint, lifetime, session } = needs;
+    const { config, connectivity, deferred, lifetime, session } = needs;
     makeObservable(this, { connected: observable });
     const wanted = () =>
-      firstPaint.isOpen &&
+      deferred.isOpen &&
       session.phase === 'member' &&
       JSON.stringify([session.me?.id, config.current?.pusher]);
     const timer = setInterval(() => connectivity.offline || this.poll(), POLL_EVERY);
@@ -92,14 +91,14 @@ export class RealtimeStore {
   }
 
   private reconnect(): void {
-    const { config, session } = this.needs;
+    const { config, deferred, session } = this.needs;
     this.stopWatchingMember();
     this.client?.disconnect();
     this.client = null;
-    if (session.phase !== 'member' || !session.me || !config.current) return;
+    if (session.phase !== 'member' || !session.me || !config.current || !deferred.value) return;
 
     const { pusher } = config.current;
-    this.client = new Pusher(pusher.key, this.optionsFor(pusher));
+    this.client = new deferred.value.Pusher(pusher.key, this.optionsFor(pusher));
     this.client.connection.bind(
       'state_change',
       action(({ current }: { current: string }) => (this.connected = current === 'connected')),

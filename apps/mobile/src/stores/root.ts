@@ -1,8 +1,8 @@
 import { forgetFiles } from '../platform/save-file';
 import type { Cache } from './base/cache';
-import type { Latch } from './base/latch';
 import type { Lifetime } from './base/lifetime';
 import { ChatsStore } from './chat/chats';
+import type { Deferred } from './deferred';
 import { FeedStore } from './feed';
 import { InboxStore } from './inbox/inbox';
 import { PushesStore } from './inbox/pushes';
@@ -17,8 +17,8 @@ import { WishesStore } from './wishes';
 export type Stores = ReturnType<typeof createStores>;
 
 /** No store has a reset of its own: when a session ends, all are dropped and made anew. */
-export function createStores(cache: Cache, lifetime: Lifetime, firstPaint: Latch) {
-  const services = createServices(cache, lifetime, firstPaint);
+export function createStores(cache: Cache, lifetime: Lifetime, deferred: Deferred) {
+  const services = createServices(cache, lifetime, deferred);
   const location = new LocationStore(services);
   const tables = new TablesStore(services);
   const links = new LinksStore(services);

@@ -2,10 +2,10 @@ import { reaction } from 'mobx';
 import { written } from '../i18n/written';
 import { createApi, type Api } from './api';
 import type { Cache } from './base/cache';
-import type { Latch } from './base/latch';
 import type { Lifetime } from './base/lifetime';
 import { ConfigStore } from './config';
 import { ConnectivityStore } from './connectivity';
+import type { Deferred } from './deferred';
 import { RealtimeStore } from './realtime';
 import { Identity } from './session/identity';
 import { SessionStore } from './session/session';
@@ -22,13 +22,13 @@ const COMMITMENTS: (keyof Api)[] = [
 /** What every feature's store stands on. */
 export type Services = ReturnType<typeof createServices>;
 
-export function createServices(cache: Cache, lifetime: Lifetime, firstPaint: Latch) {
+export function createServices(cache: Cache, lifetime: Lifetime, deferred: Deferred) {
   written.restore(cache.read('written'));
   cache.keep('written', written.snapshot);
 
   const connectivity = new ConnectivityStore(lifetime);
   const api: Api = createApi({
-    painted: firstPaint.opened(),
+    deferred,
     getToken: (refresh) => identity.token(refresh),
     verifyEmail: () => verification.pass(),
     onOutcome: (name, error) => {
@@ -38,13 +38,13 @@ export function createServices(cache: Cache, lifetime: Lifetime, firstPaint: Lat
     },
   });
   const config = new ConfigStore(api, cache);
-  const identity = new Identity(config, lifetime, firstPaint);
+  const identity = new Identity(config, lifetime, deferred);
   const verification = new VerificationGate(identity);
   const session = new SessionStore(api, identity, cache);
-  const realtime = new RealtimeStore({ api, config, connectivity, firstPaint, lifetime, session });
+  const realtime = new RealtimeStore({ api, config, connectivity, deferred, lifetime, session });
 
   /** Runs once the first screen is drawn, and whenever the session's phase changes after that. */
-  const onPhase = (run: () => unknown) => reaction(() => firstPaint.isOpen && session.phase, run);
+  const onPhase = (run: () => unknown) => reaction(() => deferred.isOpen && session.phase, run);
 
   connectivity.resumed.on(() => (session.account ? session.refresh() : config.refresh()));
   void config.refresh();
@@ -55,7 +55,7 @@ export function createServices(cache: Cache, lifetime: Lifetime, firstPaint: Lat
     cache,
     config,
     connectivity,
-    firstPaint,
+    deferred,
     identity,
     lifetime,
     onPhase,

@@ -12,14 +12,14 @@ export class Cache {
   private constructor(
     private saved: Map<string, string | null>,
     private lifetime: Lifetime,
-    private firstPaint: Latch,
+    private deferred: Latch,
   ) {}
 
-  static async open(lifetime: Lifetime, firstPaint: Latch): Promise<Cache> {
+  static async open(lifetime: Lifetime, deferred: Latch): Promise<Cache> {
     const keys = await cachedKeys();
     const outdated = keys.filter((key) => !key.startsWith(PREFIX));
     if (outdated.length > 0) await storage.multiRemove(outdated);
-    return new Cache(new Map(await storage.multiGet(keys)), lifetime, firstPaint);
+    return new Cache(new Map(await storage.multiGet(keys)), lifetime, deferred);
   }
 
   static async clear(): Promise<void> {
@@ -41,7 +41,7 @@ export class Cache {
     };
     // One reply often changes many objects; they are saved together, and not during a launch.
     const scheduler = (run: () => void) => void Promise.resolve().then(run);
-    const json = () => (this.firstPaint.isOpen ? JSON.stringify(snapshot()) : undefined);
+    const json = () => (this.deferred.isOpen ? JSON.stringify(snapshot()) : undefined);
     this.lifetime.own(reaction(json, save, { scheduler, fireImmediately: true }));
   }
 }

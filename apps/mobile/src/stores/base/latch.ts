@@ -1,18 +1,23 @@
-import { actionBound, makeObservable, observable, when } from 'mobx';
+import { actionBound, makeObservable, observableRef, when } from 'mobx';
 
-/** Starts shut, opens once, and stays open. */
-export class Latch {
-  isOpen = false;
+/** Starts shut, opens once with a value, and stays open. */
+export class Latch<Value = unknown> {
+  value: Value | null = null;
 
   constructor() {
-    makeObservable(this, { isOpen: observable, open: actionBound });
+    makeObservable(this, { value: observableRef, open: actionBound });
   }
 
-  open(): void {
-    this.isOpen = true;
+  get isOpen(): boolean {
+    return this.value !== null;
   }
 
-  opened(): Promise<void> {
-    return when(() => this.isOpen);
+  open(value: Value): void {
+    this.value ??= value;
+  }
+
+  async opened(): Promise<Value> {
+    await when(() => this.isOpen);
+    return this.value as Value;
   }
 }

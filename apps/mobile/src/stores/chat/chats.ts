@@ -23,7 +23,7 @@ export class ChatsStore {
     private tables: TablesStore,
     private myTables: MyTablesStore,
   ) {
-    const { cache, connectivity, firstPaint, lifetime } = services;
+    const { cache, connectivity, deferred, lifetime } = services;
     this.savedMessages = cache.read('chats.messages') ?? {};
     this.savedOutboxes = cache.read('chats.outboxes') ?? {};
     // Apart, so that a keystroke does not save every chat again.
@@ -34,7 +34,7 @@ export class ChatsStore {
 
     const unreadCounts = () =>
       new Map(
-        (firstPaint.isOpen ? this.open() : []).map(({ id, detail }) => [
+        (deferred.isOpen ? this.open() : []).map(({ id, detail }) => [
           id,
           detail?.viewer.unreadMessages,
         ]),

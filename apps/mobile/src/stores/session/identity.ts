@@ -1,28 +1,15 @@
 import type { ApiError } from '@sdt/client';
 import type { Config } from '@sdt/core';
-import { deleteApp, initializeApp } from 'firebase/app';
-import {
-  connectAuthEmulator,
-  createUserWithEmailAndPassword,
-  initializeAuth,
-  OAuthProvider,
-  onIdTokenChanged,
-  sendEmailVerification,
-  sendPasswordResetEmail,
-  signInWithCredential,
-  signInWithEmailAndPassword,
-  type Auth,
-} from 'firebase/auth';
+import type { Auth } from 'firebase/auth';
 import { reaction } from 'mobx';
 import { ResultAsync } from 'neverthrow';
 import { locale } from '../../i18n';
 import { askApple } from '../../platform/apple';
-import { authPersistence } from '../../platform/auth-persistence';
 import { serverUrl } from '../../platform/server-url';
-import type { Latch } from '../base/latch';
 import type { Lifetime } from '../base/lifetime';
 import { Signal } from '../base/signal';
 import type { ConfigStore } from '../config';
+import type { Deferred, DeferredCode } from '../deferred';
 import { authCodeOf, NO_ANSWER, toAuthError } from './auth-errors';
 import { lastToken } from './last-token';
 import { APPLE, revokeApple } from './revoke-apple';
@@ -51,11 +38,11 @@ export class Identity {
   constructor(
     private config: ConfigStore,
     lifetime: Lifetime,
-    firstPaint: Latch,
+    private deferred: Deferred,
   ) {
-    const settings = () => firstPaint.isOpen && JSON.stringify(config.current?.firebase);
-    const connect = (wanted: unknown) =>
-      wanted && config.current && this.connect(config.current.firebase);
+    const settings = () => deferred.isOpen && JSON.stringify(config.current?.firebase);
+    const connect = () =>
+      deferred.value && config.current && this.connect(deferred.value, config.current.firebase);
     lifetime.own(reaction(settings, connect, { fireImmediately: true }), () => this.disconnect());
   }
 
@@ -74,22 +61,25 @@ export class Identity {
   }
 
   signIn = ({ email, password }: Credentials): Attempt =>
-    this.attempt((auth) => signInWithEmailAndPassword(auth, email, password));
+    this.attempt((auth, sdk) => sdk.signInWithEmailAndPassword(auth, email, password));
 
   signUp = ({ email, password }: Credentials): Attempt =>
-    this.attempt((auth) => createUserWithEmailAndPassword(auth, email, password));
+    this.attempt((auth, sdk) => sdk.createUserWithEmailAndPassword(auth, email, password));
 
   signInWithApple = (): Attempt =>
-    this.attempt(async (auth) => {
+    this.attempt(async (auth, sdk) => {
       const proof = await askApple();
-      if (proof) await signInWithCredential(auth, new OAuthProvider(APPLE).credential(proof));
+      if (proof)
+        await sdk.signInWithCredential(auth, new sdk.OAuthProvider(APPLE).credential(proof));
     });
 
   sendPasswordReset = (email: string): Attempt =>
-    this.attempt((auth) => sendPasswordResetEmail(auth, email));
+    this.attempt((auth, sdk) => sdk.sendPasswordResetEmail(auth, email));
 
   sendVerification = (): Attempt =>
-    this.attempt(async ({ currentUser }) => currentUser && sendEmailVerification(currentUser));
+    this.attempt(
+      async ({ currentUser }, sdk) => currentUser && sdk.sendEmailVerification(currentUser),
+    );
 
   /** Also renews the token, since that is where the server reads it. */
   checkVerified = (): Attempt<boolean> =>
@@ -103,8 +93,11 @@ export class Identity {
 
   signOut = (): Attempt => this.attempt((auth) => auth.signOut());
 
-  private attempt<Value>(run: (auth: Auth) => Promise<Value>): Attempt<Value> {
-    return ResultAsync.fromPromise(this.ready().then(run), toAuthError);
+  private attempt<Value>(run: (auth: Auth, sdk: DeferredCode) => Promise<Value>): Attempt<Value> {
+    return ResultAsync.fromPromise(
+      this.ready().then(async (auth) => run(auth, await this.deferred.opened())),
+      toAuthError,
+    );
   }
 
   private async ready(): Promise<Auth> {
@@ -114,14 +107,14 @@ export class Identity {
     return this.auth;
   }
 
-  private connect({ embedded, ...options }: Config['firebase']): void {
+  private connect(sdk: DeferredCode, { embedded, ...options }: Config['firebase']): void {
     this.disconnect();
-    const app = initializeApp(options);
-    const auth = initializeAuth(app, { persistence: authPersistence });
-    if (embedded) connectAuthEmulator(auth, serverUrl(), { disableWarnings: true });
+    const app = sdk.initializeApp(options);
+    const auth = sdk.initializeAuth(app, { persistence: sdk.authPersistence });
+    if (embedded) sdk.connectAuthEmulator(auth, serverUrl(), { disableWarnings: true });
     auth.languageCode = locale;
 
-    const stop = onIdTokenChanged(auth, (user) => {
+    const stop = sdk.onIdTokenChanged(auth, (user) => {
       this.restored = true;
       void this.changed.emit(user && { uid: user.uid, email: user.email });
       const saving = user ? user.getIdTokenResult().then(lastToken.save) : lastToken.forget();
@@ -131,7 +124,7 @@ export class Identity {
     this.auth = auth;
     this.disconnect = () => {
       stop();
-      void deleteApp(app);
+      void sdk.deleteApp(app);
     };
   }
 }
