@@ -18,7 +18,7 @@ module.exports = {
   transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
   // These ship only as ES modules.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(ky/|mobx|firebase/|@firebase/|lucide-react-native/|'),
+    pattern.replace('(?!(', '(?!(ky/|mobx|firebase/|@firebase/|lucide/|'),
   ),
   moduleNameMapper: {
     ...preset.moduleNameMapper,

@@ -5,9 +5,15 @@ import { Navigation } from './navigation/Navigation';
 import { StoresProvider } from './stores/context';
 import { UiProvider } from './ui';
 
+/** A browser tells its insets only after a render, and the stores need not wait for that. */
+const UNMEASURED = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export function App() {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
       <StatusBar style="auto" />
       <StoresProvider onLaunch={holdLaunchLink}>
         <UiProvider>

@@ -1,6 +1,8 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { COLUMN_WIDTH } from '@sdt/design';
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '../features/home/HomeScreen';
@@ -26,7 +28,9 @@ const looks: Record<keyof TabParams, { title: string; icon: IconName }> = {
 
 export const Tabs = observer(function Tabs() {
   const { inbox, myTables } = useStores();
-  const counts = { Home: inbox.unread, Host: 0, MyTables: myTables.waiting(), Profile: 0 };
+  // Computed, so that the tabs are drawn again only when the number changes.
+  const waiting = useMemo(() => computed(() => myTables.waiting()), [myTables]).get();
+  const counts = { Home: inbox.unread, Host: 0, MyTables: waiting, Profile: 0 };
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);

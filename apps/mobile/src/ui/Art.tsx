@@ -1,8 +1,8 @@
 import { coverArt, logoArt, SPOT_SIZE, spotArt, type SpotName } from '@sdt/design';
 import { useMemo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 import { Image } from './Image';
+import { SvgXml } from './svg';
 import { useTheme } from './theme';
 
 export function Spot({ name }: { name: SpotName }) {

@@ -1,7 +1,8 @@
 import { initialOf } from '@sdt/core';
 import { avatarColors, avatarGround } from '@sdt/design';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { Image } from './Image';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 const PHOTO_SIZES = [96, 192, 640];
@@ -24,7 +25,7 @@ export function Avatar({ name, photoUrl, size = 44 }: AvatarProps) {
   const initial = initialOf(name);
   const disc = { width: size, height: size, borderRadius: size / 2 };
   return (
-    <View aria-hidden style={[styles.disc, disc, { backgroundColor: avatarGround(initial) }]}>
+    <Box aria-hidden style={[styles.disc, disc, { backgroundColor: avatarGround(initial) }]}>
       <Text
         variant="heading"
         allowFontScaling={false}
@@ -40,7 +41,7 @@ export function Avatar({ name, photoUrl, size = 44 }: AvatarProps) {
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-    </View>
+    </Box>
   );
 }
 

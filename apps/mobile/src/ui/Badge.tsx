@@ -1,7 +1,8 @@
 import { radius, space, tones, type Tone } from '@sdt/design';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
@@ -15,12 +16,12 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const { colors } = useTheme();
   const { strong, soft } = tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[soft] }]}>
+    <Box style={[styles.badge, { backgroundColor: colors[soft] }]}>
       {icon && <Icon name={icon} size={13} color={strong} />}
       <Text variant="caption" color={strong}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -29,7 +30,7 @@ export function CountBadge({ count, inverse }: { count: number; inverse?: boolea
   const { colors } = useTheme();
   if (count === 0) return null;
   return (
-    <View style={[styles.count, { backgroundColor: inverse ? colors.onStrong : colors.accent }]}>
+    <Box style={[styles.count, { backgroundColor: inverse ? colors.onStrong : colors.accent }]}>
       <Text
         variant="caption"
         color={inverse ? 'accent' : 'onStrong'}
@@ -38,7 +39,7 @@ export function CountBadge({ count, inverse }: { count: number; inverse?: boolea
       >
         {count > 99 ? '99+' : count}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import { radius, space, TOUCH_TARGET, type ColorName } from '@sdt/design';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CountBadge } from './Badge';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -98,9 +99,9 @@ export function IconButton({
   return (
     <Touchable {...touch} aria-label={props.label} style={[styles.base, styles.round, paint]}>
       {spinner || <Icon name={icon} color={color} size={22} />}
-      <View aria-hidden style={styles.count}>
+      <Box aria-hidden style={styles.count}>
         <CountBadge count={count} />
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import { radius, space } from '@sdt/design';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Box } from './primitives';
 import { makeStyles } from './theme';
 import { Touchable } from './Touchable';
 
@@ -13,7 +14,7 @@ interface CardProps {
 export function Card({ children, onPress, style }: CardProps) {
   const styles = useStyles();
   const look = [styles.card, styles.padded, style];
-  if (!onPress) return <View style={look}>{children}</View>;
+  if (!onPress) return <Box style={look}>{children}</Box>;
   return (
     <Touchable onPress={onPress} style={look}>
       {children}
@@ -27,19 +28,19 @@ export function ListCard({ children }: { children: ReactNode }) {
   const rows = Children.toArray(children).filter(isValidElement);
   if (rows.length === 0) return null;
   return (
-    <View style={[styles.card, styles.list]}>
+    <Box style={[styles.card, styles.list]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
-          <View style={styles.row}>{row}</View>
+          <Box style={styles.row}>{row}</Box>
         </Fragment>
       ))}
-    </View>
+    </Box>
   );
 }
 
 export function Divider() {
-  return <View style={useStyles().divider} />;
+  return <Box style={useStyles().divider} />;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -1,6 +1,8 @@
 import { radius, TOUCH_TARGET, type ColorName } from '@sdt/design';
-import { View } from 'react-native';
+import { createElement } from 'react';
 import { icons, type IconName } from './icons';
+import { Box } from './primitives';
+import { svgElement } from './svg';
 import { makeStyles, useTheme } from './theme';
 
 interface IconProps {
@@ -13,20 +15,26 @@ interface IconProps {
 /** Always decoration: the words beside it, or its control's label, carry the meaning. */
 export function Icon({ name, size = 20, color = 'ink', filled }: IconProps) {
   const paint = useTheme().colors[color];
-  const Glyph = icons[name];
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={paint} fill={filled ? paint : 'none'} strokeWidth={1.9} />
-    </View>
-  );
+  const svg = {
+    viewBox: '0 0 24 24',
+    width: size,
+    height: size,
+    fill: filled ? paint : 'none',
+    stroke: paint,
+    strokeWidth: 1.9,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
+  const shapes = icons[name].map(([tag, attributes]) => createElement(svgElement(tag), attributes));
+  return <Box aria-hidden>{createElement(svgElement('svg'), svg, ...shapes)}</Box>;
 }
 
 /** An icon on a tile as large as an avatar, to lead a row. */
 export function IconTile({ name }: { name: IconName }) {
   return (
-    <View style={useStyles().tile}>
+    <Box style={useStyles().tile}>
       <Icon name={name} color="accent" />
-    </View>
+    </Box>
   );
 }
 

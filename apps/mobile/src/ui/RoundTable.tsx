@@ -1,7 +1,8 @@
 import { china, layOutRoundTable, tablecloths, tones, type TableTone } from '@sdt/design';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
@@ -25,9 +26,9 @@ export function RoundTable({ size = 'card', tone = 'accent', ...props }: RoundTa
   const side = sides[size];
   const Drawing = size === 'card' ? Emblem : Laid;
   return (
-    <View aria-hidden style={[styles.centred, { width: side, height: side }]}>
+    <Box aria-hidden style={[styles.centred, { width: side, height: side }]}>
       <Drawing {...props} side={side} tone={tone} />
-    </View>
+    </Box>
   );
 }
 
@@ -46,11 +47,11 @@ function Emblem({ seats, taken, figure, side, tone }: DrawingProps) {
   const width = Math.min(20, (2 * Math.PI * (clothRadius + 3)) / seats - 3);
   return (
     <>
-      <View style={[styles.centred, disc(clothRadius), { backgroundColor: colors[soft] }]}>
+      <Box style={[styles.centred, disc(clothRadius), { backgroundColor: colors[soft] }]}>
         <Text variant="title" color={strong} allowFontScaling={false}>
           {figure}
         </Text>
-      </View>
+      </Box>
       {Array.from({ length: seats }, (_, index) => {
         const turn = { rotate: `${(360 * index) / seats}deg` };
         const place = {
@@ -63,7 +64,7 @@ function Emblem({ seats, taken, figure, side, tone }: DrawingProps) {
           index < taken
             ? { borderColor: colors[strong], backgroundColor: colors[strong] }
             : { borderColor: colors.outline };
-        return <View key={index} style={[styles.chair, place, paint]} />;
+        return <Box key={index} style={[styles.chair, place, paint]} />;
       })}
     </>
   );
@@ -84,7 +85,7 @@ function Laid({ seats, taken, diners = [], figure, caption, side, tone }: Drawin
 
   return (
     <>
-      <View style={[styles.centred, disc(tableRadius), { backgroundColor: cloth }]}>
+      <Box style={[styles.centred, disc(tableRadius), { backgroundColor: cloth }]}>
         <Text
           variant="display"
 
@@ -96,9 +97,9 @@ function Laid({ seats, taken, diners = [], figure, caption, side, tone }: Drawin
         <Text variant="caption" allowFontScaling={false} style={{ color: ink }}>
           {caption}
         </Text>
-      </View>
+      </Box>
       {places.slice(0, taken).map((place, index) => (
-        <View key={index} style={[discAt(place.plate, plateRadius), plate]} />
+        <Box key={index} style={[discAt(place.plate, plateRadius), plate]} />
       ))}
       {places.map(({ chair }, index) => {
         const diner = diners[index];
@@ -107,10 +108,10 @@ function Laid({ seats, taken, diners = [], figure, caption, side, tone }: Drawin
           ? { backgroundColor: colors[soft] }
           : [styles.free, { borderColor: colors.outline }];
         return (
-          <View key={index} style={[styles.centred, discAt(chair, chairRadius), paint]}>
+          <Box key={index} style={[styles.centred, discAt(chair, chairRadius), paint]}>
             {diner && <Avatar {...diner} size={chairRadius * 2} />}
             {isTaken && !diner && <Icon name="person" size={chairRadius} color={strong} />}
-          </View>
+          </Box>
         );
       })}
     </>

@@ -1,11 +1,12 @@
 import { COLUMN_WIDTH, space, TOUCH_TARGET } from '@sdt/design';
 import { useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { IconButton } from './Button';
 import { FittedTitle } from './FittedTitle';
 import { Row } from './layout';
+import { Box } from './primitives';
 import { makeStyles, useTheme } from './theme';
 
 /** The margin at each side of a screen's content. */
@@ -42,34 +43,34 @@ export function Screen(props: ScreenProps) {
   };
 
   return (
-    <View role="main" style={[styles.screen, safeArea]}>
+    <Box role="main" style={[styles.screen, safeArea]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title || onBack || actions ? (
           <Row gap="xs" style={[styles.column, styles.header, !onBack && styles.largeHeader]}>
             {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
-            <View style={styles.fill}>
+            <Box style={styles.fill}>
               {title ? (
                 <FittedTitle variant={onBack ? 'heading' : 'display'} heading={1} numberOfLines={2}>
                   {title}
                 </FittedTitle>
               ) : null}
-            </View>
+            </Box>
             {actions}
           </Row>
         ) : null}
-        {banner ? <View style={[styles.column, styles.banner]}>{banner}</View> : null}
+        {banner ? <Box style={[styles.column, styles.banner]}>{banner}</Box> : null}
         {scroll ? (
           <Scroller {...props} />
         ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
+          <Box style={[styles.column, styles.fill]}>{children}</Box>
         )}
         {footer ? (
-          <View style={styles.footer}>
-            <View style={[styles.column, styles.footerContent]}>{footer}</View>
-          </View>
+          <Box style={styles.footer}>
+            <Box style={[styles.column, styles.footerContent]}>{footer}</Box>
+          </Box>
         ) : null}
       </KeyboardAvoidingView>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ColorName, TypeStyle } from '@sdt/design';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
 import { fontStyle, mostGrowth } from './fonts';
+import { BareText } from './primitives';
 import { sharedStyle } from './shared-style';
 import { useTheme } from './theme';
 
@@ -22,7 +23,7 @@ export function Text({
 }: TextProps) {
   const { colors } = useTheme();
   return (
-    <NativeText
+    <BareText
       maxFontSizeMultiplier={mostGrowth(variant)}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}

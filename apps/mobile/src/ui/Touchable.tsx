@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   Platform,
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -32,7 +33,9 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...rest }
       onPress={() => onPress()}
       {...(needsSpace && pressOnSpace(onPress))}
       {...rest}
-      style={({ pressed }) => [{ outlineOffset: 2 }, style, pressed && { opacity: 0.65 }]}
+      style={({ pressed }) => [styles.ring, style, pressed && styles.pressed]}
     />
   );
 }
+
+const styles = StyleSheet.create({ ring: { outlineOffset: 2 }, pressed: { opacity: 0.65 } });

@@ -1,6 +1,7 @@
 import { space, type Space } from '@sdt/design';
 import type { ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import type { FlexStyle, ViewProps } from 'react-native';
+import { Box } from './primitives';
 import { sharedStyle } from './shared-style';
 import { Text } from './Text';
 
@@ -27,12 +28,12 @@ const rowStyle = sharedStyle((wrap?: boolean) => ({
 }));
 
 export function Column({ gap, align, justify, grow, style, ...rest }: StackProps) {
-  return <View {...rest} style={[stackStyle(gap, align, justify, grow), style]} />;
+  return <Box {...rest} style={[stackStyle(gap, align, justify, grow), style]} />;
 }
 
 export function Row(props: StackProps & { wrap?: boolean }) {
   const { gap = 'sm', align = 'center', justify, grow, wrap, style, ...rest } = props;
-  return <View {...rest} style={[rowStyle(wrap), stackStyle(gap, align, justify, grow), style]} />;
+  return <Box {...rest} style={[rowStyle(wrap), stackStyle(gap, align, justify, grow), style]} />;
 }
 
 interface SectionProps {

@@ -1,11 +1,11 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { space } from '@sdt/design';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import type { PagedList } from '../../stores/base/paged-list';
 import { Button, Column, ErrorState, GUTTER, Loading, Skeleton, useTheme } from '../../ui';
+import { LongList } from './LongList';
 
 type Status = Pick<PagedList<never>, 'error' | 'loadingMore' | 'refresh' | 'loadMore'>;
 
@@ -51,20 +51,14 @@ export const PagedView = observer(function PagedView<Row extends { id: string }>
     );
   }
   return (
-    <LegendList
-      testID="list"
-      style={styles.fill}
-      data={rows}
-      keyExtractor={(row) => row.id}
-      estimatedItemSize={props.rowHeight}
-      recycleItems={false}
-      renderItem={({ item }) => <View style={[styles.gutter, styles.row]}>{renderRow(item)}</View>}
-      ListHeaderComponent={header && <View style={styles.gutter}>{header}</View>}
-      ListFooterComponent={<Footer list={list} />}
-      onEndReached={() => void list.loadMore()}
-      onEndReachedThreshold={1}
+    <LongList
+      rows={rows}
+      rowHeight={props.rowHeight}
+      renderRow={(row) => <Column style={[styles.gutter, styles.row]}>{renderRow(row)}</Column>}
+      header={header && <Column style={styles.gutter}>{header}</Column>}
+      footer={<Footer list={list} />}
+      onEndReached={list.loadMore}
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
     />
   );
 });
@@ -99,7 +93,6 @@ function RowSkeletons({ count }: { count: number }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   gutter: { paddingHorizontal: GUTTER },
   state: { flexGrow: 1, paddingBottom: space.xl },
   row: { paddingBottom: space.md },

@@ -48,7 +48,7 @@ export const Feed = observer(function Feed({ list }: { list: PagedList<TableEntr
     <PagedView
       list={list}
       rows={rows.get()}
-      rowHeight={140}
+      rowHeight={190}
       renderRow={renderRow}
       header={<HomeSections />}
       skeleton={<TableCardSkeletons />}

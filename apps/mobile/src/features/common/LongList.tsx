@@ -1,0 +1,23 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { LongListProps } from './long-list-props';
+
+/** Keeps only the rows near the screen mounted. */
+export function LongList<Row extends { id: string }>(props: LongListProps<Row>) {
+  return (
+    <LegendList
+      testID="list"
+      style={{ flex: 1 }}
+      data={props.rows}
+      keyExtractor={(row) => row.id}
+      estimatedItemSize={props.rowHeight}
+      recycleItems={false}
+      renderItem={({ item }) => props.renderRow(item)}
+      ListHeaderComponent={props.header}
+      ListFooterComponent={props.footer}
+      onEndReached={props.onEndReached}
+      onEndReachedThreshold={1}
+      refreshControl={props.refreshControl}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

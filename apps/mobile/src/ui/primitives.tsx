@@ -1,0 +1,1 @@
+export { Text as BareText, View as Box } from 'react-native';
