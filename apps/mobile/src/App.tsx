@@ -5,7 +5,7 @@ import { Navigation } from './navigation/Navigation';
 import { StoresProvider } from './stores/context';
 import { UiProvider } from './ui';
 
-/** A browser tells its insets only after a render, and the stores need not wait for that. */
+/** A browser tells its insets only after a render, and the first paint does not wait for that. */
 const UNMEASURED = {
   frame: { x: 0, y: 0, width: 0, height: 0 },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
@@ -13,13 +13,13 @@ const UNMEASURED = {
 
 export function App() {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
-      <StatusBar style="auto" />
-      <StoresProvider onLaunch={holdLaunchLink}>
+    <StoresProvider onLaunch={holdLaunchLink}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
+        <StatusBar style="auto" />
         <UiProvider>
           <Navigation />
         </UiProvider>
-      </StoresProvider>
-    </SafeAreaProvider>
+      </SafeAreaProvider>
+    </StoresProvider>
   );
 }

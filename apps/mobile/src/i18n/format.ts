@@ -1,4 +1,11 @@
-import { addDays, dateOf, listingDay, utcOffsetOf, wallTimeAt, type WallTime } from '@sdt/core';
+import {
+  addDays,
+  dateOf,
+  listingDay,
+  utcOffsetOf,
+  wallTimeAt,
+  type WallTime,
+} from '@sdt/core/plain';
 import { locale, t } from '.';
 import { deviceLocale } from '../platform/device-locale';
 import { written } from './written';

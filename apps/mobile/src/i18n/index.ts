@@ -1,4 +1,4 @@
-import { pickLocale, translate, type Locale, type MessageValues } from '@sdt/core';
+import { pickLocale, translate, type Locale, type MessageValues } from '@sdt/core/plain';
 import { deviceLocale } from '../platform/device-locale';
 import { en } from './en';
 import { es } from './es';

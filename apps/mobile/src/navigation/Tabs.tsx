@@ -45,15 +45,19 @@ export const Tabs = observer(function Tabs() {
       )}
       screenOptions={({ route, navigation }) => {
         const { title, icon } = looks[route.name];
+        const { routes, index } = navigation.getState();
+        const isCurrent = routes[index]?.key === route.key;
         // On Home itself, the bell shows that count.
         const count = route.name === 'Home' && navigation.isFocused() ? 0 : counts[route.name];
         return {
           title,
           headerShown: false,
           tabBarHideOnKeyboard: true,
-          tabBarIcon: ({ focused }) => (
-            <Icon name={icon} size={24} color={focused ? 'accent' : 'muted'} />
-          ),
+          // The bar asks for both looks of each icon, and would hide one.
+          tabBarIcon: ({ focused }) =>
+            focused === isCurrent && (
+              <Icon name={icon} size={24} color={focused ? 'accent' : 'muted'} />
+            ),
           tabBarAccessibilityLabel: count > 0 ? t('common.tabWaiting', { title, count }) : title,
           tabBarBadge: count > 99 ? '99+' : count || undefined,
           tabBarBadgeStyle: { ...fontStyle('caption'), ...besideIcon, color: colors.onStrong },

@@ -1,4 +1,4 @@
-import { roundPoint, type Point } from '@sdt/core';
+import { roundPoint, type Point } from '@sdt/core/plain';
 
 export type Fix = Point | 'denied' | 'unavailable';
 

@@ -1,13 +1,9 @@
 import Constants from 'expo-constants';
+import { devServerUrl } from './dev-server';
 
-interface Extra {
-  apiUrl?: string;
-  devApiPort?: string;
-}
-
-/** A release names its server. In development it runs on the same machine as Metro. */
+/** A release names its server. */
 export function serverUrl(): string {
-  const { apiUrl, devApiPort } = (Constants.expoConfig?.extra ?? {}) as Extra;
+  const { apiUrl } = (Constants.expoConfig?.extra ?? {}) as { apiUrl?: string };
   const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-  return apiUrl ?? `http://${metroHost}:${devApiPort}`;
+  return apiUrl ?? devServerUrl(metroHost);
 }

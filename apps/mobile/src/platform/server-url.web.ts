@@ -1,7 +1,5 @@
-import Constants from 'expo-constants';
+import { devServerUrl } from './dev-server';
 
-/** The server itself serves the web build. Only under Metro is it on another port. */
+/** The server itself serves the web build. */
 export const serverUrl = (): string =>
-  __DEV__
-    ? `http://${location.hostname}:${Constants.expoConfig?.extra?.devApiPort}`
-    : location.origin;
+  __DEV__ ? devServerUrl(location.hostname) : location.origin;

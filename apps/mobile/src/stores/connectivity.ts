@@ -1,4 +1,4 @@
-import { SECOND } from '@sdt/core';
+import { SECOND } from '@sdt/core/plain';
 import { makeAutoObservable } from 'mobx';
 import { onForeground } from '../platform/foreground';
 import { watchNetwork } from '../platform/network';

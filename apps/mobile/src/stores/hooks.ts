@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { DAY, SECOND, turningPoints } from '@sdt/core';
+import { DAY, SECOND, turningPoints } from '@sdt/core/plain';
 import { useCallback, useEffect } from 'react';
 import { useStores } from './context';
 import type { TableEntry } from './tables/table-entry';

@@ -1,6 +1,6 @@
 // Large, and of no use until what is cached is on screen. They arrive through `deferred`.
 export { createClient } from '@sdt/client';
-export { api as endpoints } from '@sdt/core';
+export { api as endpoints, pushData, tableCard } from '@sdt/core';
 export { deleteApp, initializeApp } from 'firebase/app';
 export {
   connectAuthEmulator,

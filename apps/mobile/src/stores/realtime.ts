@@ -1,4 +1,4 @@
-import { memberChannel, SECOND, type Config, type Events } from '@sdt/core';
+import { memberChannel, SECOND, type Config, type Events } from '@sdt/core/plain';
 import { action, makeObservable, observable, reaction } from 'mobx';
 import type PusherClient from 'pusher-js';
 import type { Options } from 'pusher-js';

@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { limits, type NewTrip, type Trip } from '@sdt/core';
+import { limits, type NewTrip, type Trip } from '@sdt/core/plain';
 import type { ResultAsync } from 'neverthrow';
 import { PagedList } from './base/paged-list';
 import type { Services } from './services';

@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { limits, type NewWish, type Wish, type WishCount } from '@sdt/core';
+import { limits, type NewWish, type Wish, type WishCount } from '@sdt/core/plain';
 import { observable, runInAction } from 'mobx';
 import { ResultAsync } from 'neverthrow';
 import { merged } from './base/merged';

@@ -1,4 +1,4 @@
-import { initialOf } from '@sdt/core';
+import { initialOf } from '@sdt/core/plain';
 import { avatarColors, avatarGround } from '@sdt/design';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { Image } from './Image';

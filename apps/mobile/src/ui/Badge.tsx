@@ -1,8 +1,8 @@
 import { radius, space, tones, type Tone } from '@sdt/design';
-import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Box } from './primitives';
+import { lazySheet } from './shared-style';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
@@ -43,7 +43,7 @@ export function CountBadge({ count, inverse }: { count: number; inverse?: boolea
   );
 }
 
-const styles = StyleSheet.create({
+const styles = lazySheet({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,10 +1,11 @@
 import { radius, space, TOUCH_TARGET, type ColorName } from '@sdt/design';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CountBadge } from './Badge';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Box } from './primitives';
+import { lazySheet } from './shared-style';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -52,7 +53,7 @@ function useButton({ onPress, variant = 'primary', ...state }: PressProps) {
   };
   return {
     color: look.text,
-    spinner: busy && <ActivityIndicator aria-hidden color={colors[look.text]} />,
+    spinner: busy && <Spinner color={colors[look.text]} />,
     paint: {
       backgroundColor: look.ground && colors[look.ground],
       borderColor: look.edge ? colors[look.edge] : 'transparent',
@@ -106,7 +107,7 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const styles = lazySheet({
   base: {
     flexDirection: 'row',
     alignItems: 'center',

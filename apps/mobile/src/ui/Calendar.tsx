@@ -1,4 +1,4 @@
-import { addDays } from '@sdt/core';
+import { addDays } from '@sdt/core/plain';
 import { radius, TOUCH_TARGET } from '@sdt/design';
 import { useState } from 'react';
 import { View } from 'react-native';

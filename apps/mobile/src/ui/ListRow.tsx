@@ -1,9 +1,10 @@
 import { space, TOUCH_TARGET } from '@sdt/design';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, Row } from './layout';
+import { lazySheet } from './shared-style';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -63,7 +64,7 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = lazySheet({
   row: {
     flex: 1,
     flexDirection: 'row',

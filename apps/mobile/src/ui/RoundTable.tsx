@@ -1,8 +1,8 @@
 import { china, layOutRoundTable, tablecloths, tones, type TableTone } from '@sdt/design';
-import { StyleSheet } from 'react-native';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 import { Box } from './primitives';
+import { lazySheet } from './shared-style';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
@@ -118,7 +118,7 @@ function Laid({ seats, taken, diners = [], figure, caption, side, tone }: Drawin
   );
 }
 
-const styles = StyleSheet.create({
+const styles = lazySheet({
   centred: { alignItems: 'center', justifyContent: 'center' },
   free: { borderWidth: 1.5, borderStyle: 'dashed' },
   chair: {

@@ -1,4 +1,4 @@
-import { isStillToCome, type TableCard as TableCardData } from '@sdt/core';
+import { isStillToCome, type TableCard as TableCardData } from '@sdt/core/plain';
 import { space } from '@sdt/design';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -9,6 +9,7 @@ import { Card } from './Card';
 import { Column, Row } from './layout';
 import { Box } from './primitives';
 import { RoundTable } from './RoundTable';
+import { lazySheet } from './shared-style';
 import { Loading, Skeleton } from './Skeleton';
 import { SeatBadge, seatingOf, Standing, TableBadges, tagsOf, toneOfTable } from './table-facts';
 import { Text } from './Text';
@@ -128,7 +129,7 @@ export function TableCardSkeletons({ count = 3 }: { count?: number }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = lazySheet({
   bare: { padding: 0, gap: 0 },
   body: { padding: space.lg, gap: space.sm, outlineOffset: -3 },
   tight: { columnGap: 6, rowGap: space.xs },

@@ -1,4 +1,4 @@
-import { cleanText, textLength } from '@sdt/core';
+import { cleanText, textLength } from '@sdt/core/plain';
 import { radius, space } from '@sdt/design';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';

@@ -1,22 +1,6 @@
-import { radius, space } from '@sdt/design';
 import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
-import { t } from '../i18n';
-import { Button } from './Button';
-import { Column } from './layout';
-import { Scrim } from './Scrim';
-import { Text } from './Text';
-import { makeStyles } from './theme';
-
-export interface Question {
-  title: string;
-  /** Name the cost here. */
-  message?: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  destructive?: boolean;
-}
+import { Keyboard } from 'react-native';
+import { DialogBox, type Question } from './DialogBox';
 
 type Confirm = (question: Question) => Promise<boolean>;
 
@@ -42,66 +26,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {question && <Dialog {...question} onAnswer={answer} />}
+      {question && <DialogBox {...question} onAnswer={answer} />}
     </ConfirmContext>
   );
 }
-
-function Dialog(props: Question & { onAnswer: (agreed: boolean) => void }) {
-  const { title, message, confirmLabel, cancelLabel, destructive, onAnswer } = props;
-  const styles = useStyles();
-  const decline = () => onAnswer(false);
-  const content = (
-    <View style={styles.frame}>
-      <Scrim onPress={decline} />
-      <View style={styles.dialog} onAccessibilityEscape={decline}>
-        <ScrollView style={styles.words} contentContainerStyle={styles.content}>
-          <Text variant="title" heading={2}>
-            {title}
-          </Text>
-          {message ? <Text color="muted">{message}</Text> : null}
-        </ScrollView>
-        {/* The harmless answer comes first for the keyboard, and last on the screen. */}
-        <Column gap="xs" style={styles.answers}>
-          <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={decline} />
-          <Button
-            variant={destructive ? 'danger' : 'primary'}
-            label={confirmLabel}
-            onPress={() => onAnswer(true)}
-          />
-        </Column>
-      </View>
-    </View>
-  );
-  // iOS presents one Modal at a time, and a question may come from a Sheet.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={decline}
-    >
-      {content}
-    </Modal>
-  );
-}
-
-const useStyles = makeStyles((colors) => ({
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
-  dialog: {
-    width: '100%',
-    maxWidth: 380,
-    maxHeight: '90%',
-    borderRadius: radius.lg + 4,
-    backgroundColor: colors.surface,
-  },
-  words: { flexGrow: 0 },
-  content: { gap: space.sm, padding: space.xl, paddingBottom: space.md },
-  answers: {
-    flexDirection: 'column-reverse',
-    paddingHorizontal: space.xl,
-    paddingVertical: space.md,
-  },
-}));

@@ -1,4 +1,4 @@
-import { isStillToCome, languageName, type TableCard } from '@sdt/core';
+import { isStillToCome, languageName, type TableCard } from '@sdt/core/plain';
 import type { TableTone } from '@sdt/design';
 import { t } from '../i18n';
 import { formatReputation } from '../i18n/format';

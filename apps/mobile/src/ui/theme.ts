@@ -1,6 +1,7 @@
 import { palettes, type Palette, type Scheme } from '@sdt/design';
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import type { StyleSheet } from 'react-native';
+import { lazySheet } from './shared-style';
 
 /** UiProvider listens to the system once, for all of the parts. */
 export const SchemeContext = createContext<Scheme>('light');
@@ -18,6 +19,6 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const sheets: Partial<Record<Scheme, Styles>> = {};
   return function useStyles() {
     const { scheme, colors } = useTheme();
-    return (sheets[scheme] ??= StyleSheet.create(build(colors)));
+    return (sheets[scheme] ??= lazySheet(build(colors)));
   };
 }

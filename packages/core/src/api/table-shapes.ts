@@ -1,27 +1,14 @@
 import * as z from 'zod';
-import { seatStatuses, tableStatuses } from '../rules';
+import { billSplits, dietaryTags, priceBands, seatStatuses, tableStatuses } from '../rules';
 import { instant } from './fields';
 import { person } from './people';
 import { venue } from './places';
 
 export const approvalModes = ['manual', 'auto'] as const;
-export const priceBands = ['budget', 'moderate', 'upscale'] as const;
-export const billSplits = ['separate', 'even', 'hostPays'] as const;
-export const dietaryTags = [
-  'vegetarian',
-  'vegan',
-  'halal',
-  'kosher',
-  'glutenFree',
-  'alcoholFree',
-] as const;
 export const arrivals = ['here', 'late'] as const;
 const actions = ['request', 'requested', 'joined', 'full', 'womenOnly', 'manage', 'none'] as const;
 
 export type ApprovalMode = (typeof approvalModes)[number];
-export type PriceBand = (typeof priceBands)[number];
-export type BillSplit = (typeof billSplits)[number];
-export type DietaryTag = (typeof dietaryTags)[number];
 export type Arrival = (typeof arrivals)[number];
 export type ViewerAction = (typeof actions)[number];
 

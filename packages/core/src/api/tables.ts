@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { languageKey, limits } from '../rules';
+import { billSplits, dietaryTags, languageKey, limits, priceBands } from '../rules';
 import { endpoint } from './endpoint';
 import {
   date,
@@ -14,14 +14,7 @@ import {
   wallTime,
 } from './fields';
 import { namesAPlace, placeQuery } from './places';
-import {
-  approvalModes,
-  billSplits,
-  dietaryTags,
-  priceBands,
-  table,
-  tableCard,
-} from './table-shapes';
+import { approvalModes, table, tableCard } from './table-shapes';
 
 const language = text(limits.language).overwrite(languageKey);
 

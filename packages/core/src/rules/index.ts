@@ -6,5 +6,6 @@ export * from './position';
 export * from './reputation';
 export * from './seat-status';
 export * from './table-life';
+export * from './table-tags';
 export * from './text';
 export * from './time';

@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { cleanText, type City } from '@sdt/core';
+import { cleanText, type City } from '@sdt/core/plain';
 import { useEffect, useState } from 'react';
 import { t } from '../../i18n';
 import { errorText } from '../../i18n/errors';

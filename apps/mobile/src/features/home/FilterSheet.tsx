@@ -1,4 +1,10 @@
-import { billSplits, dietaryTags, priceBands, spokenLanguages, type DietaryTag } from '@sdt/core';
+import {
+  billSplits,
+  dietaryTags,
+  priceBands,
+  spokenLanguages,
+  type DietaryTag,
+} from '@sdt/core/plain';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { useStores } from '../../stores';

@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { SECOND } from '@sdt/core';
+import { SECOND } from '@sdt/core/plain';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { t } from '../../i18n';

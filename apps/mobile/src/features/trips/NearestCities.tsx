@@ -1,4 +1,4 @@
-import { limits, type NearbyCity } from '@sdt/core';
+import { limits, type NearbyCity } from '@sdt/core/plain';
 import { space } from '@sdt/design';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';

@@ -1,4 +1,4 @@
-import { meals, type City } from '@sdt/core';
+import { meals, type City } from '@sdt/core/plain';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { t } from '../../i18n';

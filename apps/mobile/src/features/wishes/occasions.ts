@@ -8,7 +8,7 @@ import {
   type Meal,
   type Occasion,
   type WishCount,
-} from '@sdt/core';
+} from '@sdt/core/plain';
 import { t } from '../../i18n';
 import { formatLaterDay, todayAt } from '../../i18n/format';
 

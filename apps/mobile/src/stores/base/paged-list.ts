@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { limits, type Page } from '@sdt/core';
+import { limits, type Page } from '@sdt/core/plain';
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { ResultAsync } from 'neverthrow';
 import { merged } from './merged';

@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { limits, type Message, type Page, type PageQuery } from '@sdt/core';
+import { limits, type Message, type Page, type PageQuery } from '@sdt/core/plain';
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { okAsync, type ResultAsync } from 'neverthrow';
 import { merged } from '../base/merged';

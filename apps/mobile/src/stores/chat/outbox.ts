@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { cleanText, isBlank, limits, textLength } from '@sdt/core';
+import { cleanText, isBlank, limits, textLength } from '@sdt/core/plain';
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { ResultAsync } from 'neverthrow';
 import { newId } from '../../platform/ids';

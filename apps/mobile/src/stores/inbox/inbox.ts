@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { limits, type Badges, type Notification } from '@sdt/core';
+import { limits, type Badges, type Notification } from '@sdt/core/plain';
 import { action, makeObservable, observable } from 'mobx';
 import type { ResultAsync } from 'neverthrow';
 import { merged } from '../base/merged';

@@ -1,4 +1,4 @@
-import { pushChannels, pushData } from '@sdt/core';
+import { pushChannels } from '@sdt/core/plain';
 import { makeObservable, observable, runInAction } from 'mobx';
 import { t } from '../../i18n';
 import { push } from '../../platform/push';
@@ -42,7 +42,7 @@ export class PushesStore {
       // This also stops pushes when the server could not be told, as after signing out offline.
       session.ended.on(push.forgetDevice),
       push.onNewToken((device) => this.device && this.useDevice(device)),
-      push.onTap(this.open),
+      push.onTap((data) => void this.open(data)),
       push.showInAppIf(this.isNews),
     );
   }
@@ -86,7 +86,8 @@ export class PushesStore {
     return this.register();
   };
 
-  private open = (data: unknown): void => {
+  private open = async (data: unknown): Promise<void> => {
+    const { pushData } = await this.services.deferred.opened();
     // A newer server may send a type that this version does not know.
     const subject = pushData.safeParse(data).data;
     this.needs.links.open((subject && destinationOf(subject)) ?? INBOX_PATH);
@@ -94,7 +95,7 @@ export class PushesStore {
   };
 
   private isNews = (data: unknown): boolean => {
-    const subject = pushData.safeParse(data).data;
+    const subject = this.services.deferred.value?.pushData.safeParse(data).data;
     return subject?.type !== 'message' || !this.needs.chats.isShown(subject.tableId);
   };
 }

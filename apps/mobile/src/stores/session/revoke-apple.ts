@@ -1,4 +1,4 @@
-import { SECOND } from '@sdt/core';
+import { SECOND } from '@sdt/core/plain';
 import type { Auth } from 'firebase/auth';
 import { askApple, bundleId } from '../../platform/apple';
 

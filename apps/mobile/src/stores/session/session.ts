@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { SECOND, type Me, type ProfileFields } from '@sdt/core';
+import { SECOND, type Me, type ProfileFields } from '@sdt/core/plain';
 import { makeAutoObservable, observableRef, observableStruct, runInAction } from 'mobx';
 import { okAsync, type ResultAsync } from 'neverthrow';
 import { locale } from '../../i18n';

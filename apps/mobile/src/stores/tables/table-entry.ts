@@ -1,10 +1,11 @@
 import type { ApiError } from '@sdt/client';
-import { isStillToCome, tableCard, type Events, type Table, type TableCard } from '@sdt/core';
+import { isStillToCome, type Events, type Table, type TableCard } from '@sdt/core/plain';
 import { action, makeObservable, observable, observableRef, observableStruct } from 'mobx';
 import type { ResultAsync } from 'neverthrow';
 import type { Api } from '../api';
 import { merged } from '../base/merged';
 import type { Signal } from '../base/signal';
+import type { Services } from '../services';
 
 let ticks = 0;
 
@@ -30,7 +31,7 @@ export class TableEntry {
 
   constructor(
     readonly id: string,
-    private api: Api,
+    private services: Services,
     private changed: Signal<string>,
   ) {
     makeObservable<this, 'fail'>(this, {
@@ -53,7 +54,7 @@ export class TableEntry {
 
   load = merged(async () => {
     const asOf = tick();
-    await this.api.getTable({ params: { id: this.id } }).match(
+    await this.services.api.getTable({ params: { id: this.id } }).match(
       (table) => this.put(table, asOf),
       (error) => this.fail(error),
     );
@@ -63,7 +64,7 @@ export class TableEntry {
   act(
     request: (api: Api, params: { id: string }) => ResultAsync<Table, ApiError>,
   ): ResultAsync<Table, ApiError> {
-    return request(this.api, { id: this.id })
+    return request(this.services.api, { id: this.id })
       .andTee((table) => this.put(table))
       .andTee(() => this.changed.emit(this.id))
       .orTee((error) => error.code === 'network' || this.load());
@@ -74,7 +75,9 @@ export class TableEntry {
     this.detailAsOf = asOf;
     this.detail = table;
     this.error = null;
-    this.putCard({ ...cardOf(table), distanceKm: this.card?.distanceKm ?? null }, asOf);
+    // Drops what a card does not show, so that fetching the detail does not redraw it.
+    const card = this.services.deferred.value?.tableCard.parse(table) ?? table;
+    this.putCard({ ...card, distanceKm: this.card?.distanceKm ?? null }, asOf);
   }
 
   putCard(card: TableCard, asOf: number): void {
@@ -111,6 +114,3 @@ export class TableEntry {
     if (error.code === 'not_found' || error.code === 'invalid') this.forget();
   }
 }
-
-/** Drops what a card does not show, so that fetching the detail does not redraw it. */
-const cardOf = (table: Table): TableCard => tableCard.parse(table);

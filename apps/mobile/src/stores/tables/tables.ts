@@ -6,7 +6,7 @@ import {
   type NewTable,
   type Page,
   type Table,
-} from '@sdt/core';
+} from '@sdt/core/plain';
 import { runInAction } from 'mobx';
 import type { ResultAsync } from 'neverthrow';
 import { merged } from '../base/merged';
@@ -31,7 +31,7 @@ export class TablesStore {
   }
 
   entry(id: string): TableEntry {
-    const entry = this.entries.get(id) ?? new TableEntry(id, this.services.api, this.changed);
+    const entry = this.entries.get(id) ?? new TableEntry(id, this.services, this.changed);
     this.entries.set(id, entry);
     return entry;
   }
