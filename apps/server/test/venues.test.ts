@@ -102,3 +102,15 @@ test('a venue is suggested across the 180° meridian', async () => {
   await add(host, 'Sample Kava Bar', { lat: -16.8, lon: 179.99 });
   expect(await names(host, { lat: -16.8, lon: -179.99 })).toEqual(['Sample Kava Bar']);
 });
+
+test('the longest name and address can be hosted at and found, however they fold', async () => {
+  const at = freshPlace();
+  // Syllables that each fold to three letters, in an order that does not compress.
+  const syllables = (count) =>
+    String.fromCodePoint(
+      ...Array.from({ length: count }, (_, n) => 0xac01 + ((n * n * 7919) % 11_170)),
+    );
+  const venue = await add(host, syllables(120), at, syllables(300));
+  await hostTable(server, host, { at, venueId: venue.id, inHours: 900 });
+  expect(await names(other, at, syllables(5))).toEqual([venue.name]);
+});

@@ -16,7 +16,8 @@ create table venues (
   public_uses int not null default 0,
   created_at timestamptz not null
 );
-create index venues_known on venues (cell, public_uses desc) where public_uses > 0;
+create index venues_known on venues (cell, public_uses desc) include (id, search_text, lat, lon)
+  where public_uses > 0;
 create unique index venues_by_member on venues (added_by, md5(search_text), lat, lon, approximate)
   where added_by is not null;
 

@@ -1,5 +1,5 @@
 import { CITY_REACH_KM, distanceKm, type Point } from '@sdt/core';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import type { VenueRow } from '../../db/schema/tables';
 import { anyOf } from '../../db/sql';
@@ -24,22 +24,30 @@ export async function knownVenues(
   // `fold` leaves no punctuation, and so none of LIKE's special characters.
   const patterns = typed.split(' ').map((word) => `%${word}%`);
   const cells = cellsAround(point, CITY_REACH_KM);
-  const matching = (venues: RawBuilder<VenueRow>) =>
-    db
-      .selectFrom(venues.as('venues'))
-      .selectAll()
-      .where(sql<boolean>`search_text like all(${patterns}::text[])`)
-      .where(isWithinBox(point))
-      .limit(MAX_ROWS);
-  const added = sql<VenueRow>`(
-    select * from venues where added_by = ${viewerId} and cell = ${anyOf(cells)})`;
-  const bestKnown = sql<VenueRow>`(
-    select known.* from unnest(${cells}::int[]) nearby (cell)
+  const matches = sql<boolean>`search_text like all(${patterns}::text[]) and ${isWithinBox(point)}`;
+  const own = await db
+    .selectFrom('venues')
+    .selectAll()
+    .where('addedBy', '=', viewerId)
+    .where('cell', '=', anyOf(cells))
+    .where(matches)
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_ROWS)
+    .execute();
+  // The index holds all that the search needs, so only the rows that it finds are read.
+  const bestKnown = sql<string[]>`array(
+    select id from unnest(${cells}::int[]) nearby (cell)
     cross join lateral (
-      select * from venues where cell = nearby.cell and public_uses > 0
-      order by public_uses desc limit ${SEARCHED_IN_A_CELL}) known)`;
-  const own = await matching(added).orderBy('createdAt', 'desc').execute();
-  const used = await matching(bestKnown).orderBy('publicUses', 'desc').orderBy('id').execute();
+      select id, search_text, lat, lon, public_uses from venues
+      where cell = nearby.cell and public_uses > 0
+      order by public_uses desc limit ${SEARCHED_IN_A_CELL}) known
+    where ${matches} order by public_uses desc, id limit ${MAX_ROWS})`;
+  const used = await db
+    .selectFrom('venues')
+    .selectAll()
+    .where('id', '=', anyOf(bestKnown))
+    .orderBy('id')
+    .execute();
 
   const nameMatch = ({ name }: VenueRow) =>
     Number(fold(name).startsWith(typed)) + Number(fold(name).includes(typed));
