@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { SECOND } from '@sdt/core';
 import { errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { LRUCache } from 'lru-cache';
@@ -54,10 +55,12 @@ export function createVerifier(issuer: TokenIssuer, clock: Clock) {
   const cache = new LRUCache<string, Verified>({ max: 20_000 });
   return async (token: string): Promise<TokenAccount | null> => {
     const now = clock.now();
-    const known = cache.get(token);
+    // A twentieth of the token's size.
+    const key = hash('sha256', token, 'base64');
+    const known = cache.get(key);
     if (known) return known.expiresAt > now.getTime() ? known.account : null;
     const verified = await readIdToken(issuer, token, now);
-    if (verified) cache.set(token, verified);
+    if (verified) cache.set(key, verified);
     return verified?.account ?? null;
   };
 }
