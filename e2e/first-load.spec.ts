@@ -4,7 +4,7 @@ import { createMember, hostTable } from '@sdt/testkit';
 import { expect, test } from './fixtures';
 
 const BUDGET_BYTES = 600_000;
-/** Zod or Firebase would break this. See docs/performance.md for what must stay out. */
+/** Zod or Firebase would break this. docs/architecture.md says how they stay out. */
 const FIRST_SCRIPT_BYTES = 330_000;
 const DEFERRED = '**/deferred-*.js';
 

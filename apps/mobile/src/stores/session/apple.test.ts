@@ -1,6 +1,8 @@
 import { signInAsync } from 'expo-apple-authentication';
 import { createHash } from 'node:crypto';
+import { Latch } from '../base/latch';
 import { Lifetime } from '../base/lifetime';
+import * as libraries from '../libraries';
 import { Identity } from './identity';
 
 jest.mock('expo-apple-authentication', () => ({
@@ -22,6 +24,8 @@ const replies = {
   revokeToken: {},
 };
 const lifetime = new Lifetime();
+const deferred = new Latch();
+deferred.open(libraries);
 let identity, sent;
 
 beforeEach(() => {
@@ -32,9 +36,8 @@ beforeEach(() => {
     return new Response(JSON.stringify(replies[name]));
   };
   signInAsync.mockReset().mockResolvedValue({ identityToken: 'apple', authorizationCode: 'first' });
-  identity = new Identity({ current: { firebase: { apiKey: 'key', embedded: false } } }, lifetime, {
-    isOpen: true,
-  });
+  const config = { current: { firebase: { apiKey: 'key', embedded: false } } };
+  identity = new Identity(config, lifetime, deferred);
 });
 afterEach(() => lifetime.end());
 
