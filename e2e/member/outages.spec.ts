@@ -101,3 +101,18 @@ test('a venue search that times out says so, and keeps the text', async ({
   await row(phone, 'Sample Tasca').click();
   await expect(button(phone, 'Venue: Sample Tasca. Change')).toBeVisible();
 });
+
+test('a failing server is not passed off as an empty Home', async ({ server, openPhone }) => {
+  const [ana] = await cast(server, 'Ana');
+  const phone = await openPhone({ as: ana });
+  await see(phone, 'No tables here yet');
+
+  const error = { code: 'internal', message: 'Sample failure' };
+  await phone.route('**/v1/tables?*', (route) => route.fulfill({ status: 500, json: { error } }));
+  await openTab(phone, 'Home');
+  await see(phone, 'We couldn’t load this');
+
+  await phone.unrouteAll();
+  await button(phone, 'Retry').last().click();
+  await see(phone, 'No tables here yet');
+});

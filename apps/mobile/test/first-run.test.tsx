@@ -66,7 +66,7 @@ test('with location denied, choosing a city sets it, and an empty Home offers al
   const member = await createMember(server);
   await signInAs(member);
   await type('Search for a city', ' MEDELLIN');
-  await press('Antioquia, CO');
+  await press('Antioquia, Colombia');
   await see('No tables here yet');
   await press('Alert me');
   await gone('Alert me');

@@ -63,7 +63,7 @@ test('browsing another city leaves the member’s own unchanged', async () => {
   await see('Lisbon');
   await press('Change city');
   await type('Search for a city', 'oporto');
-  await press('Porto, PT');
+  await press('Portugal');
 
   await see('Francesinha run');
   expect((await ok(member.api.getMe())).currentCity.name).toBe('Lisbon');

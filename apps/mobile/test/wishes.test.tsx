@@ -115,7 +115,7 @@ test('a trip lists the tables of its dates, takes women-only wishes, and is remo
   await signInAs(traveller, { at: places.porto, link: '/trips' });
   await press('Add a trip');
   await type('Search for a city', 'buenos aires');
-  await press(/F\.D\., AR/);
+  await press(/F\.D\., Argentina/);
   await press('Save trip');
   await see('Choose your first day.');
   while (!screen.queryByLabelText(formatDate(first))) await press('Next month');
@@ -140,6 +140,17 @@ test('a trip lists the tables of its dates, takes women-only wishes, and is remo
   await press('Remove trip');
   await see('Going somewhere?');
   await waitFor(async () => expect(await wishesOf(traveller)).toEqual([]));
+});
+
+test('a table offered for a wish in another city names that city', async () => {
+  const city = await cityNamed('Nairobi');
+  const [member, host] = await createMembers(server, 2);
+  await wishTomorrow([member], city);
+  await hostTable(server, host, { at: city.at, startLocal: `${city.day(1)}T19:00` });
+  await server.drain();
+  await signInAs(member, { at: places.porto });
+  await control('Join Sample supper');
+  expect(await see(/ · Nairobi$/)).toBeOnTheScreen();
 });
 
 test('Change city lists the member’s trips, and opens one', async () => {

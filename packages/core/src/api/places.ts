@@ -29,6 +29,12 @@ export const city = z.object({
 });
 export type City = z.output<typeof city>;
 
+const foundCity = city.extend({
+  /** In the request's language, since phones have no names for countries. */
+  countryName: z.string(),
+});
+export type FoundCity = z.output<typeof foundCity>;
+
 export const venue = z.object({
   id: z.string(),
   name: z.string(),
@@ -82,7 +88,7 @@ export const placeEndpoints = {
     access: 'signedIn',
     summary: 'Search cities by any of their names, largest first',
     query: pageQuery.extend({ q: text(limits.search) }),
-    reply: pageOf(city),
+    reply: pageOf(foundCity),
   }),
   searchVenues: endpoint({
     method: 'GET',

@@ -39,6 +39,8 @@ export const PagedView = observer(function PagedView<Row extends { id: string }>
   );
 
   if (!rows || rows.length === 0) {
+    // "Nothing yet" from the cache is no answer once the server has failed to confirm it.
+    const isEmpty = rows && (!list.error || list.error.code === 'network');
     return (
       <ScrollView
         refreshControl={refreshControl}
@@ -46,7 +48,7 @@ export const PagedView = observer(function PagedView<Row extends { id: string }>
         contentContainerStyle={[styles.gutter, styles.state]}
       >
         {header}
-        {rows ? props.empty : <Waiting list={list} skeleton={props.skeleton} />}
+        {isEmpty ? props.empty : <Waiting list={list} skeleton={props.skeleton} />}
       </ScrollView>
     );
   }

@@ -1,5 +1,5 @@
 import type { ApiError } from '@sdt/client';
-import { cleanText, type City } from '@sdt/core/plain';
+import { cleanText, type FoundCity } from '@sdt/core/plain';
 import { useEffect, useState } from 'react';
 import { t } from '../../i18n';
 import { errorText } from '../../i18n/errors';
@@ -11,7 +11,7 @@ const SHOWN = 8;
 
 function useCitySearch(typed: string) {
   const { api, connectivity } = useStores();
-  const [answer, setAnswer] = useState<{ cities?: City[]; error?: ApiError }>({});
+  const [answer, setAnswer] = useState<{ cities?: FoundCity[]; error?: ApiError }>({});
   const q = cleanText(typed);
 
   useEffect(() => {
@@ -36,11 +36,11 @@ function useCitySearch(typed: string) {
 }
 
 /** Tells a city from its namesakes. */
-export const whereIs = ({ region, countryCode }: City): string =>
-  [region, countryCode.toUpperCase()].filter(Boolean).join(', ');
+export const whereIs = ({ name, region, countryName }: FoundCity): string =>
+  region && region !== name ? `${region}, ${countryName}` : countryName;
 
 interface CityPickerProps {
-  onPick: (city: City) => void;
+  onPick: (city: FoundCity) => void;
   autoFocus?: boolean;
 }
 

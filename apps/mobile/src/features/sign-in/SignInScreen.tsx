@@ -65,4 +65,10 @@ export const SignInScreen = observer(function SignInScreen({
   );
 });
 
-const welcome = { flexBasis: 'auto', flexShrink: 0, paddingTop: space.lg } as const;
+const welcome = {
+  alignSelf: 'center',
+  maxWidth: 330,
+  flexBasis: 'auto',
+  flexShrink: 0,
+  paddingTop: space.lg,
+} as const;

@@ -1,9 +1,10 @@
-import type { Table } from '@sdt/core';
 import { radius } from '@sdt/design';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { openInMaps } from '../../platform/maps';
 import { Banner, Button, Column, Image, Section, Text, useTheme } from '../../ui';
+import { SharePlan } from './SharePlan';
+import type { TableProps } from './WithTable';
 
 /** The address is always under the title, so a map that fails is simply left out. */
 function VenueMap({ url, name }: { url: string; name: string }) {
@@ -26,7 +27,7 @@ function VenueMap({ url, name }: { url: string; name: string }) {
   );
 }
 
-export function GettingThere({ table }: { table: Table }) {
+export function GettingThere({ table, entry }: TableProps) {
   const { mapUrl, meetingNote, venue } = table;
   if (!venue || table.status === 'cancelled') return null;
   return (
@@ -46,6 +47,7 @@ export function GettingThere({ table }: { table: Table }) {
           {t('table.approximate')}
         </Text>
       )}
+      <SharePlan table={table} entry={entry} />
     </Section>
   );
 }

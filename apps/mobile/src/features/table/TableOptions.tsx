@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSeated } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import { t } from '../../i18n';
 import { useMe, useStores } from '../../stores';
 import { ListCard, ListRow } from '../../ui';
 import { useErrorToast } from '../common/use-error-toast';
 import { useSaveFile } from '../common/use-save-file';
-import { PlanSheet } from './PlanSheet';
 import { useLeave } from './use-table-actions';
 import type { TableProps } from './WithTable';
 
@@ -19,7 +17,6 @@ export const TableOptions = observer(function TableOptions({ table, entry }: Tab
   const saveFile = useSaveFile();
   const showError = useErrorToast();
   const leave = useLeave(entry);
-  const [planning, setPlanning] = useState(false);
   const hosting = useMe().id === table.host?.id;
 
   const addToCalendar = () =>
@@ -28,42 +25,31 @@ export const TableOptions = observer(function TableOptions({ table, entry }: Tab
       .match((file) => saveFile('table.ics', 'text/calendar', file), showError);
 
   return (
-    <>
-      <ListCard>
-        {isSeated(viewer.seatStatus) && status !== 'completed' && (
-          <ListRow
-            icon="calendarAdd"
-            title={t(status === 'cancelled' ? 'table.updateCalendar' : 'table.addToCalendar')}
-            onPress={addToCalendar}
-          />
-        )}
-        {(viewer.canSharePlan || viewer.plan) && (
-          <ListRow
-            icon="shield"
-            title={t('table.plan.title')}
-            subtitle={t(viewer.plan ? 'table.plan.on' : 'table.plan.row')}
-            onPress={() => setPlanning(true)}
-          />
-        )}
-        {hosting && !viewer.canEdit && !table.isOriginal && (
-          <ListRow
-            icon="repeat"
-            title={t('table.hostAgain')}
-            onPress={() => navigation.navigate('HostAgain', { id })}
-          />
-        )}
-        {!hosting && (
-          <ListRow
-            icon="flag"
-            title={t('table.report')}
-            onPress={() => navigation.navigate('Report', { tableId: id })}
-          />
-        )}
-        {viewer.canLeave && viewer.action === 'joined' && (
-          <ListRow danger icon="signOut" title={t('table.leave.row')} onPress={leave} />
-        )}
-      </ListCard>
-      {planning && <PlanSheet table={table} entry={entry} onClose={() => setPlanning(false)} />}
-    </>
+    <ListCard>
+      {isSeated(viewer.seatStatus) && status !== 'completed' && (
+        <ListRow
+          icon="calendarAdd"
+          title={t(status === 'cancelled' ? 'table.updateCalendar' : 'table.addToCalendar')}
+          onPress={addToCalendar}
+        />
+      )}
+      {hosting && !viewer.canEdit && !table.isOriginal && (
+        <ListRow
+          icon="repeat"
+          title={t('table.hostAgain')}
+          onPress={() => navigation.navigate('HostAgain', { id })}
+        />
+      )}
+      {!hosting && (
+        <ListRow
+          icon="flag"
+          title={t('table.report')}
+          onPress={() => navigation.navigate('Report', { tableId: id })}
+        />
+      )}
+      {viewer.canLeave && viewer.action === 'joined' && (
+        <ListRow danger icon="signOut" title={t('table.leave.row')} onPress={leave} />
+      )}
+    </ListCard>
   );
 });

@@ -38,7 +38,7 @@ export const TableScreen = observer(function TableScreen({ route }: ScreenProps<
         <>
           <Notices table={table} entry={entry} />
           {/* On the way there, the way matters more than who is coming. */}
-          {table.viewer.canAnnounceArrival && <GettingThere table={table} />}
+          {table.viewer.canAnnounceArrival && <GettingThere table={table} entry={entry} />}
           {table.status !== 'cancelled' && <Seating table={table} />}
           {table.host && <HostCard host={table.host} tableId={table.id} />}
           {table.description ? (
@@ -48,7 +48,7 @@ export const TableScreen = observer(function TableScreen({ route }: ScreenProps<
           ) : null}
           <KnowBeforeYouGo table={table} />
           <Guests table={table} />
-          {!table.viewer.canAnnounceArrival && <GettingThere table={table} />}
+          {!table.viewer.canAnnounceArrival && <GettingThere table={table} entry={entry} />}
           <TableOptions table={table} entry={entry} />
         </>
       ) : (

@@ -1,4 +1,4 @@
-import { addDays, limits, newTrip, type City } from '@sdt/core';
+import { addDays, limits, newTrip, type FoundCity } from '@sdt/core';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useSchemaForm } from '../../forms/use-schema-form';
@@ -13,7 +13,11 @@ import { PushedScreen } from '../common/PushedScreen';
 
 const ends = ['from', 'to'] as const;
 
-const blank: { city: City | null; from: string; to: string } = { city: null, from: '', to: '' };
+const blank: { city: FoundCity | null; from: string; to: string } = {
+  city: null,
+  from: '',
+  to: '',
+};
 
 export const AddTripScreen = observer(function AddTripScreen({
   navigation,

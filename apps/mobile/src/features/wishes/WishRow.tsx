@@ -49,7 +49,10 @@ export const WishRow = observer(function WishRow(props: WishRowProps) {
     />
   );
 
-  if (wish.tableId) return <Offer id={wish.tableId} occasion={occasion} withdraw={withdraw} />;
+  if (wish.tableId)
+    return (
+      <Offer id={wish.tableId} occasion={occasion} elsewhere={elsewhere} withdraw={withdraw} />
+    );
   const id = wish.status === 'forming' && wish.groupId;
   if (!id) return <ListRow title={title} subtitle={t('wishes.waiting')} action={withdraw} />;
   const hostIt = () => navigation.navigate('HostGroup', { id });
@@ -66,9 +69,10 @@ export const WishRow = observer(function WishRow(props: WishRowProps) {
 const Offer = observer(function Offer(props: {
   id: string;
   occasion: string;
+  elsewhere: boolean;
   withdraw: ReactNode;
 }) {
-  const { id, occasion, withdraw } = props;
+  const { id, occasion, elsewhere, withdraw } = props;
   const navigation = useNavigation();
   const { offline } = useStores().connectivity;
   const entry = useTable(id);
@@ -88,7 +92,9 @@ const Offer = observer(function Offer(props: {
   return (
     <ListRow
       title={card.title}
-      subtitle={[formatStart(card), card.venue?.name].filter(Boolean).join(' · ')}
+      subtitle={[formatStart(card), elsewhere ? card.cityName : card.venue?.name]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={open}
       action={
         <Row gap="xs">

@@ -60,7 +60,9 @@ const Rows = observer(function Rows(props: WishesCardProps & { days: string[]; f
       />
     )),
   ];
-  const shown = roomy ? 2 : 1;
+  const most = roomy ? 2 : 1;
+  // "Show all" takes a row itself, so it never hides just one.
+  const shown = rows.length === most + 1 ? rows.length : most;
   const close = () => {
     setSheet(null);
     void refresh();

@@ -3,7 +3,12 @@ import { route } from '../../http/route';
 import { presentCity } from './present';
 import { pageOfList } from './short-list';
 
-export const searchCities = route(api.searchCities, async (ctx, { query }) => {
+export const searchCities = route(api.searchCities, async (ctx, { query, locale }) => {
   const { items, nextCursor } = pageOfList(await ctx.gazetteer.search(query.q), query);
-  return { items: items.map((city) => presentCity(city, ctx.clock.now())), nextCursor };
+  const countries = new Intl.DisplayNames(locale, { type: 'region' });
+  const found = items.map((city) => ({
+    ...presentCity(city, ctx.clock.now()),
+    countryName: countries.of(city.countryCode) ?? city.countryCode,
+  }));
+  return { items: found, nextCursor };
 });

@@ -2,13 +2,32 @@ import { useState } from 'react';
 import { t } from '../../i18n';
 import { errorText } from '../../i18n/errors';
 import { shareText } from '../../platform/share';
-import { Banner, Button, Card, FieldError, Sheet, Text } from '../../ui';
+import { Banner, Button, Card, FieldError, ListCard, ListRow, Sheet, Text } from '../../ui';
 import { canSayHomeSafe } from './home-safe';
 import type { TableRequest } from './use-table-actions';
 import type { TableProps } from './WithTable';
 
 /** A private link that tells one trusted person where the member is, and that they got home. */
-export function PlanSheet({ table, entry, onClose }: TableProps & { onClose: () => void }) {
+export function SharePlan({ table, entry }: TableProps) {
+  const { canSharePlan, plan } = table.viewer;
+  const [open, setOpen] = useState(false);
+  if (!canSharePlan) return null;
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="shield"
+          title={t('table.plan.title')}
+          subtitle={t(plan ? 'table.plan.on' : 'table.plan.row')}
+          onPress={() => setOpen(true)}
+        />
+      </ListCard>
+      {open && <PlanSheet table={table} entry={entry} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function PlanSheet({ table, entry, onClose }: TableProps & { onClose: () => void }) {
   const { plan } = table.viewer;
   // A toast would be hidden behind the sheet.
   const [failure, setFailure] = useState<string | null>(null);
