@@ -22,11 +22,13 @@ export function PersonIntro({ person, heading }: { person: Person; heading: 1 | 
     { icon: 'pin', text: person.homeBase },
     { icon: 'language', text: person.languages.map(languageName).join(', ') },
   ] as const;
+  // Large text moves the name under the face.
+  const minWidth = 150 * useWindowDimensions().fontScale;
   return (
     <Column gap="md">
-      <Row gap="lg">
+      <Row gap="lg" wrap>
         <Avatar name={person.displayName} photoUrl={person.photoUrl} size={88} />
-        <Column grow gap="xs">
+        <Column grow gap="xs" style={{ minWidth }}>
           <FittedTitle variant="title" heading={heading}>
             {person.displayName}
           </FittedTitle>

@@ -91,7 +91,7 @@ export const Full = observer(function Full({ entry }: BarProps) {
   return (
     <>
       {place ? <Hint>{t('table.waitlist.place', { place })}</Hint> : null}
-      <Row wrap>
+      <Row wrap justify="center">
         <Button disabled grow={!place && !viewer?.canJoinWaitlist} label={t('table.action.full')} />
         {place ? <LeaveWaitlist entry={entry} grow variant="secondary" /> : null}
         {viewer?.canJoinWaitlist && (
