@@ -62,6 +62,13 @@ test('an error is in the first language of the request that we speak', async () 
   });
 });
 
+test('city search names each country in the language of the request', async () => {
+  const { token } = await createMember(server);
+  const client = createClient(api, { baseUrl: server.url, getToken: token, getLocale: () => 'pt' });
+  const { items } = await ok(client.searchCities({ query: { q: 'Berlin' } }));
+  expect(items[0].countryName).toBe('Alemanha');
+});
+
 test('an invite and a shared plan are in the language of whoever opens them', async () => {
   const host = await createMember(server, { displayName: 'Sample <b>' });
   const table = await hostTable(server, host);

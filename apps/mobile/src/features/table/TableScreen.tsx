@@ -26,6 +26,9 @@ export const TableScreen = observer(function TableScreen({ route }: ScreenProps<
     );
   }
 
+  // The key keeps its sheet open as it changes places.
+  const way = table && <GettingThere key="way" table={table} entry={entry} />;
+
   // A card is enough for the top of the screen and its button, so those never wait.
   return (
     <PushedScreen
@@ -38,7 +41,7 @@ export const TableScreen = observer(function TableScreen({ route }: ScreenProps<
         <>
           <Notices table={table} entry={entry} />
           {/* On the way there, the way matters more than who is coming. */}
-          {table.viewer.canAnnounceArrival && <GettingThere table={table} entry={entry} />}
+          {table.viewer.canAnnounceArrival && way}
           {table.status !== 'cancelled' && <Seating table={table} />}
           {table.host && <HostCard host={table.host} tableId={table.id} />}
           {table.description ? (
@@ -48,7 +51,7 @@ export const TableScreen = observer(function TableScreen({ route }: ScreenProps<
           ) : null}
           <KnowBeforeYouGo table={table} />
           <Guests table={table} />
-          {!table.viewer.canAnnounceArrival && <GettingThere table={table} entry={entry} />}
+          {!table.viewer.canAnnounceArrival && way}
           <TableOptions table={table} entry={entry} />
         </>
       ) : (

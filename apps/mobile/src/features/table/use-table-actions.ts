@@ -26,7 +26,7 @@ const leaving = (cost: 'free' | 'late'): Question => ({
 
 /**
  * Gives up a seat or a request. `question` is asked where that is free, and null asks nothing.
- * The server turns back a leave that has become late since, so no mark comes unannounced.
+ * The server says what it costs, and turns back a leave that became late while the question was open.
  */
 export function useLeave(entry: TableEntry, question: Question | null = leaving('free')) {
   const confirm = useConfirm();
@@ -34,6 +34,7 @@ export function useLeave(entry: TableEntry, question: Question | null = leaving(
   const isLate = () => entry.detail?.viewer.leavingIsLate === true;
 
   return async function leave(): Promise<void> {
+    if (!isLate()) await entry.load();
     const late = isLate();
     const hadSeat = entry.card?.viewer.action === 'joined';
     const asked = late ? leaving('late') : question;
