@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   createMember,
   createMembers,
@@ -8,11 +9,16 @@ import {
   seatGuests,
 } from '@sdt/testkit';
 import { serverForFile } from '@sdt/testkit/vitest';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { sharedRead } from '../src/db/shared-read';
 import { block, edit, feedOf, idsOf, view } from './support';
 
 const server = await serverForFile();
+
+const cursorAt = (startAt) =>
+  Buffer.from(JSON.stringify([startAt, randomUUID()])).toString('base64url');
 
 test('a card that was served before shows each change in the very next read', async () => {
   const at = freshPlace();
@@ -74,4 +80,33 @@ test('a card agrees with its table’s detail, whatever its text holds', async (
   const [card] = await feedOf(host, at);
   expect(card.title).toBe(table.title);
   expect(await view(host, table)).toMatchObject({ ...card, distanceKm: null });
+});
+
+test('a position too fine for the database’s arithmetic is read like any other', async () => {
+  const [host, viewer] = await createMembers(server, 2);
+  const table = await hostTable(server, host, { at: { lat: 0.01, lon: 0 } });
+  const tiny = Number.MIN_VALUE;
+  expect(idsOf(await feedOf(viewer, { lat: tiny, lon: -tiny }))).toEqual([table.id]);
+});
+
+test.each([
+  { lat: 90, lon: 180 },
+  { lat: -90, lon: -180, when: 'today' },
+  { lat: 1.87, lon: -157.4, from: '2999-12-31', to: '2999-12-31' },
+  { ...freshPlace(), cursor: cursorAt(Date.UTC(9999, 0)) },
+  { ...freshPlace(), language: '{"a",NULL}\\ $1 \u0301', dietary: ['vegan', 'vegan'] },
+])('the odd query %j lists nothing', async (query) => {
+  expect(await feedOf(await createMember(server), query)).toEqual([]);
+});
+
+test('a value that the database refuses fails nobody who shares its statement', async () => {
+  const divide = sharedRead({ by: 'int' }, ({ by }) => sql`select 12 / ${by} as share`);
+  const answers = await Promise.allSettled(
+    [3, 0, 4].map((by) => divide(server.context.db, { by })),
+  );
+  expect(answers).toMatchObject([
+    { value: { share: 4 } },
+    { reason: { message: 'division by zero' } },
+    { value: { share: 3 } },
+  ]);
 });

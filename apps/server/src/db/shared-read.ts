@@ -7,6 +7,9 @@ import { statement, type Slots } from './statement';
 /** Larger batches save little more, and would keep the pool's other connections idle. */
 const MAX_BATCH = 16;
 
+/** PostgreSQL's class of errors that a value causes: an overflow, a bad date, a NUL. */
+const isDataException = (error: unknown) => (error as { code?: string }).code?.startsWith('22');
+
 /** The SQL type of each value. */
 export type SqlTypes<Values> = Record<keyof Values & string, string>;
 
@@ -30,9 +33,20 @@ export function sharedRead<Values, Row>(
       order by asked.ordinality`,
   );
 
+  /** One request's bad value must not fail the others, so a batch with one is taken apart. */
+  async function readBatch(db: Db, batch: readonly Values[]): Promise<(Row | Error)[]> {
+    try {
+      return await readAll(db, { batch: JSON.stringify(batch, names) });
+    } catch (error) {
+      if (!isDataException(error)) throw error;
+      if (batch.length === 1) return [error as Error];
+      return (await Promise.all(batch.map((values) => readBatch(db, [values])))).flat();
+    }
+  }
+
   const loaderOf = oncePer(
     (db: Db) =>
-      new DataLoader<Values, Row>((batch) => readAll(db, { batch: JSON.stringify(batch, names) }), {
+      new DataLoader<Values, Row>((batch) => readBatch(db, batch), {
         cache: false,
         maxBatchSize: MAX_BATCH,
         batchScheduleFn: setImmediate,

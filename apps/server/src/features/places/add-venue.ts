@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { api, DAY, roundPoint, type Point } from '@sdt/core';
+import { api, DAY, type Point } from '@sdt/core';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { route } from '../../http/route';
@@ -25,7 +25,7 @@ export const addVenue = route(
   async (ctx, { account, body }) => {
     assertFriendly({ name: body.name });
     const id = randomUUID();
-    const point = roundPoint(resolvePlace(ctx, body).point, 6);
+    const { point } = resolvePlace(ctx, body);
     const approximate = body.lat === undefined;
     const row = venueRow(ctx, {
       id,

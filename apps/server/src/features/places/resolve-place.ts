@@ -1,7 +1,10 @@
-import type { Place, Point } from '@sdt/core';
+import { roundPoint, type Place, type Point } from '@sdt/core';
 import type { Context } from '../../context';
 import { invalid } from '../../refusal';
 import type { CityEntry } from '../../services/gazetteer';
+
+/** About 10 cm. A position such as 1e-323 would underflow in the database's trigonometry. */
+const DECIMALS = 6;
 
 interface ResolvedPlace {
   point: Point;
@@ -17,7 +20,9 @@ export function resolvePlace(
   const chosen = cityId === undefined ? undefined : gazetteer.byId(cityId);
   if (cityId !== undefined && !chosen) throw invalid('cityId', 'unknownCity');
   const hasPoint = lat !== undefined && lon !== undefined;
-  const point = hasPoint ? { lat, lon } : chosen && { lat: chosen.lat, lon: chosen.lon };
+  const point = hasPoint
+    ? roundPoint({ lat, lon }, DECIMALS)
+    : chosen && { lat: chosen.lat, lon: chosen.lon };
   if (!point) throw invalid('lat', 'placeNeeded');
   return {
     point,
