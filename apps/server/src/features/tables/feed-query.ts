@@ -74,16 +74,17 @@ const listingOf = (kind: Kind) =>
   sharedRead<Feed, Listing>(
     feedTypes,
     (feed) => sql`
-      select coalesce(json_agg(stamp), '[]') as stamps,
+      select coalesce(json_agg(stamp order by start_at, id), '[]') as stamps,
         json_object_agg(stamp, seat) filter (where seat is not null) as seats,
         json_object_agg(stamp, (select ${packedCard.sql} from tables t ${cardJoins} where t.id = listed.id))
           filter (where stamp <> all (${feed.cardsBut})) as cards
       from (
-        select t.id, ${cardStamp} as stamp,
+        select t.id, t.start_at, ${cardStamp} as stamp,
           case when seat.status is not null then ${packedSeat.sql} end as seat
         from ${nearbyTables(kind, feed)} t
         join members host on host.id = t.host_id ${seatJoin(feed.viewerId)}
-        order by t.start_at, t.id) listed`,
+        -- Keeps each stamp from being worked out once for every use.
+        offset 0) listed`,
   );
 
 /** Originals are rare, so they have an index of their own, which takes a statement of its own. */
