@@ -38,6 +38,17 @@ describe('hand-over', () => {
       expect((await ok(member.api.getMe())).lateLeaveCount).toBe(0);
   });
 
+  test('a guest who takes over keeps her shared plan and her arrival', async () => {
+    const { host, guests, table } = await tableWithGuests(server, 1, { inHours: 2 });
+    const [heir] = guests;
+    const { plan } = (await ok(heir.api.sharePlan(on(table)))).viewer;
+    await ok(heir.api.announceArrival({ ...on(table), body: { arrival: 'here' } }));
+    await ok(offer(host, table, heir));
+    const { viewer } = await ok(heir.api.acceptHandOver(on(table)));
+    expect(viewer).toMatchObject({ action: 'manage', plan, arrival: 'here' });
+    expect((await fetch(plan.url)).status).toBe(200);
+  });
+
   test('blocks with the new host take effect', async () => {
     const {
       host,

@@ -70,7 +70,9 @@ export async function transferTable(locked: LockedTable, newHostId: string): Pro
   table.hostId = newHostId;
   table.revision += 1;
   await releaseSeat(locked, oldHostId, 'left');
-  await confirmSeat(locked, newHostId);
+  // A guest keeps the seat that they have, and with it a plan that they shared.
+  if (!isSeated(locked.statusOf(newHostId))) await confirmSeat(locked, newHostId);
+  else await writeSeat(locked, newHostId, { handOverOffered: false, promotionUnseen: false });
   for (const { memberId, status } of locked.guestsWhere((s) => isSeated(s) || isPending(s))) {
     if (locked.blockBetween(memberId, newHostId)) {
       await releaseSeat(locked, memberId, 'left');
