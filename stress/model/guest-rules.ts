@@ -18,6 +18,7 @@ import {
   memberOf,
   placeOf,
   seated,
+  see,
   unless,
   type Answers,
   type Table,
@@ -87,8 +88,7 @@ export function leave(world: World, table: Table, id: string): Answers {
 }
 
 export function open(_world: World, table: Table, id: string): Answers {
-  const seat = table.guests.get(id);
-  if (seat) seat.unseen = false;
+  see(table, id);
   return ['ok'];
 }
 

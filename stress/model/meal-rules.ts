@@ -5,6 +5,7 @@ import {
   HOUR,
   placeOf,
   seated,
+  see,
   unless,
   type Answers,
   type Table,
@@ -78,7 +79,7 @@ export function arrive(world: World, table: Table, id: string): Answers {
 
 export function sharePlan(world: World, table: Table, id: string): Answers {
   const table_closed = table.cancelledAt !== undefined || world.now >= table.end + 72 * HOUR;
-  return unless({ forbidden: !seated(table).includes(id), table_closed }, () => undefined);
+  return unless({ forbidden: !seated(table).includes(id), table_closed }, () => see(table, id));
 }
 
 export const dispute = (_world: World, table: Table, id: string): Answers =>
@@ -86,7 +87,7 @@ export const dispute = (_world: World, table: Table, id: string): Answers =>
 
 export function chat(world: World, table: Table, id: string): Answers {
   const chat_closed = world.now >= (table.cancelledAt ?? table.end) + DAY;
-  return unless({ forbidden: isOutsider(table, id), chat_closed }, () => undefined);
+  return unless({ forbidden: isOutsider(table, id), chat_closed }, () => see(table, id));
 }
 
 /** Counted afresh from every table. */

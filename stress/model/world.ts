@@ -126,3 +126,9 @@ export const isHidden = (world: World, table: Table, id: string) =>
   (memberOf(world, table.host).blocks.has(id) ||
     (memberOf(world, id).blocks.has(table.host) && !isShutOut(world, table, id))) &&
   !(hasStarted(world, table) && seated(table).includes(id));
+
+/** The member now knows of a seat that the waitlist gave them. */
+export function see(table: Table, id: string): void {
+  const seat = table.guests.get(id);
+  if (seat) seat.unseen = false;
+}

@@ -8,6 +8,7 @@ import {
   edit,
   fromStart,
   idsOf,
+  say,
   tableWithGuests,
   typesOf,
   view,
@@ -120,6 +121,26 @@ test('a promotion that is still unseen at three hours becomes an offer; a seen o
     lateLeaveCount: 0,
     tablesAttended: 0,
   });
+});
+
+test.each([
+  ['writes in the chat', (member, table) => say(member, table, 'See you there')],
+  ['reads the chat', ({ api }, table) => api.updateChat({ ...on(table), body: { readSeq: 0 } })],
+  ['shares their plan', ({ api }, table) => api.sharePlan(on(table))],
+])('a promoted guest who %s knows of the seat, and keeps it', async (_, act) => {
+  const { table, waiting, freeASeat } = await fullTable(1);
+  await freeASeat();
+  await ok(act(waiting[0], table));
+  await server.travelTo(fromStart(table, -2.9));
+  expect(await statusesOf(table, waiting)).toEqual(['confirmed']);
+});
+
+test('the host does not see who waits, not even a former guest', async () => {
+  const { host, guests, table, waiting, freeASeat } = await fullTable(2);
+  await freeASeat();
+  await ok(guests[0].api.joinWaitlist(on(table)));
+  const { items } = await ok(host.api.listSeats(on(table)));
+  expect(items.map(({ user }) => user.id)).toEqual(idsOf([guests[1], waiting[0]]));
 });
 
 test('taking an offer at a manual table still needs the host, unless the host already agreed', async () => {

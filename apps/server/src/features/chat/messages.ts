@@ -8,7 +8,7 @@ import { nudge } from '../notifications/notify';
 import { hasBlocked } from '../people/block-sql';
 import { changeTableAs } from '../seats/change';
 import { requireSeat } from '../seats/guards';
-import { writeSeat } from '../seats/seat-writes';
+import { notePromotionSeen, writeSeat } from '../seats/seat-writes';
 import { findVisibleTable } from '../tables/load';
 import { postMessage } from './post-message';
 import { presentMessage } from './present';
@@ -50,6 +50,7 @@ export const sendMessage = route(
       const sender = locked.member(call.viewer.id);
       const { id = randomUUID(), body } = call.body;
       assertMayChat(table, locked.statusOf(sender.id), work.now);
+      await notePromotionSeen(locked, sender.id);
       const retried = await work.db
         .selectFrom('messages')
         .selectAll()
@@ -67,6 +68,7 @@ export const updateChat = route(api.updateChat, (ctx, call) =>
     const seat = requireSeat(locked, call.viewer.id);
     const { readSeq, muted = seat.chatMuted } = call.body;
     const chatReadSeq = Math.max(seat.chatReadSeq, Math.min(readSeq ?? 0, table.lastMessageSeq));
+    await notePromotionSeen(locked, seat.memberId);
     await writeSeat(locked, seat.memberId, { chatReadSeq, chatMuted: muted });
     if (readSeq !== undefined) {
       await work.db

@@ -26,6 +26,7 @@ export const listSeats = route(api.listSeats, async (ctx, { viewer, params, quer
     .where('tableId', '=', table.id)
     .where('memberId', '<>', viewer.id)
     .where('requestedAt', 'is not', null)
+    .where('status', '<>', 'waiting')
     .where((eb) =>
       eb.or([
         eb('status', 'in', literals(PARTICIPATING)),

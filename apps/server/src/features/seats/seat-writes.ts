@@ -51,6 +51,12 @@ export async function writeSeat(
   locked.seats.set(memberId, seat);
 }
 
+/** A guest who uses a seat that the waitlist gave them knows of it, so it stays theirs. */
+export async function notePromotionSeen(locked: LockedTable, memberId: string): Promise<void> {
+  if (!locked.seats.get(memberId)?.promotionUnseen) return;
+  await writeSeat(locked, memberId, { promotionUnseen: false });
+}
+
 /** What a member's earlier stay at this table must not carry into the next. */
 const cleanSlate = {
   held: null,
