@@ -1,5 +1,5 @@
-import type { Page } from '@sdt/core';
-import type * as z from 'zod';
+import type { Page, PageQuery } from '@sdt/core';
+import * as z from 'zod';
 import { invalid } from '../refusal';
 
 /** Reads the sort key that `toPage` put in a cursor. */
@@ -25,4 +25,15 @@ export function toPage<Row, Item>(
     nextCursor:
       last === undefined ? null : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
   };
+}
+
+/** Pages a short ranked list that is worked out anew for each request. */
+export function pageOfList<Item>(list: Item[], { cursor, limit }: PageQuery): Page<Item> {
+  const start = readCursor(cursor, z.number().int().min(0)) ?? 0;
+  return toPage(
+    list.slice(start),
+    limit,
+    () => start + limit,
+    (item) => item,
+  );
 }

@@ -27,5 +27,7 @@ const among =
 export const isSeated = among(SEATED);
 export const isParticipating = among(PARTICIPATING);
 export const isPending = among(PENDING);
+/** Has a seat or hopes for one, and so loses something if the table changes. */
+export const isSeatedOrPending = among([...SEATED, ...PENDING]);
 /** The host said no, which is final. */
 export const isTurnedAway = among(['declined', 'removed']);

@@ -1,5 +1,6 @@
-import { isSeated, memberChannel } from '@sdt/core';
+import { isSeated } from '@sdt/core';
 import type { Context } from '../../context';
+import { nudgeAccounts } from '../../features/notifications/notify';
 import { changeTablesOf } from '../../features/seats/change';
 import { transact, type Work } from '../../work';
 import { SignInError } from './errors';
@@ -39,5 +40,5 @@ async function cutOffDevices(work: Work, memberId: string): Promise<void> {
     for (const locked of tables) if (isSeated(locked.statusOf(memberId))) locked.moveChat();
     await work.db.deleteFrom('devices').where('memberId', '=', memberId).execute();
   });
-  work.emit({ channels: [memberChannel(memberId)], name: 'account.changed', data: {} });
+  nudgeAccounts(work, [memberId]);
 }

@@ -1,7 +1,7 @@
-import { memberChannel } from '@sdt/core';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/sql';
 import type { Work } from '../../work';
+import { nudgeAccounts } from '../notifications/notify';
 
 /** Recounts locked members' figures from the facts, so that nothing can ever count twice. */
 export async function recountStanding(work: Work, memberIds: string[]): Promise<void> {
@@ -18,5 +18,5 @@ export async function recountStanding(work: Work, memberIds: string[]): Promise<
         select count(*) filter (where kind = 'noShow'), count(*) filter (where kind = 'lateLeave')
         from marks where member_id = m.id and cleared_at is null)
     where id = ${anyOf(memberIds)} and deleted_at is null`.execute(work.db);
-  work.emit({ channels: memberIds.map(memberChannel), name: 'account.changed', data: {} });
+  nudgeAccounts(work, memberIds);
 }

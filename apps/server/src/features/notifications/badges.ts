@@ -2,6 +2,7 @@ import { before, CHAT_WINDOW, SEATED, type Badges } from '@sdt/core';
 import { sql } from 'kysely';
 import { literals } from '../../db/sql';
 import type { Work } from '../../work';
+import { hasBlocked } from '../people/block-sql';
 import { isVisible } from './visible';
 
 const MOST_COUNTED = sql.lit(99);
@@ -22,8 +23,7 @@ export async function countBadges(
       and exists (
         select from messages m
         where m.table_id = t.id and m.seq > s.chat_read_seq and m.sender_id <> s.member_id
-          and not exists (
-            select from blocks where blocker_id = s.member_id and blocked_id = m.sender_id))`;
+          and not ${hasBlocked(sql.ref('s.memberId'), sql.ref('m.senderId'))})`;
   const count = (rows: typeof chats) =>
     sql<number>`(select count(*)::int from (${rows} limit ${MOST_COUNTED}) found)`;
   return db

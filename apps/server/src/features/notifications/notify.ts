@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { TableRow } from '../../db/schema/tables';
 import { anyOf } from '../../db/sql';
 import type { Work } from '../../work';
+import { hasBlocked } from '../people/block-sql';
 import { notices, type Notice } from './notices';
 
 interface Details {
@@ -33,6 +34,11 @@ export function nudge(
   work.emit({ channels: memberIds.map(memberChannel), name: 'inbox.changed', data });
 }
 
+/** Tells these members' open apps to read their account again. */
+export function nudgeAccounts(work: Work, memberIds: string[]): void {
+  work.emit({ channels: memberIds.map(memberChannel), name: 'account.changed', data: {} });
+}
+
 /** Writes inbox rows, which are also the push outbox, in the caller's transaction. */
 export async function notify(work: Work, notice: Notice, details: Details): Promise<void> {
   const { to, table, actorId = null } = details;
@@ -52,7 +58,7 @@ export async function notify(work: Work, notice: Notice, details: Details): Prom
     from members m
     where m.id = ${anyOf(to)} and m.deleted_at is null
       and ${'toggle' in kind ? sql.ref(`m.${kind.toggle}`) : sql`true`}
-      and not exists (select from blocks where blocker_id = m.id and blocked_id = ${actorId})
+      and not ${hasBlocked(sql.ref('m.id'), sql`${actorId}`)}
     on conflict do nothing`.execute(work.db);
   nudge(work, to, table?.id ?? null, notice === 'message' ? { chatOnly: true } : undefined);
 }

@@ -43,7 +43,7 @@ export function claim(db: Db, queue: Queue, now: Date, leaseEnd: Date) {
  * Records progress on the rows whose lease is still ours. Waiting for one locked row while holding
  * others could deadlock with a member's request, so locked rows are skipped and tried again.
  */
-export async function settle(db: Db, leaseEnd: Date, progress: Progress[]): Promise<void> {
+export async function saveProgress(db: Db, leaseEnd: Date, progress: Progress[]): Promise<void> {
   const skipped = await record(db, leaseEnd, progress, sql`skip locked`);
   for (const one of skipped) await record(db, leaseEnd, [one], sql``);
 }

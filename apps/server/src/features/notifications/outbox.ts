@@ -3,7 +3,7 @@ import type { Sweep } from '../../background/sweep';
 import type { Context } from '../../context';
 import { anyOf } from '../../db/sql';
 import type { Outcome, Push } from '../../services/push';
-import { claim, settle, type Claimed, type Progress, type Queue } from './outbox-rows';
+import { claim, saveProgress, type Claimed, type Progress, type Queue } from './outbox-rows';
 import { wordNotification } from './wording';
 
 /** Longer than a batch can take. If its process dies, another takes the rows up after this. */
@@ -30,7 +30,7 @@ export const sendPushes = (queue: Queue): Sweep => ({
       rows.map(async (row) => ({ row, attempts: await pushToDevices(ctx, row, word, now) })),
     );
     const progress = tried.map(({ row, attempts }) => progressOf(row, attempts, ctx.clock.now()));
-    await settle(ctx.db, leaseEnd, progress);
+    await saveProgress(ctx.db, leaseEnd, progress);
 
     const all = tried.flatMap(({ attempts }) => attempts);
     await forgetDeadTokens(ctx, all, now);

@@ -1,4 +1,4 @@
-import { api, isPending, isSeated, isUpcoming, memberId } from '@sdt/core';
+import { api, isSeated, isSeatedOrPending, isUpcoming, memberId } from '@sdt/core';
 import { readCursor, toPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { invalid, Refusal } from '../../refusal';
@@ -50,7 +50,7 @@ async function separate(locked: LockedTable, blockerId: string, blockedId: strin
 
   if (table.hostId === blockedId) await giveUpSeat(locked, blockerId);
   const status = locked.statusOf(blockedId);
-  if (table.hostId === blockerId && (isSeated(status) || isPending(status))) {
+  if (table.hostId === blockerId && isSeatedOrPending(status)) {
     await releaseSeat(locked, blockedId, 'left');
     // It reads like any removal. Saying nothing would let them turn up.
     if (isSeated(status)) await notify(work, 'removed', { to: [blockedId], table });

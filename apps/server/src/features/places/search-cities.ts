@@ -1,7 +1,7 @@
 import { api } from '@sdt/core';
+import { pageOfList } from '../../http/paging';
 import { route } from '../../http/route';
 import { presentCity } from './present';
-import { pageOfList } from './short-list';
 
 export const searchCities = route(api.searchCities, async (ctx, { query, locale }) => {
   const { items, nextCursor } = pageOfList(await ctx.gazetteer.search(query.q), query);

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { api, distanceKm, MINUTE, textLength, type Point } from '@sdt/core';
 import type { Context } from '../../context';
 import { fold } from '../../geo/fold';
+import { pageOfList } from '../../http/paging';
 import { spend } from '../../http/rate-limits';
 import { route } from '../../http/route';
 import { Refusal } from '../../refusal';
@@ -9,7 +10,6 @@ import type { FoundPlace } from '../../services/geocoders';
 import { knownVenues } from './known-venues';
 import { presentVenue } from './present';
 import { resolvePlace } from './resolve-place';
-import { pageOfList } from './short-list';
 import { venueRow, type VenueFacts } from './venue-row';
 
 /** All members share Nominatim's sixty requests a minute. */

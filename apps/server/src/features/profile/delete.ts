@@ -1,8 +1,9 @@
-import { after, api, memberChannel, MINUTE } from '@sdt/core';
+import { after, api, MINUTE } from '@sdt/core';
 import { job, worker } from '../../background/jobs';
 import { route } from '../../http/route';
 import { transact, type Work } from '../../work';
 import { removeMessages } from '../chat/post-message';
+import { nudgeAccounts } from '../notifications/notify';
 import { retirePhoto } from '../photos/photos';
 import { changeTablesOf } from '../seats/change';
 import { lockMembers } from '../seats/locking';
@@ -50,7 +51,7 @@ export const deleteMe = route(api.deleteMe, (ctx, { account: { id } }) =>
     });
     await eraseAgain.enqueue(work, { memberId: id }, after(work.now, STRAGGLERS_DONE));
     await deleteSignIn.enqueue(work, { accountId: id });
-    work.emit({ channels: [memberChannel(id)], name: 'account.changed', data: {} });
+    nudgeAccounts(work, [id]);
   }),
 );
 

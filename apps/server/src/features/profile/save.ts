@@ -1,10 +1,11 @@
-import { api, memberChannel, type ProfileFields } from '@sdt/core';
+import { api, type ProfileFields } from '@sdt/core';
 import type { Context } from '../../context';
 import { route } from '../../http/route';
 import { Refusal } from '../../refusal';
 import type { Account } from '../../services/identity';
 import { transact } from '../../work';
 import { assertFriendly } from '../moderation/assert-friendly';
+import { nudgeAccounts } from '../notifications/notify';
 import { lockActiveMember } from '../seats/locking';
 import { emailColumnsOf } from './email';
 import { ALWAYS, changeGender } from './gender';
@@ -68,7 +69,7 @@ async function save(ctx: Context, account: Account, changes: Partial<ProfileFiel
     if (Object.values(columns).some((value) => value !== undefined)) {
       await work.db.updateTable('members').set(columns).where('id', '=', account.id).execute();
     }
-    work.emit({ channels: [memberChannel(account.id)], name: 'account.changed', data: {} });
+    nudgeAccounts(work, [account.id]);
   });
   return loadMe(ctx, account);
 }

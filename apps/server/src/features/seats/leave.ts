@@ -1,4 +1,4 @@
-import { api, isLastMinute, isPending, isSeated } from '@sdt/core';
+import { api, isLastMinute, isSeated, isSeatedOrPending } from '@sdt/core';
 import { route } from '../../http/route';
 import { Refusal } from '../../refusal';
 import { recountStanding } from '../after-the-meal/standing';
@@ -53,7 +53,7 @@ export async function giveUpSeat(
 export async function dropGuest(locked: LockedTable, memberId: string): Promise<void> {
   const { work, table } = locked;
   const status = locked.statusOf(memberId);
-  if (!isSeated(status) && !isPending(status)) return;
+  if (!isSeatedOrPending(status)) return;
   await releaseSeat(locked, memberId, 'left');
   if (isSeated(status) && !table.cancelledAt) {
     await notify(work, 'guestLeft', { to: [table.hostId], table, actorId: memberId });

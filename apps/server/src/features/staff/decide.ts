@@ -1,4 +1,3 @@
-import { memberChannel } from '@sdt/core';
 import { staffApi, type AuditAction, type Decision } from '@sdt/core/staff';
 import type { Context } from '../../context';
 import { anyOf } from '../../db/sql';
@@ -6,7 +5,7 @@ import type { Viewer } from '../../http/authenticate';
 import { route } from '../../http/route';
 import { Refusal } from '../../refusal';
 import { transact, type Work } from '../../work';
-import { notify } from '../notifications/notify';
+import { notify, nudgeAccounts } from '../notifications/notify';
 import { withdrawFrom } from '../profile/withdraw';
 import { changeTablesOf } from '../seats/change';
 import { lockMembers } from '../seats/locking';
@@ -77,7 +76,7 @@ async function onEveryAccount(
     if (!next) return;
     await transact(ctx, async (work) => {
       await apply(work, next.id);
-      work.emit({ channels: [memberChannel(next.id)], name: 'account.changed', data: {} });
+      nudgeAccounts(work, [next.id]);
       if (done.size > 0) return;
       await audit(work, action, { staffId: viewer.id, memberId: params.id, note: body.note });
     });

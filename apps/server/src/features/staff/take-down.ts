@@ -1,11 +1,10 @@
-import { memberChannel } from '@sdt/core';
 import { staffApi } from '@sdt/core/staff';
 import type { Viewer } from '../../http/authenticate';
 import { route } from '../../http/route';
 import { Refusal } from '../../refusal';
 import { transact } from '../../work';
 import { removeMessages } from '../chat/post-message';
-import { notify } from '../notifications/notify';
+import { notify, nudgeAccounts } from '../notifications/notify';
 import { retirePhoto } from '../photos/photos';
 import { changeTable } from '../seats/change';
 import type { LockedTable } from '../seats/locked-table';
@@ -31,7 +30,7 @@ export const removeMemberPhoto = route(staffApi.removeMemberPhoto, (ctx, call) =
     await work.db.updateTable('members').set({ photoId: null }).where('id', '=', id).execute();
     await retirePhoto(work, photoId);
     await notify(work, 'photoRemoved', { to: [id] });
-    work.emit({ channels: [memberChannel(id)], name: 'account.changed', data: {} });
+    nudgeAccounts(work, [id]);
     await audit(work, 'removePhoto', { staffId: call.viewer.id, memberId: id, ...call.body });
   }),
 );

@@ -1,4 +1,4 @@
-import { api, isPending, isSeated } from '@sdt/core';
+import { api, isSeated, isSeatedOrPending } from '@sdt/core';
 import { route } from '../../http/route';
 import { notify } from '../notifications/notify';
 import { actOnTable } from '../seats/change';
@@ -21,7 +21,7 @@ export async function cancel(
 ): Promise<void> {
   const { work, table } = locked;
   assertUpcoming(locked);
-  const guests = idsOf(locked.guestsWhere((status) => isSeated(status) || isPending(status)));
+  const guests = idsOf(locked.guestsWhere(isSeatedOrPending));
   await writeSeats(locked, idsOf(locked.seatsWhere(isSeated)), {
     held: null,
     handOverOffered: false,

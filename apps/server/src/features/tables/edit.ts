@@ -1,5 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { api, before, isPending, isSeated, MINUTE, type TableFields } from '@sdt/core';
+import {
+  api,
+  before,
+  isSeated,
+  isSeatedOrPending,
+  MINUTE,
+  movesTable,
+  type TableFields,
+} from '@sdt/core';
 import type { TableRow } from '../../db/schema/tables';
 import { route } from '../../http/route';
 import { invalid, Refusal } from '../../refusal';
@@ -47,15 +55,14 @@ export async function edit(locked: LockedTable, wanted: Edit): Promise<void> {
 
   const venue = await findVenue(work.db, venueId ?? table.venueId);
   Object.assign(table, placementOf(venue, table.womenOnly));
-  if (startLocal || durationMin || venueId) {
+  if (movesTable(changes)) {
     await moveTable(
       locked,
       startLocal ?? table.startLocal,
       durationMin ?? table.durationMin,
       venue.timeZone,
     );
-    const involved = locked.guestsWhere((status) => isSeated(status) || isPending(status));
-    await notify(work, 'tableMoved', { to: idsOf(involved), table });
+    await notify(work, 'tableMoved', { to: idsOf(locked.guestsWhere(isSeatedOrPending)), table });
   } else if (Object.keys(plain).some((field) => !hostsOwn.includes(field))) {
     await mentionEdit(locked);
   }

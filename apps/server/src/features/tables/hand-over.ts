@@ -1,4 +1,4 @@
-import { api, isPending, isSeated } from '@sdt/core';
+import { api, isSeated, isSeatedOrPending } from '@sdt/core';
 import { route } from '../../http/route';
 import { invalid, Refusal } from '../../refusal';
 import { notify, nudge } from '../notifications/notify';
@@ -73,7 +73,7 @@ export async function transferTable(locked: LockedTable, newHostId: string): Pro
   // A guest keeps the seat that they have, and with it a plan that they shared.
   if (!isSeated(locked.statusOf(newHostId))) await confirmSeat(locked, newHostId);
   else await writeSeat(locked, newHostId, { handOverOffered: false, promotionUnseen: false });
-  for (const { memberId, status } of locked.guestsWhere((s) => isSeated(s) || isPending(s))) {
+  for (const { memberId, status } of locked.guestsWhere(isSeatedOrPending)) {
     if (locked.blockBetween(memberId, newHostId)) {
       await releaseSeat(locked, memberId, 'left');
       if (isSeated(status)) await notify(work, 'removed', { to: [memberId], table });

@@ -4,12 +4,12 @@ import type { Sweep } from '../../background/sweep';
 import type { Context } from '../../context';
 import type { TripRow } from '../../db/schema/wishes';
 import { endOfEvening } from '../../geo/zones';
+import { pageOfList } from '../../http/paging';
 import { route } from '../../http/route';
 import { invalid, Refusal } from '../../refusal';
 import { transact, type Work } from '../../work';
-import { pageOfList } from '../places/short-list';
+import { cityMeantBy, clockIn, storedCity } from '../places/cities';
 import { lockActiveMember, lockMembers } from '../seats/locking';
-import { cityMeantBy, clockIn, storedCity } from '../wishes/occasion';
 import { withdrawWishes } from '../wishes/review';
 
 const presentTrip = (ctx: Context, row: TripRow, now: Date): Trip => ({

@@ -8,8 +8,9 @@ import { isNear } from '../../geo/near-sql';
 import { readCursor, toPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { canUseWomenOnly } from '../people/women-only';
+import { cityMeantBy, clockIn, storedCity } from '../places/cities';
 import { isLive, isUnmet } from './fit';
-import { cityMeantBy, clockIn, likelyTime, storedCity } from './occasion';
+import { likelyTime } from './likely-time';
 
 /** Of the viewer, only whether she is a woman counts: a block would give away who is free. */
 export const countWishes = route(api.countWishes, async (ctx, { viewer, query }) => {

@@ -10,6 +10,7 @@ import { invalid, Refusal } from '../../refusal';
 import { transact, type Work } from '../../work';
 import { assertFriendlyTable } from '../moderation/assert-friendly';
 import { notify } from '../notifications/notify';
+import { storedCity } from '../places/cities';
 import { presentVenue } from '../places/present';
 import { assertVerified } from '../profile/verification';
 import { lockActiveMember } from '../seats/locking';
@@ -18,7 +19,7 @@ import { TABLES } from '../tables/host';
 import { loadTable } from '../tables/load';
 import { openTable } from '../tables/open-table';
 import { fits, isLive, isTheMeal } from './fit';
-import { likelyTime, storedCity } from './occasion';
+import { likelyTime } from './likely-time';
 
 const TABLES_CONSIDERED = 200;
 

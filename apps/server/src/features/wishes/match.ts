@@ -1,7 +1,8 @@
 import type { Sweep } from '../../background/sweep';
 import { transact } from '../../work';
+import { storedCity } from '../places/cities';
 import { takeTurnToTell } from '../tables/audience';
-import { likelyTime, storedCity } from './occasion';
+import { likelyTime } from './likely-time';
 import { lockBatch, readProspects } from './pool';
 import { regroup } from './regroup';
 import { callForHost, offersTo, tell } from './tell';

@@ -12,14 +12,14 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { cellOf, cellsAround } from '../../geo/cells';
 import { instantOf } from '../../geo/zones';
+import { pageOfList } from '../../http/paging';
 import { route } from '../../http/route';
 import { invalid, Refusal } from '../../refusal';
 import { transact } from '../../work';
 import { canUseWomenOnly } from '../people/women-only';
-import { pageOfList } from '../places/short-list';
+import { cityMeantBy, clockIn, storedCity } from '../places/cities';
 import { lockActiveMember } from '../seats/locking';
 import { fittingTables, isLive, ownTable } from './fit';
-import { cityMeantBy, clockIn, storedCity } from './occasion';
 import { AT_ONCE, withdrawWishes } from './review';
 
 const WISHES = { name: 'wishes', max: 200, perMs: HOUR };

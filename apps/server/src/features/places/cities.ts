@@ -1,18 +1,8 @@
-import {
-  after,
-  GROUP_TABLE,
-  MINUTE,
-  suggestedStart,
-  wallTimeAt,
-  type City,
-  type Occasion,
-  type WallTime,
-} from '@sdt/core';
+import { wallTimeAt, type City, type WallTime } from '@sdt/core';
 import type { Context } from '../../context';
-import { instantOf } from '../../geo/zones';
 import { invalid } from '../../refusal';
-import { presentCity } from '../places/present';
-import { resolvePlace } from '../places/resolve-place';
+import { presentCity } from './present';
+import { resolvePlace } from './resolve-place';
 
 type Places = Pick<Context, 'gazetteer'>;
 
@@ -32,10 +22,3 @@ export function storedCity({ gazetteer }: Places, cityId: string, now: Date): Ci
 
 export const clockIn = (city: City, now: Date): WallTime =>
   wallTimeAt(now.getTime(), city.utcOffsetMin);
-
-/** When a table would be held that was made for this meal now. */
-export function likelyTime(occasion: Occasion, city: City, now: Date) {
-  const startLocal = suggestedStart(occasion, clockIn(city, now));
-  const startAt = instantOf(startLocal, city.timeZone).at;
-  return { startLocal, startAt, endAt: after(startAt, GROUP_TABLE.durationMin * MINUTE) };
-}
