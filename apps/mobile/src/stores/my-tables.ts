@@ -22,7 +22,7 @@ export class MyTablesStore {
     };
     lifetime.own(
       onPhase(this.refresh),
-      tables.changed.on(this.refresh),
+      tables.changed.on((id) => this.refreshAfterActing(id)),
       realtime.inboxChanged.on(this.refresh),
       connectivity.resumed.on(this.refresh),
     );
@@ -40,6 +40,12 @@ export class MyTablesStore {
     if (this.services.session.phase !== 'member') return;
     await Promise.all(Object.values(this.lists).map((list) => list.refresh()));
   };
+
+  /** Nothing done at a table that is still to come can change the past. */
+  private async refreshAfterActing(id: string): Promise<void> {
+    if (!this.tables.entry(id).isUpcoming) return this.refresh();
+    await Promise.all([this.lists.upcoming.refresh(), this.lists.pending.refresh()]);
+  }
 
   private createList(name: MyTableList): PagedList<TableEntry> {
     const { api, cache } = this.services;
