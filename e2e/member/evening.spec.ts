@@ -72,6 +72,11 @@ test('arrival: the note, the map, "I’m here" and "Running late", which prefill
   await tap(host, 'Save attendance');
   await expect(row(host, 'Bea Came')).toBeVisible();
   await expect(row(host, 'Dee No-show')).toBeVisible();
+
+  // Her initial is in the list of guests, and no longer on a chair as well.
+  await host.goto(pathOf(table));
+  await see(host, '3 at the table', 'Dee');
+  await expect(host.getByText('D', { exact: true })).toHaveCount(1);
 });
 
 test('check 8: a completed table gives XP, and a rating gives the host a reputation', async ({

@@ -75,6 +75,23 @@ test('Host again invites the same guests, and a weekly table posts itself', asyn
   await see(guest, 'Monday, 31 March', /^19:00 – 21:00/);
 });
 
+test('on a small phone, a start that overlaps another table is shown whole', async ({
+  server,
+  openPhone,
+  travelTo,
+}) => {
+  const [ana, bea] = await cast(server, 'Ana', 'Bea');
+  const table = await hostTonight(server, ana);
+  await seatGuests(table, bea);
+  await hostTonight(server, ana, { startLocal: '2031-03-17T19:00' });
+  await travelTo(today('22:00'));
+  const viewport = { width: 360, height: 740 };
+  const host = await openPhone({ as: ana, path: pathOf(table, '/again'), viewport });
+  await see(host, 'Open it');
+  await tap(host, 'Host this table');
+  await expect(host.getByText(/^This overlaps/)).toBeInViewport({ ratio: 1 });
+});
+
 test('in the evening, Host offers only what is left of today', async ({
   server,
   openPhone,

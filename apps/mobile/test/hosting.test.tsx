@@ -74,10 +74,10 @@ test('a venue search that times out keeps the text, and the place can be added f
   expect(screen.getByDisplayValue('Tasca Amostra')).toBeOnTheScreen();
 
   await press(/Add a place/);
-  await type('Address', '2 Sample Street');
   await type('Map link or coordinates (optional)', 'https://maps.app.goo.gl/abc');
   await press('Use this place');
   await see(/A short link/);
+  await type('Address', '2 Sample Street');
   await press('Close');
   await press('Choose a venue');
   await press(/Add a place/);

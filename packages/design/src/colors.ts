@@ -45,8 +45,8 @@ const dark: Palette = {
   goldSoft: '#3E3114',
   herb: '#A6CE98',
   herbSoft: '#25341F',
-  danger: '#FF9C98',
-  dangerSoft: '#48201F',
+  danger: '#FF8A9A',
+  dangerSoft: '#481D24',
   onStrong: '#21130C',
   scrim: '#000000B3',
 };
@@ -68,6 +68,8 @@ export type Tone = keyof typeof tones;
 /** Grounds for initials, the same in both schemes. */
 export const avatarColors = {
   ink: '#2A1F1A',
+  /** Keeps a photo round where its background matches the page. */
+  rim: '#8F7D6959',
   grounds: ['#F2B88F', '#EBCB72', '#B5CD9A', '#9CC9C4', '#B4BDE3', '#EFB1A8', '#D9C3A5'],
 } as const;
 

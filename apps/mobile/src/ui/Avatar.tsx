@@ -41,10 +41,12 @@ export function Avatar({ name, photoUrl, size = 44 }: AvatarProps) {
           style={StyleSheet.absoluteFill}
         />
       ) : null}
+      {photoUrl ? <Box style={[styles.rim, disc]} /> : null}
     </Box>
   );
 }
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  rim: { position: 'absolute', borderWidth: 1, borderColor: avatarColors.rim },
 });

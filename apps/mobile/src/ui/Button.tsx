@@ -22,7 +22,8 @@ const looks = {
   soft: { text: 'accent', ground: 'accentSoft' },
   quiet: { text: 'accent' },
   plain: { text: 'ink' },
-  danger: { text: 'onStrong', ground: 'danger' },
+  // Outlined, since by colour alone it is too near the main action.
+  danger: { text: 'danger', ground: 'dangerSoft', edge: 'danger' },
   quietDanger: { text: 'danger' },
 } satisfies Record<string, Look>;
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { limits } from '@sdt/core';
+import { space } from '@sdt/design';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
@@ -33,11 +34,19 @@ export const TableForm = observer(function TableForm(props: TableFormProps) {
   const { offline } = useStores().connectivity;
   const { errors, values } = form;
   const scroller = useRef<ScrollView>(null);
+  const heightAboveWhen = useRef(0);
+  const hadFault = useRef(false);
 
-  const faultAtTop = Boolean(errors.title ?? errors.venueId ?? errors.startLocal);
+  const faultAtTop = Boolean(errors.title ?? errors.venueId);
+  const hasFault = faultAtTop || Boolean(errors.startLocal);
   useEffect(() => {
-    if (faultAtTop) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [faultAtTop]);
+    // Only as faults appear: correcting one must not scroll away from the field being typed in.
+    if (hasFault && !hadFault.current) {
+      const y = faultAtTop ? 0 : heightAboveWhen.current + space.lg;
+      scroller.current?.scrollTo({ y, animated: false });
+    }
+    hadFault.current = hasFault;
+  }, [faultAtTop, hasFault]);
 
   return (
     <AppScreen
@@ -47,21 +56,28 @@ export const TableForm = observer(function TableForm(props: TableFormProps) {
       scrollRef={scroller}
       footer={<FormFooter form={form} label={submitLabel} disabled={offline} />}
     >
-      {children}
-      <Column gap="lg">
-        <TextField
-          label={t('host.name')}
-          placeholder={t('host.namePlaceholder')}
-          limit={limits.title.max}
-          returnKeyType="done"
-          {...form.text('title')}
-        />
-        <VenueField
-          value={values.venue}
-          city={form.city}
-          error={errors.venueId}
-          onChange={(venue) => form.set('venue', venue)}
-        />
+      <Column
+        gap="xl"
+        onLayout={({ nativeEvent }) => {
+          heightAboveWhen.current = nativeEvent.layout.height;
+        }}
+      >
+        {children}
+        <Column gap="lg">
+          <TextField
+            label={t('host.name')}
+            placeholder={t('host.namePlaceholder')}
+            limit={limits.title.max}
+            returnKeyType="done"
+            {...form.text('title')}
+          />
+          <VenueField
+            value={values.venue}
+            city={form.city}
+            error={errors.venueId}
+            onChange={(venue) => form.set('venue', venue)}
+          />
+        </Column>
       </Column>
       <WhenFields form={form} />
       <WhoFields form={form} seatsTaken={seatsTaken} />

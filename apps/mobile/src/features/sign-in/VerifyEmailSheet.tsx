@@ -1,7 +1,7 @@
 import type { ApiError } from '@sdt/client';
 import { SECOND } from '@sdt/core/plain';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ComponentProps } from 'react';
 import { t } from '../../i18n';
 import { errorText } from '../../i18n/errors';
 import { useStores } from '../../stores';
@@ -16,8 +16,10 @@ export const VerifyEmailSheet = observer(function VerifyEmailSheet() {
 
 function OpenSheet() {
   const { session, verification } = useStores();
-  const [news, setNews] = useState<string | null>(null);
-  const showError = (error: ApiError) => setNews(errorText(error));
+  const [news, setNews] = useState<ComponentProps<typeof Banner> | null>(null);
+  const showError = (error: ApiError) =>
+    setNews({ tone: 'danger', icon: 'alert', message: errorText(error) });
+  const tell = (message: string) => setNews({ icon: 'mail', message });
 
   useEffect(() => {
     if (!verification.linkSent) void verification.sendLink().orTee(showError);
@@ -26,9 +28,9 @@ function OpenSheet() {
   }, [verification]);
 
   const check = () =>
-    verification.check().match((done) => done || setNews(t('signIn.verify.notYet')), showError);
+    verification.check().match((done) => done || tell(t('signIn.verify.notYet')), showError);
   const resend = () =>
-    verification.sendLink().match(() => setNews(t('signIn.verify.resent')), showError);
+    verification.sendLink().match(() => tell(t('signIn.verify.resent')), showError);
 
   return (
     <Sheet
@@ -42,7 +44,7 @@ function OpenSheet() {
       }
     >
       <Text>{t('signIn.verify.body', { email: session.account?.email ?? '' })}</Text>
-      {news ? <Banner icon="mail" message={news} /> : null}
+      {news ? <Banner {...news} /> : null}
     </Sheet>
   );
 }

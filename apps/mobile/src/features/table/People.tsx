@@ -24,9 +24,11 @@ import {
 export function Seating({ table }: { table: Table }) {
   const { host, guests, seats } = table;
   const { text, ...seating } = seatingOf(table);
+  // A no-show is still listed but is not counted, and the reply does not say which guest that is.
+  const faces = guests.length + (host ? 1 : 0) > seating.taken ? [] : guests;
   const diners = [
     ...(host ? [{ name: host.displayName, photoUrl: host.photoUrl }] : []),
-    ...guests.map(({ initial, photoUrl }) => ({ name: initial, photoUrl })),
+    ...faces.map(({ initial, photoUrl }) => ({ name: initial, photoUrl })),
   ];
   return (
     <Column align="center" gap="md">

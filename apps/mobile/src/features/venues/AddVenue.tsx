@@ -8,16 +8,18 @@ import { useStores } from '../../stores';
 import { Button, Column, FieldError, Text, TextField } from '../../ui';
 import { FormFooter } from '../common/FormFooter';
 
-/** With no position a venue sits at its city's centre. Far from any city it must have one. */
+const point = z.string().transform((text, context) => {
+  const read = parsePosition(text);
+  if (read.ok) return read.point;
+  context.addIssue({ code: 'custom', ...failsWith(read.problem) });
+  return z.NEVER;
+});
+
 const schema = newVenue
-  .extend({ position: z.string() })
-  .transform(({ position, ...venue }, context) => {
-    if (isBlank(position) && venue.cityId) return venue;
-    const read = parsePosition(position);
-    if (read.ok) return { name: venue.name, address: venue.address, ...read.point };
-    context.addIssue({ code: 'custom', path: ['position'], ...failsWith(read.problem) });
-    return z.NEVER;
-  });
+  .extend({ position: point.optional() })
+  .transform(({ position, ...venue }) =>
+    position ? { name: venue.name, address: venue.address, ...position } : venue,
+  );
 
 /** Kept outside the sheet, so that closing that loses nothing typed. */
 export function useNewVenueForm(cityId: string | undefined, onAdded: (venue: Venue) => void) {
@@ -25,7 +27,9 @@ export function useNewVenueForm(cityId: string | undefined, onAdded: (venue: Ven
   return useSchemaForm({
     schema,
     defaults: { name: '', address: '', position: '' },
-    toInput: (values) => ({ ...values, cityId }),
+    // With no position a venue sits at its city's centre. Far from any city it must have one.
+    toInput: ({ position, ...venue }) =>
+      isBlank(position) && cityId ? { ...venue, cityId } : { ...venue, position },
     submit: (body) => api.addVenue({ body }).andTee(onAdded),
   });
 }

@@ -38,7 +38,7 @@ export const table = {
   action: {
     request: 'Pedir um lugar',
     requested: 'Pedido enviado',
-    joined: 'Você tem lugar',
+    joined: 'Com lugar',
     full: 'Lotada',
     womenOnly: 'Só mulheres',
     manage: 'Gerenciar',

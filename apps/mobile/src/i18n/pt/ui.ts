@@ -21,7 +21,7 @@ export const ui = {
     hosting: 'Você organiza',
     hosted: 'Você organizou',
     requested: 'Pedido enviado',
-    confirmed: 'Você tem lugar',
+    confirmed: 'Com lugar',
     attended: 'Você foi',
     noShow: 'Faltou',
     waiting: 'Na lista de espera',
