@@ -8,7 +8,8 @@ import { Column } from './layout';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  art: SpotName;
+  /** Left out where a drawing would make light of the news. */
+  art?: SpotName;
   title: string;
   message?: string;
   /** What to do next: buttons. */
@@ -18,7 +19,7 @@ interface EmptyStateProps {
 export function EmptyState({ art, title, message, children }: EmptyStateProps) {
   return (
     <Column align="center" justify="center" gap="lg" style={styles.state}>
-      <Spot name={art} />
+      {art ? <Spot name={art} /> : null}
       <Column gap="sm" style={styles.words}>
         <Text variant="title" heading={2} center>
           {title}

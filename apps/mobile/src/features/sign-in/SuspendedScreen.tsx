@@ -10,11 +10,7 @@ export const SuspendedScreen = observer(function SuspendedScreen() {
   const { config, session } = useStores();
   return (
     <AppScreen title={t('common.appName')} onRefresh={session.refresh}>
-      <EmptyState
-        art="error"
-        title={t('signIn.suspended.title')}
-        message={t('signIn.suspended.body')}
-      >
+      <EmptyState title={t('signIn.suspended.title')} message={t('signIn.suspended.body')}>
         <Text center>
           {t(
             config.current?.contactEmail

@@ -32,7 +32,7 @@ export const signIn = {
   },
   verify: {
     title: 'Verify your e-mail address',
-    body: 'Open the link that we sent to {{email}}. We’ll then carry on where you left off.',
+    body: 'The link goes to {{email}}. Open it, and we’ll carry on where you left off.',
     done: 'I’ve opened the link',
     notYet: 'It isn’t verified yet. Look in your spam folder too.',
     resend: 'Send it again',

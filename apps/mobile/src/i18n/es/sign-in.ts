@@ -34,7 +34,7 @@ export const signIn = {
   },
   verify: {
     title: 'Verifica tu correo',
-    body: 'Abre el enlace que enviamos a {{email}}. Después seguiremos donde lo dejaste.',
+    body: 'El enlace va a {{email}}. Ábrelo y seguiremos donde lo dejaste.',
     done: 'Ya abrí el enlace',
     notYet: 'Aún no está verificado. Mira también en el correo no deseado.',
     resend: 'Enviarlo otra vez',

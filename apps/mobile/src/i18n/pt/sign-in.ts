@@ -34,7 +34,7 @@ export const signIn = {
   },
   verify: {
     title: 'Confirme seu e-mail',
-    body: 'Abra o link que enviamos para {{email}}. Depois continuamos de onde você parou.',
+    body: 'O link vai para {{email}}. Abra-o e continuamos de onde você parou.',
     done: 'Já abri o link',
     notYet: 'Ainda não foi confirmado. Veja também a pasta de spam.',
     resend: 'Enviar de novo',
