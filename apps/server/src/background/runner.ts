@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Feature } from '../feature';
 import type { Sweep } from './sweep';
 
-/** A paced sweep rests as long as its batch took, unless that was spent waiting for a provider. */
+/** A paced sweep rests twice as long as it worked, up to this: the rest was waiting for a provider. */
 const LONGEST_REST_MS = 20;
 
 /** Runs each sweep on its own timer, so that a slow provider holds up nothing else. */
@@ -19,7 +19,7 @@ export function startBackground(ctx: Context, features: Feature[]) {
         if (!(await sweep.run(ctx))) return;
         batches += 1;
         const tookMs = performance.now() - startedAt;
-        await (sweep.paced ? rest(Math.min(tookMs, LONGEST_REST_MS)) : yieldToRequests());
+        await (sweep.paced ? rest(Math.min(2 * tookMs, LONGEST_REST_MS)) : yieldToRequests());
       }
     } catch (err) {
       ctx.log.error({ err, sweep: sweep.name }, 'background work failed');

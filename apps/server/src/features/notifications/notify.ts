@@ -2,6 +2,8 @@ import { after, DAY, memberChannel, type MessageValues } from '@sdt/core';
 import { sql } from 'kysely';
 import type { TableRow } from '../../db/schema/tables';
 import { anyOf } from '../../db/sql';
+import { statement } from '../../db/statement';
+import { oncePer } from '../../once-per';
 import type { Work } from '../../work';
 import { hasBlocked } from '../people/block-sql';
 import { notices, type Notice } from './notices';
@@ -39,26 +41,45 @@ export function nudgeAccounts(work: Work, memberIds: string[]): void {
   work.emit({ channels: memberIds.map(memberChannel), name: 'account.changed', data: {} });
 }
 
+interface Row extends Pick<Details, 'to' | 'subjectId' | 'actorId' | 'onceKey'> {
+  notice: Notice;
+  tableId?: string;
+  facts: string;
+  now: Date;
+  expiresAt: Date;
+  dueAt?: Date;
+}
+
+const insertRowsOf = oncePer((kind: (typeof notices)[Notice]) =>
+  statement<Row, never>(
+    (row) => sql`
+      insert into notifications (member_id, type, notice, table_id, subject_id, actor_id, facts,
+                                 once_key, created_at, push_expires_at, push_due_at)
+      select m.id, ${kind.type}, ${row.notice}, ${row.tableId}::uuid, ${row.subjectId},
+             ${row.actorId}::text, ${row.facts}::text::jsonb, ${row.onceKey},
+             ${row.now}::timestamptz, ${row.expiresAt}::timestamptz,
+             (select ${row.dueAt}::timestamptz from devices where member_id = m.id limit 1)
+      from members m
+      where m.id = ${anyOf(row.to)} and m.deleted_at is null
+        and ${'toggle' in kind ? sql.ref(`m.${kind.toggle}`) : sql`true`}
+        and not ${hasBlocked(sql.ref('m.id'), row.actorId)}
+      on conflict do nothing`,
+  ),
+);
+
 /** Writes inbox rows, which are also the push outbox, in the caller's transaction. */
 export async function notify(work: Work, notice: Notice, details: Details): Promise<void> {
-  const { to, table, actorId = null } = details;
+  const { db, now } = work;
+  const { to, table } = details;
   if (to.length === 0) return;
-  const kind = notices[notice];
-  const facts = { title: table?.title, startLocal: table?.startLocal, ...details.facts };
-  const expiresAt =
-    details.expiresAt ?? (table && table.endAt > work.now ? table.endAt : after(work.now, DAY));
-
-  await sql`
-    insert into notifications (member_id, type, notice, table_id, subject_id, actor_id, facts,
-                               once_key, created_at, push_expires_at, push_due_at)
-    select m.id, ${kind.type}, ${notice}, ${table?.id ?? null}::uuid, ${details.subjectId ?? null},
-           ${actorId}, ${JSON.stringify(facts)}::text::jsonb, ${details.onceKey ?? null},
-           ${work.now}::timestamptz, ${expiresAt}::timestamptz,
-           (select ${details.silent ? null : work.now}::timestamptz from devices where member_id = m.id limit 1)
-    from members m
-    where m.id = ${anyOf(to)} and m.deleted_at is null
-      and ${'toggle' in kind ? sql.ref(`m.${kind.toggle}`) : sql`true`}
-      and not ${hasBlocked(sql.ref('m.id'), sql`${actorId}`)}
-    on conflict do nothing`.execute(work.db);
+  await insertRowsOf(notices[notice])(db, {
+    ...details,
+    notice,
+    tableId: table?.id,
+    facts: JSON.stringify({ title: table?.title, startLocal: table?.startLocal, ...details.facts }),
+    now,
+    expiresAt: details.expiresAt ?? (table && table.endAt > now ? table.endAt : after(now, DAY)),
+    dueAt: details.silent ? undefined : now,
+  });
   nudge(work, to, table?.id ?? null, notice === 'message' ? { chatOnly: true } : undefined);
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { actorName, isVisible } from './visible';
 
-const BATCH = sql.lit(200);
+const BATCH = sql.lit(100);
 
 /** Alerts to a whole city wait in their own queue, so that no answer or message waits for them. */
 export type Queue = 'personal' | 'alerts';

@@ -10,7 +10,7 @@ import { wishesFor } from '../wishes/fit';
 import { mayBeToldOf, oncePerTable, takeTurnToTell } from './audience';
 
 const ALERTS_A_DAY = 3;
-const BATCH = 100;
+const BATCH = 40;
 
 export const announceTable = job<{ tableId: string; afterMemberId: string }>('announce-table');
 
