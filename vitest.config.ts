@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+import { QUICK_START } from './packages/testkit/src/handle';
 
 export default defineConfig({
   test: {
@@ -9,6 +10,7 @@ export default defineConfig({
     globalSetup: 'packages/testkit/src/template.ts',
     // The server's modules and gazetteer load once a worker, not once a file.
     isolate: false,
+    execArgv: QUICK_START,
     // The default leaves a core idle, which on two cores is half of them.
     maxWorkers: availableParallelism(),
     testTimeout: 120_000,

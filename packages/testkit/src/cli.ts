@@ -4,14 +4,14 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { createRequire } from 'node:module';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { testEnv } from './handle';
+import { QUICK_START, testEnv } from './handle';
 
 const main = fileURLToPath(new URL('../../../apps/server/src/cli/main.ts', import.meta.url));
 const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
 /** The real command line in a child process, away from any `.env` of the checkout. */
 export function spawnCli(args: string[], env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', tsx, main, ...args], {
+  const child = spawn(process.execPath, [...QUICK_START, '--import', tsx, main, ...args], {
     cwd: tmpdir(),
     env: { PATH: process.env.PATH, ...testEnv, ...env },
   });

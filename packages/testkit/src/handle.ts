@@ -12,3 +12,6 @@ export interface ServerHandle {
 }
 
 export const testEnv = { PORT: '0', RATE_LIMITS: 'off', PASSWORD_COST: '4', LOG_LEVEL: 'error' };
+
+/** For short-lived servers: optimising the embedded database's code costs more than it saves. */
+export const QUICK_START = ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'];

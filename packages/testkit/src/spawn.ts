@@ -23,6 +23,7 @@ interface Options {
   frozen?: boolean;
   /** `child.ts` already bundled, which starts several times faster. */
   bundle?: string;
+  nodeFlags?: string[];
 }
 
 // Jest loads this file as CommonJS, where `import.meta` does not exist.
@@ -36,7 +37,7 @@ export async function spawnServer(options: Options = {}): Promise<SpawnedServer>
   const move = options.frozen ? 'freeze' : 'set';
   if (options.at) clock.set(options.at);
   const child = fork(options.bundle ?? entry(), {
-    execArgv: options.bundle ? [] : ['--import', 'tsx'],
+    execArgv: [...(options.nodeFlags ?? []), ...(options.bundle ? [] : ['--import', 'tsx'])],
     env: {
       PATH: process.env.PATH,
       TEST_CLOCK_OFFSET: String(clock.offset),

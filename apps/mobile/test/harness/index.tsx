@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QUICK_START } from '@sdt/testkit/handle';
 import { spawnServer } from '@sdt/testkit/spawn';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../src/App';
@@ -20,7 +21,10 @@ export function setUpServer(options = () => ({})) {
   const server = {};
   let disconnect;
   beforeAll(async () => {
-    Object.assign(server, await spawnServer({ bundle, ...(await options()) }));
+    Object.assign(
+      server,
+      await spawnServer({ bundle, nodeFlags: QUICK_START, ...(await options()) }),
+    );
     disconnect = await connectDevice(server.url);
   });
   beforeEach(wipeDevice);
