@@ -1,15 +1,20 @@
-// Every test that needs only Node: the server's and the packages', then each app's.
-import { spawnSync } from 'node:child_process';
+// Every test that needs only Node. The server's and the apps' run side by side, so that each fills
+// the time in which the other waits for a disk or a timer.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { setup } from '@sdt/testkit/template';
 import { serverBundle } from '../stress/support/bundle.ts';
 import { npm } from './lib/steps.mjs';
 
+async function run([command, ...args]) {
+  const [code] = await once(spawn(command, args, { stdio: 'inherit' }), 'close');
+  if (code !== 0) process.exitCode = 1;
+}
+
 const removeTemplate = await setup();
 process.env.TEST_SERVER_BUNDLE = await serverBundle();
-for (const [command, ...args] of [
-  npm('run', 'test:api'),
-  npm('test', '--workspaces', '--if-present'),
-]) {
-  if (spawnSync(command, args, { stdio: 'inherit' }).status !== 0) process.exitCode = 1;
-}
+await Promise.all([
+  run(npm('run', 'test:api', '--', '--reporter=dot')),
+  run(npm('test', '--workspaces', '--if-present')),
+]);
 await removeTemplate?.();
