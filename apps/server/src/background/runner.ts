@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Feature } from '../feature';
 import type { Sweep } from './sweep';
 
-/** A paced sweep rests twice as long as it worked, up to this: the rest was waiting for a provider. */
+/** A paced sweep rests twice as long as it worked, up to this: a longer batch was waiting for a provider. */
 const LONGEST_REST_MS = 20;
 
 /** Runs each sweep on its own timer, so that a slow provider holds up nothing else. */
