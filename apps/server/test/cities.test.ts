@@ -2,12 +2,13 @@ import { readFileSync } from 'node:fs';
 import { createMember, ok, places, refused, signUp } from '@sdt/testkit';
 import { serverForFile } from '@sdt/testkit/vitest';
 import { expect, test } from 'vitest';
+import { withoutTime } from './support';
 import { travellerTowns } from '../src/services/gazetteer/traveller-towns';
 
 const log = [];
 const server = await serverForFile({
   env: { LOG_LEVEL: 'debug' },
-  logTo: { write: (line) => log.push(line) },
+  logTo: { write: (line) => log.push(withoutTime(line)) },
 });
 const { gazetteer } = server.context;
 const member = await createMember(server);

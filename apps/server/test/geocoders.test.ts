@@ -3,6 +3,7 @@ import { createMembers, hostTable, ok, refused } from '@sdt/testkit';
 import { startGeocoders } from '@sdt/testkit/stand-ins/geocoders';
 import { serverForFile } from '@sdt/testkit/vitest';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { withoutTime } from './support';
 
 const here = { lat: 38.712, lon: -9.134 };
 const geocoders = await startGeocoders([
@@ -14,7 +15,7 @@ const { nominatim, photon } = geocoders;
 const log = [];
 const server = await serverForFile({
   env: { ...geocoders.env, CONTACT_EMAIL: 'team@example.com', LOG_LEVEL: 'warn' },
-  logTo: { write: (line) => log.push(line) },
+  logTo: { write: (line) => log.push(withoutTime(line)) },
 });
 const [member, other] = await createMembers(server, 2);
 

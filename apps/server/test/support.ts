@@ -36,3 +36,6 @@ export async function tableWithGuests(server, count, options = {}) {
   await seatGuests(table, ...guests);
   return { host, guests, table };
 }
+
+/** A log line without its time, whose seconds can read like a coordinate. */
+export const withoutTime = (line) => JSON.stringify({ ...JSON.parse(line), time: undefined });
