@@ -21,7 +21,7 @@ const POLL_MS = 20;
  * its body or its reply is on the wire, so slow clients cannot fill the places.
  */
 export function shedOverload(app: FastifyInstance, max: number): void {
-  // Not a set of replies: its outgrown tables would keep finished ones from being collected young.
+  // A count and a flag cost a busy server a little less than a set of replies.
   let working = 0;
   app.decorateReply('isWorking', false);
   const mark = (reply: FastifyReply, isWorking: boolean) => {

@@ -46,7 +46,10 @@ const isAmong = (column: string, memberIds: Expression<string[]>) =>
 
 type SeatOrBlock = (SeatRow & Record<keyof Block, null>) | Block;
 
-/** One statement for both, since every round trip is spent holding locks. */
+/**
+ * One statement for both, since every round trip is spent holding locks. Joining on `false` pairs
+ * nothing: each row is a seat or a block.
+ */
 const readSeatsAndBlocks = statement<{ memberIds: string[]; tableIds: string[] }, SeatOrBlock>(
   ({ memberIds, tableIds }) => sql`
     select * from (
